@@ -1,0 +1,34 @@
+import { PRIORITIES, type Priority } from '../types/fields';
+import { fold } from './text';
+
+// Intl.Collator crosses into Java for each comparison on Android, so names sort by a cached key.
+const nameKeys = new WeakMap<object, string>();
+
+function nameKey(item: { name: string }) {
+  let key = nameKeys.get(item);
+  if (key === undefined) {
+    key = fold(item.name)
+      .replace(/^[^\p{L}\p{N}]+/u, '')
+      .replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+    nameKeys.set(item, key);
+  }
+  return key;
+}
+
+export const compareText = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
+
+/** Portuguese order: Água before Bola, and Livro 2 before Livro 10. */
+export const byName = (a: { name: string }, b: { name: string }) =>
+  compareText(nameKey(a), nameKey(b));
+
+type Wished = { name: string; priority: Priority };
+
+export const byPriorityThenName = (a: Wished, b: Wished) =>
+  a.priority === b.priority
+    ? byName(a, b)
+    : PRIORITIES.indexOf(a.priority) - PRIORITIES.indexOf(b.priority);
+
+type Dated = { id: string; createdAt: string };
+
+export const oldestFirst = (a: Dated, b: Dated) =>
+  compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id);

@@ -1,0 +1,23 @@
+const shippedAsEsm = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@shopify',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'sonner-native',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  testMatch: ['**/*.test.ts?(x)'],
+  setupFiles: ['<rootDir>/testing/hermes.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!(${shippedAsEsm.join('|')}))`],
+  testTimeout: 60_000,
+};

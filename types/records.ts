@@ -1,0 +1,33 @@
+import type * as z from 'zod/mini';
+import { contributionSchema } from './contribution';
+import { giftSchema } from './gift';
+import { personSchema, plannedGiftSchema } from './planner';
+import { exclusionSchema, participantSchema, santaSchema } from './santa';
+import { savedListSchema } from './savedList';
+import { specialDateSchema } from './specialDate';
+import { wishListSchema } from './wishList';
+
+/** Every kind of stored record. A collection comes after those that it refers to. */
+export const recordSchemas = {
+  lists: wishListSchema,
+  gifts: giftSchema,
+  contributions: contributionSchema,
+  savedLists: savedListSchema,
+  santas: santaSchema,
+  participants: participantSchema,
+  exclusions: exclusionSchema,
+  people: personSchema,
+  plannedGifts: plannedGiftSchema,
+  specialDates: specialDateSchema,
+};
+
+export type Collection = keyof typeof recordSchemas;
+export const COLLECTIONS = Object.keys(recordSchemas) as Collection[];
+
+export type RecordOf<C extends Collection> = z.infer<(typeof recordSchemas)[C]>;
+
+/** All records, by collection and id. */
+export type Records = { [C in Collection]: Record<string, RecordOf<C>> };
+
+/** Records to write, by collection and id; `null` deletes. */
+export type Change = { [C in Collection]?: Record<string, RecordOf<C> | null> };

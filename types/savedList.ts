@@ -1,0 +1,12 @@
+import * as z from 'zod/mini';
+import * as field from './fields';
+import { sharedListSchema } from './sharedList';
+
+/** A friend's list. Its share id, version and owner's name are those of the payload. */
+export const savedListSchema = z.object({
+  id: field.id,
+  payload: sharedListSchema,
+  importedAt: field.instant,
+  createdAt: field.instant,
+});
+export type SavedList = z.infer<typeof savedListSchema>;
