@@ -1,0 +1,1 @@
+export { parseBarcode, printedDigits } from './parse';
