@@ -1,6 +1,13 @@
 import * as z from 'zod/mini';
 import * as field from './fields';
 
+export const MIN_PARTICIPANTS = 3;
+export const PARTICIPANT_PIN_LENGTH = 4;
+/** A reveal takes one hash for each draw so far, so a backup may not claim just any number. */
+const MAX_DRAWS = 10_000;
+
+const digest = z.string().check(z.regex(/^[0-9a-f]{64}$/));
+
 export const santaSchema = z.object({
   id: field.id,
   name: field.name,
@@ -16,9 +23,17 @@ export const participantSchema = z.object({
   id: field.id,
   santaId: field.id,
   name: field.label,
-  pinHash: field.label,
+  pinHash: digest,
   salt: field.label,
+  /** Seals the next draw's match, and opens no earlier one. */
+  nextKey: digest,
+  /** How many draws have used up a key since the PIN was set. */
+  draws: field.count.check(z.maximum(MAX_DRAWS)),
+  /** Present while a draw stands. Only the PIN tells whom it names. */
+  sealedMatch: z.optional(digest),
   viewed: z.boolean(),
+  failedTries: field.count,
+  lockedUntil: z.optional(field.instant),
   createdAt: field.instant,
 });
 export type Participant = z.infer<typeof participantSchema>;
@@ -30,3 +45,4 @@ export const exclusionSchema = z.object({
   receiverId: field.id,
 });
 export type Exclusion = z.infer<typeof exclusionSchema>;
+export type Pair = Pick<Exclusion, 'giverId' | 'receiverId'>;
