@@ -13,3 +13,7 @@ export const specialDateSchema = z.object({
   listId: z.optional(field.id),
 });
 export type SpecialDate = z.infer<typeof specialDateSchema>;
+
+/** When each reminder handed to this phone's system is due. One whose time has passed has fired. */
+export const reminderLogSchema = z.record(z.string(), field.instant);
+export type ReminderLog = z.infer<typeof reminderLogSchema>;
