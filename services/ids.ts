@@ -1,0 +1,8 @@
+import { getRandomValues } from 'expo-crypto';
+
+/** A version 4 UUID. `randomUUID` is missing from pages served over plain HTTP on a LAN. */
+export function newId(): string {
+  const bytes = getRandomValues(new Uint8Array(16));
+  const hex = Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})/, '$1-$2-4$3-8$4-');
+}
