@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import * as field from './fields';
+import { reminderLogSchema } from './specialDate';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
@@ -22,6 +23,7 @@ export type Preferences = z.infer<typeof preferencesSchema>;
 /** Facts about this install. They never travel in a backup. */
 export const deviceSchema = z.object({
   isPremium: z._default(z.boolean(), false),
+  reminderLog: z._default(reminderLogSchema, {}),
   /** The gift form as it stood when a picker opened, since Android may then kill the app. */
   giftDraft: z.optional(
     z.object({

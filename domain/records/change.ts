@@ -1,0 +1,55 @@
+import { COLLECTIONS, type Change, type Records } from '../../types/records';
+import { referencesOf } from './references';
+import { perCollection, rowsOf, where, writesOf, type RowChange } from './tables';
+
+export function applyChange(records: Records, change: Change): Records {
+  const next = perCollection((name) => (change[name] ? { ...records[name] } : records[name]));
+  for (const { collection, id, row } of writesOf(change)) {
+    const table: Record<string, unknown> = next[collection];
+    if (row) table[id] = row;
+    else delete table[id];
+  }
+  return next as Records;
+}
+
+/** Adds what a change's deletions take with them, and the references that they clear. */
+export function withCascade(records: Records, change: Change): Change {
+  const whole: RowChange = {};
+  for (const name of COLLECTIONS) {
+    const writes = { ...(change as RowChange)[name] };
+    for (const { field, target, owned } of referencesOf(name)) {
+      for (const [targetId, targetRow] of Object.entries(whole[target] ?? {})) {
+        if (targetRow) continue;
+        for (const row of where(rowsOf(records, name), field, targetId)) {
+          const latest = writes[row.id] === undefined ? row : writes[row.id];
+          writes[row.id] = owned || !latest ? null : { ...latest, [field]: undefined };
+        }
+      }
+    }
+    if (Object.keys(writes).length > 0) whole[name] = writes;
+  }
+  return whole as Change;
+}
+
+/** The change that takes `change` back. */
+export function inverseOf(records: Records, change: Change): Change {
+  const inverse: RowChange = {};
+  for (const { collection, id } of writesOf(change)) {
+    (inverse[collection] ??= {})[id] = rowsOf(records, collection)[id] ?? null;
+  }
+  return inverse as Change;
+}
+
+/** What turns `before` into `after`. Records are immutable, so identity tells what changed. */
+export function changeBetween(before: Records, after: Records): Change {
+  const change: RowChange = {};
+  for (const name of COLLECTIONS) {
+    const [old, now] = [rowsOf(before, name), rowsOf(after, name)];
+    if (old === now) continue;
+    const writes: RowChange[typeof name] = {};
+    for (const id in now) if (now[id] !== old[id]) writes[id] = now[id] ?? null;
+    for (const id in old) if (!now[id]) writes[id] = null;
+    change[name] = writes;
+  }
+  return change as Change;
+}

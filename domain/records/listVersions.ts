@@ -1,0 +1,48 @@
+import type { Change, Collection, Records } from '../../types/records';
+import type { WishList } from '../../types/wishList';
+import { byId, changedFields, rowsOf, writesOf, type Row } from './tables';
+
+const EPOCH = Date.UTC(2027, 0, 1);
+
+/** Versions follow the clock, so a list restored from an old backup still outranks sent links. */
+const raised = (list: WishList, now: Date): WishList => ({
+  ...list,
+  version: Math.max(list.version + 1, Math.floor((now.getTime() - EPOCH) / 1000)),
+  updatedAt: now.toISOString(),
+});
+
+/** For what every link carries from outside its list: the owner's name, Premium, a restore. */
+export const raiseVersions = (lists: readonly WishList[], now: Date): Change => ({
+  lists: byId(lists.map((list) => raised(list, now))),
+});
+
+/** The fields that no link shows. */
+const PRIVATE_FIELDS: Partial<Record<Collection, string[]>> = {
+  lists: ['archived', 'sharedVersion', 'lastGiftNumber', 'version', 'updatedAt'],
+  gifts: ['photoPath'],
+  contributions: ['date'],
+};
+
+function listIdOf(records: Records, collection: Collection, row: Row) {
+  if (collection === 'contributions') return records.gifts[String(row.giftId)]?.listId;
+  return String(collection === 'gifts' ? row.listId : row.id);
+}
+
+/** Adds a new version of each list whose shared content the change touches. */
+export function withVersions(records: Records, change: Change, now: Date): Change {
+  const touched = new Set<string | undefined>();
+  for (const { collection, id, row } of writesOf(change)) {
+    const hidden = PRIVATE_FIELDS[collection];
+    if (!hidden) continue;
+    const old = rowsOf(records, collection)[id];
+    if (old && row && changedFields(old, row).every((field) => hidden.includes(field))) continue;
+    for (const side of [old, row]) if (side) touched.add(listIdOf(records, collection, side));
+  }
+  const lists = Object.values(records.lists).flatMap((stored) => {
+    const written = change.lists?.[stored.id];
+    if (written === null || !touched.has(stored.id)) return [];
+    return { ...(written ?? stored), version: stored.version };
+  });
+  if (lists.length === 0) return change;
+  return { ...change, lists: { ...change.lists, ...raiseVersions(lists, now).lists } };
+}
