@@ -1,0 +1,78 @@
+import {
+  deflate,
+  Z_BUF_ERROR,
+  Z_FINISH,
+  Z_STREAM_END,
+  zlibInflate,
+  zlibInflateInit,
+  ZStream,
+} from 'pako';
+import { fail, ok, type Result } from '../../types/result';
+import { hash } from './hash';
+
+/** Rises only with a change that older readers would misread. See docs/link-format.md. */
+const FORMAT = 1;
+
+const MAX_JSON_BYTES = 4_000_000;
+const DEFLATE_BEST_RATIO = 1032;
+
+export type EnvelopeRefusal = 'incomplete' | 'damaged' | 'newer' | 'tooLarge';
+
+function toBase64Url(bytes: Uint8Array): string {
+  const binary = Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
+  return btoa(binary).replace(/\+/g, '-').replace(/\//g, '_').replace(/=/g, '');
+}
+
+function fromBase64Url(text: string): Uint8Array {
+  // One character over a multiple of four holds no whole byte: the link was cut there.
+  const whole = text.length % 4 === 1 ? text.slice(0, -1) : text;
+  const padded = whole.padEnd(Math.ceil(whole.length / 4) * 4, '=');
+  const binary = atob(padded.replace(/-/g, '+').replace(/_/g, '/'));
+  return Uint8Array.from(binary, (character) => character.charCodeAt(0));
+}
+
+function inflateCapped(bytes: Uint8Array): Result<Uint8Array, EnvelopeRefusal> {
+  const output = new Uint8Array(Math.min(bytes.length * DEFLATE_BEST_RATIO, MAX_JSON_BYTES));
+  const stream = Object.assign(new ZStream(), {
+    input: bytes,
+    avail_in: bytes.length,
+    output,
+    avail_out: output.length,
+  });
+  zlibInflateInit(stream);
+  const status = zlibInflate(stream, Z_FINISH);
+  if (status === Z_STREAM_END) return ok(output.subarray(0, stream.next_out));
+  if (status !== Z_BUF_ERROR) return fail('damaged');
+  return fail(stream.avail_out === 0 ? 'tooLarge' : 'incomplete');
+}
+
+/** The fragment that carries `message`. Levels from 7 up all make it start with `eN`. */
+export function seal(message: readonly unknown[]): string {
+  const body = JSON.stringify(message);
+  for (let json = `[${FORMAT},${hash(body)},${body}]`; ; json += ' ') {
+    const fragment = toBase64Url(deflate(json, { level: 7 }));
+    // Chat apps take a final - or _ for punctuation, and leave it out of the link.
+    if (!/[-_]/.test(fragment.slice(-1))) return fragment;
+  }
+}
+
+/** The message in a fragment. Whatever follows the end of the zlib stream is ignored. */
+export function unseal(fragment: string): Result<unknown[], EnvelopeRefusal> {
+  const inflated = inflateCapped(fromBase64Url(fragment));
+  if (!inflated.ok) return inflated;
+  try {
+    const [format, check, message]: unknown[] = JSON.parse(
+      new TextDecoder().decode(inflated.value),
+    );
+    if (typeof format === 'number' && format > FORMAT) return fail('newer');
+    // zlib's own Adler-32 is too weak on rows of digits: to it, 121 and 202 are the same.
+    const isIntact =
+      format === FORMAT && Array.isArray(message) && check === hash(JSON.stringify(message));
+    return isIntact ? ok(message) : fail('damaged');
+  } catch {
+    return fail('damaged');
+  }
+}
+
+export const withFragment = (address: string, fragment: string) =>
+  `${address.replace(/#.*/, '')}#${fragment}`;

@@ -1,0 +1,56 @@
+import { fail, ok, type Result } from '../../types/result';
+import type { SharedList } from '../../types/sharedList';
+import { stripInvisible } from '../text';
+import { unseal, withFragment, type EnvelopeRefusal } from './envelope';
+import { LIST_KIND, readList } from './listMessage';
+import { readReply, REPLY_KIND, type Reply } from './reply';
+
+/** `notALink` means not one of ours at all; the others, one of ours that cannot be read. */
+export type LinkRefusal = 'notALink' | EnvelopeRefusal;
+
+type Content = { kind: 'list'; list: SharedList } | { kind: 'reply'; reply: Reply };
+
+const APP_ADDRESS = 'giftwishlist://open';
+
+/** About the longest address that a browser opens. */
+const MAX_TEXT_LENGTH = 2_000_000;
+const MAX_CANDIDATES = 5;
+
+/** Every fragment of ours starts with zlib's header. E-mail may have wrapped it over lines. */
+const FRAGMENT = /(?:^|#)(eN[o-r][\w\r\n-]*)/g;
+
+function readFragment(fragment: string): Result<Content, LinkRefusal> {
+  const message = unseal(fragment.replace(/[\r\n]/g, ''));
+  if (!message.ok) return message;
+  const [kind] = message.value;
+  try {
+    if (kind === LIST_KIND) return ok({ kind: 'list', list: readList(message.value) });
+    if (kind === REPLY_KIND) return ok({ kind: 'reply', reply: readReply(message.value) });
+    return fail(typeof kind === 'number' ? 'newer' : 'damaged');
+  } catch {
+    return fail('damaged');
+  }
+}
+
+/** Reads the first intact link of ours in any text, whatever address comes before its `#`. */
+export function readLink(text: string): Result<Content, LinkRefusal> {
+  if (text.length > MAX_TEXT_LENGTH) return fail('tooLarge');
+  const candidates = stripInvisible(text).trim().match(FRAGMENT) ?? [];
+  let firstFailure: Result<Content, LinkRefusal> | undefined;
+  for (const candidate of candidates.slice(0, MAX_CANDIDATES)) {
+    const content = readFragment(candidate.replace('#', ''));
+    if (content.ok) return content;
+    firstFailure ??= content;
+  }
+  return firstFailure ?? fail('notALink');
+}
+
+/** As `readLink`, for callers that want only a list. */
+export function decodeShareLink(text: string): Result<SharedList, LinkRefusal | 'reply'> {
+  const content = readLink(text);
+  if (!content.ok) return content;
+  return content.value.kind === 'list' ? ok(content.value.list) : fail('reply');
+}
+
+/** The deep link that opens a viewer's link in the app. */
+export const toAppLink = (link: string) => withFragment(APP_ADDRESS, link.replace(/^[^#]*#?/, ''));

@@ -1,0 +1,82 @@
+import { MAX_LENGTH } from '../../types/fields';
+import { fold, tidy } from '../text';
+import { seal, withFragment } from './envelope';
+import { hash } from './hash';
+import { readCentavos, readId, readInteger, readText, writeId } from './wire';
+
+export const REPLY_KIND = 1;
+
+const GIFT_NAME_LENGTH = 40;
+
+/** A guest's word to the owner. Without an amount it means "I'll give this". */
+export type Reply = {
+  /** A UUID made from the list, gift, guest and amount: the same reply always has the same id. */
+  id: string;
+  shareId: string;
+  giftNumber: number;
+  /** The gift's name when the guest saw it. A long one is cut, and ends in "…". */
+  giftName: string;
+  guest: string;
+  amount?: number | undefined;
+};
+
+function abridge(name: string): string {
+  const characters = [...name];
+  if (characters.length <= GIFT_NAME_LENGTH) return name;
+  return `${characters.slice(0, GIFT_NAME_LENGTH - 1).join('')}…`;
+}
+
+/** `guest` must not be blank, and at most `MAX_LENGTH.label` long. */
+export function encodeReplyLink(reply: Omit<Reply, 'id'>, viewerUrl: string): string {
+  const { shareId, giftNumber, giftName, guest, amount = 0 } = reply;
+  const message = [
+    REPLY_KIND,
+    writeId(shareId),
+    giftNumber,
+    amount,
+    tidy(guest),
+    abridge(giftName),
+  ];
+  return withFragment(viewerUrl, seal(message));
+}
+
+function idOf({ shareId, giftNumber, guest, amount }: Omit<Reply, 'id'>): string {
+  const content = JSON.stringify([shareId, giftNumber, fold(guest), amount]);
+  const words = [1, 2, 3, 4].map((salt) =>
+    hash(content.repeat(salt)).toString(16).padStart(8, '0'),
+  );
+  return readId(words.join(''));
+}
+
+export function readReply([, shareId, giftNumber, amount, guest, giftName]: unknown[]): Reply {
+  const reply = {
+    shareId: readId(shareId),
+    giftNumber: readInteger(giftNumber),
+    giftName: readText(giftName, MAX_LENGTH.name),
+    guest: readText(tidy(readText(guest, MAX_LENGTH.label)), MAX_LENGTH.label),
+    amount: readCentavos(amount, 0) || undefined,
+  };
+  return { id: idOf(reply), ...reply };
+}
+
+const wordsOf = (name: string): string[] => fold(name).match(/[^\s,.;:!()-]+/g) ?? [name];
+
+const hasEveryWord = (name: string, part: string) =>
+  wordsOf(part).every((word) => wordsOf(name).includes(word));
+
+/**
+ * Whether the reply is about this gift. Restoring an old backup can hand a number out again, so
+ * the name must agree too; words added to it or taken from it since the link was sent are fine.
+ */
+export function replyMatchesGift(
+  reply: Pick<Reply, 'giftNumber' | 'giftName'>,
+  gift: { number: number; name: string },
+): boolean {
+  if (reply.giftNumber !== gift.number) return false;
+  const uncut = reply.giftName.replace(/ \S*…$/, '');
+  return (
+    reply.giftName === abridge(gift.name) ||
+    hasEveryWord(gift.name, uncut) ||
+    hasEveryWord(reply.giftName, gift.name)
+  );
+}
