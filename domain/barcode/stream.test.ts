@@ -1,0 +1,109 @@
+import fc from 'fast-check';
+import { createReadStream } from './stream';
+
+const bars = (text) => ({ type: 'ean13', text });
+const DOLL = bars('7891000315507');
+const BOOK = bars('9788535902778');
+/** Two digits away from DOLL, with a right check digit. */
+const MISREAD = bars('7891000318607');
+const PROMO = { type: 'qr', text: 'https://marca.example/promo' };
+const BOLETO = { type: 'itf14', text: '23799755200003700003381260007827139500006330' };
+
+const times = (count, ...reads) => Array.from({ length: count }, () => reads).flat();
+
+/** Shows `reads` to a stream, `gap` ms apart, and lists its verdicts. `null` is an empty frame. */
+function camera(gap = 60) {
+  const stream = createReadStream();
+  let now = 0;
+  return {
+    resume: (after, handled) => stream.resume((now += after), handled),
+    show: (reads) =>
+      reads.flatMap((read) => {
+        now += gap;
+        const verdict = read && stream.see(read, now);
+        if (!verdict) return [];
+        return ['code' in verdict ? verdict.code.text : verdict.choices.map(({ text }) => text)];
+      }),
+  };
+}
+
+test('a product is reported once, after three agreeing reads', () => {
+  const { show } = camera();
+  expect(show([DOLL, DOLL])).toEqual([]);
+  expect(show([DOLL])).toEqual([DOLL.text]);
+  expect(show(times(200, DOLL))).toEqual([]);
+});
+
+test('the misread used here passes the check digit', () => {
+  expect(camera().show(times(3, MISREAD))).toEqual([MISREAD.text]);
+});
+
+test('three reads of the same instant are not agreement', () => {
+  expect(camera(16).show([...times(3, MISREAD), ...times(12, DOLL)])).not.toContain(MISREAD.text);
+});
+
+test('reads far apart do not add up', () => {
+  expect(camera(1100).show(times(10, DOLL))).toEqual([]);
+});
+
+test('a still picture, which expo-camera reports twice a second, is accepted', () => {
+  expect(camera(600).show(times(3, DOLL))).toEqual([DOLL.text]);
+});
+
+test('up to two stray misreads, anywhere and at any frame rate, leave the right code', () => {
+  const strays = fc.uniqueArray(fc.nat(20), { maxLength: 2 });
+  fc.assert(
+    fc.property(strays, fc.integer({ min: 16, max: 300 }), (places, gap) => {
+      const reads = times(40, DOLL).map((read, index) => (places.includes(index) ? MISREAD : read));
+      expect(camera(gap).show(reads)).toEqual([DOLL.text]);
+    }),
+    { numRuns: 500 },
+  );
+});
+
+test('the shapes of one UPC-A agree with each other', () => {
+  const shapes = [
+    bars('036000291452'),
+    { type: 'upc_a', text: '036000291452' },
+    bars('0036000291452'),
+  ];
+  expect(camera().show(shapes)).toEqual(['036000291452']);
+});
+
+test('two products in view are offered as one choice, and the one left in view wins', () => {
+  const { show } = camera();
+  expect(show(times(100, BOOK, DOLL))).toEqual([[DOLL.text, BOOK.text]]);
+  expect(show(times(60, BOOK))).toEqual([BOOK.text]);
+});
+
+test('after one of two is saved, the other is not taken on its own', () => {
+  const { show, resume } = camera();
+  show(times(10, BOOK, DOLL));
+  resume(5000, DOLL.text);
+  expect(show(times(50, BOOK, DOLL))).toEqual([[DOLL.text, BOOK.text]]);
+});
+
+test('a saved product stays quiet while in view, and counts again once it has left', () => {
+  const { show, resume } = camera();
+  show(times(3, DOLL));
+  resume(20_000, DOLL.text);
+  expect(show(times(100, DOLL))).toEqual([]);
+  expect(show([...times(40, null), ...times(3, DOLL)])).toEqual([DOLL.text]);
+});
+
+test('the next product is taken at once after a pause', () => {
+  const { show, resume } = camera();
+  show(times(20, DOLL));
+  resume(100, DOLL.text);
+  expect(show(times(3, BOOK))).toEqual([BOOK.text]);
+});
+
+test('other codes are named once each and do not hold a product back', () => {
+  const { show } = camera();
+  expect(show(times(50, PROMO, BOLETO))).toEqual([PROMO.text, BOLETO.text]);
+  expect(show(times(3, PROMO, DOLL))).toEqual([DOLL.text]);
+});
+
+test('partial reads of bars are ignored', () => {
+  expect(camera().show(times(20, { type: 'itf14', text: '237997' }))).toEqual([]);
+});

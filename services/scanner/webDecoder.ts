@@ -1,0 +1,68 @@
+import type { ReadInputBarcodeFormat } from 'zxing-wasm/reader';
+import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm';
+import type { Read } from '@/domain/barcode/identify';
+import { sharpen } from '@/domain/barcode/sharpen';
+
+/** How to redraw a picture: its longer side in pixels, a sharpening radius, a turn and a zoom. */
+export type Copy = { side: number; sharpen?: number; degrees?: number; zoom?: number };
+type Size = { width: number; height: number };
+
+const SYMBOL_OF: Record<string, string> = {
+  EAN13: 'ean13',
+  EAN8: 'ean8',
+  UPCA: 'upc_a',
+  UPCE: 'upc_e',
+  ITF: 'itf14',
+  ITF14: 'itf14',
+  Code128: 'code128',
+  Code39: 'code39',
+  QRCode: 'qr',
+  DataMatrix: 'datamatrix',
+};
+const formats = Object.keys(SYMBOL_OF) as ReadInputBarcodeFormat[];
+
+/** The library's default is to fetch its wasm from a CDN. */
+const overrides = { locateFile: () => wasmUrl };
+
+function redraw(source: CanvasImageSource, size: Size, copy: Copy): ImageData {
+  const scale = copy.side / Math.max(size.width, size.height);
+  const [width, height] = [size.width * scale, size.height * scale];
+  const angle = ((copy.degrees ?? 0) * Math.PI) / 180;
+  const canvas = new OffscreenCanvas(
+    Math.ceil(width * Math.cos(angle) + height * Math.sin(angle)),
+    Math.ceil(width * Math.sin(angle) + height * Math.cos(angle)),
+  );
+  const context = canvas.getContext('2d', { willReadFrequently: true });
+  if (!context) throw new Error('The browser gave no canvas.');
+
+  // Transparent pixels would otherwise read as black.
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.imageSmoothingQuality = 'high';
+  context.translate(canvas.width / 2, canvas.height / 2);
+  context.rotate(angle);
+  context.scale(copy.zoom ?? 1, copy.zoom ?? 1);
+  context.drawImage(source, -width / 2, -height / 2, width, height);
+
+  const pixels = context.getImageData(0, 0, canvas.width, canvas.height);
+  if (copy.sharpen) sharpen(pixels, copy.sharpen);
+  return pixels;
+}
+
+/** Fetches the decoder, about 1 MB, on first use. After a failure the next call tries again. */
+export async function loadDecoder() {
+  const zxing = await import('zxing-wasm/reader');
+  try {
+    await zxing.prepareZXingModule({ overrides, fireImmediately: true });
+  } catch (error) {
+    zxing.purgeZXingModule();
+    throw error;
+  }
+  return async (source: CanvasImageSource, size: Size, copy: Copy): Promise<Read[]> => {
+    const found = await zxing.readBarcodes(redraw(source, size, copy), {
+      formats,
+      textMode: 'Plain',
+    });
+    return found.map(({ format, text }) => ({ type: SYMBOL_OF[format] ?? format, text }));
+  };
+}
