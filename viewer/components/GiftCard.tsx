@@ -1,0 +1,75 @@
+import { barcodeSearchUrl } from '../../domain/barcodeSearch';
+import { hostOf } from '../../domain/storeLink';
+import type { SharedGift } from '../../types/sharedList';
+import { costOf, isSettled } from '../arrangeGifts';
+import { useTexts } from '../texts';
+import { Icon } from './Icon';
+import { Progress } from './Progress';
+
+const LEAVES_NO_TRACE = { target: '_blank', rel: 'noopener noreferrer' };
+
+type Props = { gift: SharedGift; onChoose: (gift: SharedGift) => void };
+
+export function GiftCard({ gift, onChoose }: Props) {
+  const { t, money } = useTexts();
+  const { name, link, barcode, group } = gift;
+  const settled = isSettled(gift);
+  const cost = costOf(gift);
+  const details = [gift.category, gift.store].filter(Boolean).join(' · ');
+  // The store's name is anybody's to type, so the link is labelled with where it really leads.
+  const host = link && hostOf(link);
+  const action = group ? t.gift.chipIn : t.gift.give;
+
+  return (
+    <li className={settled ? 'card gift settled' : 'card gift'}>
+      <div className="headline">
+        <h3>{name}</h3>
+        {cost !== undefined && <b className="price">{money(cost)}</b>}
+      </div>
+      <p className="hint details">
+        {settled ? (
+          <b className="badge done">{gift.taken ? t.gift.taken : t.gift.funded}</b>
+        ) : (
+          <b className={`badge ${gift.priority}`}>{t.gift.priorities[gift.priority]}</b>
+        )}
+        {details && <span>{details}</span>}
+      </p>
+      {gift.notes && <p className="typed notes">{gift.notes}</p>}
+      {group && <Progress group={group} />}
+      <div className="actions">
+        {barcode && (
+          <a
+            className="plain barcode"
+            href={barcodeSearchUrl(barcode)}
+            aria-label={`${t.gift.searchBarcode} ${barcode}`}
+            {...LEAVES_NO_TRACE}
+          >
+            <Icon name="barcode" />
+            {barcode}
+            <Icon name="search" />
+          </a>
+        )}
+        {host && (
+          <a
+            className="plain"
+            href={link}
+            aria-label={`${t.gift.store} ${host}: ${name}`}
+            {...LEAVES_NO_TRACE}
+          >
+            {host}
+            <Icon name="out" />
+          </a>
+        )}
+        {!settled && (
+          <button
+            className={group ? 'button solid' : 'button'}
+            aria-label={`${action}: ${name}`}
+            onClick={() => onChoose(gift)}
+          >
+            {action}
+          </button>
+        )}
+      </div>
+    </li>
+  );
+}

@@ -1,0 +1,71 @@
+import { useLayoutEffect, useRef } from 'preact/hooks';
+import { progressOf } from '../../domain/groupGift';
+import type { SharedGift, SharedList } from '../../types/sharedList';
+import { useTexts } from '../texts';
+import { AmountField, useAmount } from './AmountField';
+import { Icon } from './Icon';
+import { PixCode, type Holder } from './PixCode';
+import { Progress, type Group } from './Progress';
+import { TellOwner, type Guest } from './TellOwner';
+
+type Choice = { list: SharedList; gift: SharedGift; holder: Holder | undefined; guest: Guest };
+
+function ChipIn({ list, gift, holder, guest, group }: Choice & { group: Group }) {
+  const { t, money, date } = useTexts();
+  const { suggested, remaining } = progressOf(group);
+  const amount = useAmount(suggested);
+  const { parsed } = amount;
+  const centavos = (parsed.ok && parsed.value) || 0;
+  const offers = [
+    { centavos: suggested, label: t.amount.suggested },
+    { centavos: remaining, label: t.amount.remaining },
+  ];
+  return (
+    <>
+      <div>
+        <Progress group={group} />
+        <p className="hint">{t.gift.missing(money(remaining), date(list.asOf))}</p>
+      </div>
+      <AmountField amount={amount} offers={suggested < remaining ? offers : offers.slice(1)} />
+      {centavos > remaining && <p className="notice">{t.amount.over}</p>}
+      {!holder && <p className="notice">{t.pix.none}</p>}
+      {holder && parsed.ok && <PixCode holder={holder} amount={parsed.value} />}
+      <TellOwner shareId={list.shareId} gift={gift} guest={guest} amount={centavos} />
+    </>
+  );
+}
+
+/** A sheet on a phone, a dialog on a desktop. The browser handles focus, Escape and Back. */
+export function GiftSheet({ onClose, ...choice }: Choice & { onClose: () => void }) {
+  const { t } = useTexts();
+  const { list, gift, guest } = choice;
+  const dialog = useRef<HTMLDialogElement>(null);
+  useLayoutEffect(() => dialog.current?.showModal(), []);
+  const close = () => dialog.current?.close();
+  // A drag that starts in a field and ends outside also counts as a click on the backdrop.
+  const pressedBackdrop = useRef(false);
+
+  return (
+    <dialog
+      ref={dialog}
+      aria-label={gift.name}
+      onClose={onClose}
+      onPointerDown={(event) => (pressedBackdrop.current = event.target === dialog.current)}
+      onClick={(event) => pressedBackdrop.current && event.detail === 1 && close()}
+    >
+      <div className="sheet">
+        <div className="headline">
+          <h2>{gift.name}</h2>
+          <button className="chip round" aria-label={t.close} onClick={close}>
+            <Icon name="close" />
+          </button>
+        </div>
+        {gift.group ? (
+          <ChipIn {...choice} group={gift.group} />
+        ) : (
+          <TellOwner shareId={list.shareId} gift={gift} guest={guest} />
+        )}
+      </div>
+    </dialog>
+  );
+}

@@ -1,0 +1,172 @@
+* {
+  box-sizing: border-box;
+  margin: 0;
+  min-width: 0;
+}
+
+html {
+  -webkit-text-size-adjust: 100%;
+  -webkit-tap-highlight-color: transparent;
+}
+
+body {
+  background: var(--page);
+  color: var(--ink);
+  font:
+    1rem/1.5 'DM Sans',
+    system-ui,
+    sans-serif;
+  overflow-wrap: break-word;
+}
+
+h1,
+h2,
+h3 {
+  font:
+    700 1.125rem/1.333 Fraunces,
+    Georgia,
+    serif;
+}
+h2 {
+  font-size: 1.25rem;
+}
+
+:focus-visible {
+  outline: 2px solid var(--ink);
+  outline-offset: 2px;
+}
+[tabindex='-1'] {
+  outline: 0;
+}
+
+.page {
+  max-width: 76rem;
+  margin: auto;
+  padding: 0 var(--gutter);
+}
+
+.stack,
+.columns,
+.message {
+  display: grid;
+  gap: var(--cardGap);
+  align-content: start;
+}
+.columns {
+  gap: var(--section);
+  padding-top: var(--fieldGap);
+}
+
+.card {
+  padding: var(--fieldGap);
+  border-radius: var(--cardRadius);
+  background: var(--card);
+}
+
+.hint {
+  color: var(--inkHint);
+  font-size: 0.875rem;
+  line-height: 1.43;
+}
+
+/* Text that the owner typed, with its line breaks. */
+.typed {
+  white-space: pre-line;
+}
+
+.icon {
+  flex: none;
+  width: 1.25em;
+  height: 1.25em;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 1.8;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
+.notice,
+.error,
+.success {
+  display: flex;
+  gap: var(--tight);
+  font-size: 0.875rem;
+}
+.notice {
+  padding: var(--cardGap);
+  border-radius: var(--fieldRadius);
+  background: var(--tile);
+  color: var(--amber);
+}
+.error {
+  color: var(--error);
+}
+.success {
+  color: var(--success);
+}
+
+/* An empty live region must stay in the page, or its first words are not announced. */
+.error:empty,
+.success:empty {
+  position: absolute;
+}
+
+.headline {
+  display: flex;
+  align-items: baseline;
+  justify-content: space-between;
+  gap: var(--cardGap);
+}
+
+.empty,
+.message {
+  padding: 2rem var(--gutter);
+  border: 1.5px dashed var(--outline);
+  border-radius: var(--emptyRadius);
+  text-align: center;
+}
+
+.message {
+  width: min(28rem, 100% - 2 * var(--gutter));
+  margin: 10vh auto 0;
+  gap: var(--fieldGap);
+}
+.message h1 {
+  font-size: 1.5rem;
+}
+
+.emblem {
+  display: flex;
+  margin: auto;
+  padding: var(--gutter);
+  border-radius: 50%;
+  background: var(--brandTint);
+  color: var(--brand);
+  font-size: 1.6rem;
+}
+
+.quote {
+  padding: var(--fieldGap);
+  border-radius: var(--cardRadius);
+  background: var(--tile);
+  font-size: 1.125rem;
+}
+
+footer {
+  padding: 2rem var(--gutter);
+  text-align: center;
+}
+footer .plain {
+  padding: 0 var(--cardGap);
+}
+
+.print-only {
+  display: none;
+}
+
+@media (min-width: 56rem) {
+  .columns {
+    grid-template-columns: 1fr 21rem;
+    padding-top: var(--section);
+  }
+}

@@ -1,0 +1,78 @@
+.pix,
+.pix > div,
+.pix-code {
+  display: grid;
+  gap: var(--cardGap);
+}
+.pix {
+  scroll-margin-top: var(--fieldGap);
+}
+.pix h2 {
+  display: flex;
+  align-items: center;
+  gap: var(--tight);
+}
+.pix.card > h2 .icon {
+  color: var(--brand);
+}
+
+.holder {
+  display: grid;
+}
+.holder b {
+  font-size: 1.125rem;
+}
+
+figure {
+  text-align: center;
+}
+.qr {
+  width: 14rem;
+  max-width: 100%;
+  aspect-ratio: 1;
+  margin: 0 auto var(--hair);
+}
+.qr svg {
+  display: block;
+  border-radius: var(--fieldRadius);
+  shape-rendering: crispEdges;
+  forced-color-adjust: none;
+}
+.qr rect {
+  fill: var(--qrPaper);
+}
+.qr path {
+  fill: var(--qrInk);
+}
+
+/* Premium: wrapping paper with a lattice of diamonds. */
+.backdrop {
+  --lattice: transparent 0 21px, #ffffff1f 21px 23px;
+  padding: var(--gutter) var(--cardGap) var(--cardGap);
+  border-radius: var(--heroRadius);
+  background:
+    repeating-linear-gradient(45deg, var(--lattice)),
+    repeating-linear-gradient(-45deg, var(--lattice)),
+    linear-gradient(160deg, var(--brand), var(--amber)) var(--brand);
+  color: var(--onBrand);
+}
+.backdrop > h2,
+.backdrop > p {
+  padding: 0 var(--tight);
+}
+.backdrop > p {
+  margin-top: calc(-1 * var(--tight));
+}
+.backdrop .card {
+  color: var(--ink);
+}
+
+/* A reader at a desk has a phone to scan with, so there the QR code comes first. */
+@media (min-width: 56rem) {
+  figure {
+    order: -1;
+  }
+  figcaption {
+    display: none;
+  }
+}

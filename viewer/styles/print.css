@@ -1,0 +1,80 @@
+@media print {
+  html {
+    font-size: 75%;
+  }
+  body {
+    background: none;
+  }
+
+  .screen-only,
+  .button,
+  .plain .icon,
+  .presents,
+  figcaption,
+  dialog {
+    display: none !important;
+  }
+  .print-only {
+    display: block;
+  }
+
+  .hero,
+  .backdrop,
+  .badge {
+    background: none;
+    color: var(--ink);
+  }
+  .hero {
+    border-bottom: 2px solid var(--brand);
+    border-radius: 0;
+  }
+  .hero .page {
+    padding-block: 0 1rem;
+  }
+  .page {
+    padding-inline: 0;
+  }
+
+  /* Browsers break blocks across pages better than they do grids. */
+  .columns,
+  .columns > .stack {
+    display: block;
+  }
+  .toolbar,
+  .pix {
+    margin-block: 1rem;
+  }
+  .gifts {
+    grid-template-columns: 1fr 1fr;
+    gap: 6px;
+  }
+  .gift,
+  .pix {
+    gap: 3px;
+    padding: 8px 12px;
+    border: 1px solid var(--divider);
+    break-inside: avoid;
+  }
+  .badge {
+    padding: 0;
+  }
+  .plain {
+    min-height: 0;
+    text-decoration: none;
+  }
+  .progress {
+    print-color-adjust: exact;
+  }
+
+  .pix-code {
+    grid-template-columns: 1fr auto;
+    align-content: start;
+  }
+  figure {
+    grid-area: 1 / 2 / 3;
+  }
+  .selectable {
+    padding: 0;
+    background: none;
+  }
+}
