@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'preact/hooks';
 import { useTexts } from '../texts';
 import { Icon } from './Icon';
 
-const CONFIRMATION_MS = 4000;
+const CONFIRMATION_MS = 10_000;
 
 type Props = {
   text: string;
@@ -24,15 +24,17 @@ export function Copyable({ text, label, next, prominent, hideText }: Props) {
   const refused = attempt?.text === text && !attempt.copied;
 
   useEffect(() => {
-    if (copied) {
-      const timer = setTimeout(() => setAttempt(undefined), CONFIRMATION_MS);
-      return () => clearTimeout(timer);
-    }
     if (!refused || !box.current) return;
     getSelection()?.selectAllChildren(box.current);
     // The browsers inside chat apps often refuse the Clipboard API, yet allow this older way.
     if (document.execCommand('copy')) setAttempt({ text, copied: true });
-  }, [attempt, copied, refused, text]);
+  }, [attempt, refused, text]);
+
+  // The clipboard may hold something else by then: another code on this very page, for one.
+  useEffect(() => {
+    const timer = copied ? setTimeout(() => setAttempt(undefined), CONFIRMATION_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [attempt, copied]);
 
   async function copy() {
     try {

@@ -36,19 +36,19 @@ export function GiftCard({ gift, onChoose }: Props) {
       </p>
       {gift.notes && <p className="typed notes">{gift.notes}</p>}
       {group && <Progress group={group} />}
+      {barcode && (
+        <a
+          className="plain barcode"
+          href={barcodeSearchUrl(barcode)}
+          aria-label={`${t.gift.searchBarcode} ${barcode}`}
+          {...LEAVES_NO_TRACE}
+        >
+          <Icon name="barcode" />
+          {barcode}
+          <Icon name="search" />
+        </a>
+      )}
       <div className="actions">
-        {barcode && (
-          <a
-            className="plain barcode"
-            href={barcodeSearchUrl(barcode)}
-            aria-label={`${t.gift.searchBarcode} ${barcode}`}
-            {...LEAVES_NO_TRACE}
-          >
-            <Icon name="barcode" />
-            {barcode}
-            <Icon name="search" />
-          </a>
-        )}
         {host && (
           <a
             className="plain"
@@ -56,7 +56,7 @@ export function GiftCard({ gift, onChoose }: Props) {
             aria-label={`${t.gift.store} ${host}: ${name}`}
             {...LEAVES_NO_TRACE}
           >
-            {host}
+            <span>{host}</span>
             <Icon name="out" />
           </a>
         )}

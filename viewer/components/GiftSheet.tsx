@@ -29,7 +29,9 @@ function ChipIn({ list, gift, holder, guest, group }: Choice & { group: Group })
       <AmountField amount={amount} offers={suggested < remaining ? offers : offers.slice(1)} />
       {centavos > remaining && <p className="notice">{t.amount.over}</p>}
       {!holder && <p className="notice">{t.pix.none}</p>}
-      {holder && parsed.ok && <PixCode holder={holder} amount={parsed.value} />}
+      {holder && parsed.ok && (
+        <PixCode holder={holder} amount={parsed.value} afterPaying={t.tell.reminder} />
+      )}
       <TellOwner shareId={list.shareId} gift={gift} guest={guest} amount={centavos} />
     </>
   );
@@ -42,16 +44,16 @@ export function GiftSheet({ onClose, ...choice }: Choice & { onClose: () => void
   const dialog = useRef<HTMLDialogElement>(null);
   useLayoutEffect(() => dialog.current?.showModal(), []);
   const close = () => dialog.current?.close();
-  // A drag that starts in a field and ends outside also counts as a click on the backdrop.
-  const pressedBackdrop = useRef(false);
+  // Neither a drag out of a field nor the second half of a double tap may close the sheet.
+  const pressedBackdropRef = useRef(false);
 
   return (
     <dialog
       ref={dialog}
       aria-label={gift.name}
       onClose={onClose}
-      onPointerDown={(event) => (pressedBackdrop.current = event.target === dialog.current)}
-      onClick={(event) => pressedBackdrop.current && event.detail === 1 && close()}
+      onPointerDown={(event) => (pressedBackdropRef.current = event.target === dialog.current)}
+      onClick={(event) => pressedBackdropRef.current && event.detail === 1 && close()}
     >
       <div className="sheet">
         <div className="headline">

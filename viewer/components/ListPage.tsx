@@ -48,6 +48,9 @@ export function ListPage({ list }: { list: SharedList }) {
             <h2>{t.app.keep}</h2>
             <OpenInApp />
           </section>
+          <button className="plain screen-only" onClick={() => print()}>
+            {t.print}
+          </button>
         </div>
       </main>
       {chosen && (

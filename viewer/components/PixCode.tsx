@@ -6,8 +6,10 @@ import { QrCode } from './QrCode';
 
 export type Holder = NonNullable<SharedList['pix']>;
 
+type Props = { holder: Holder; amount: number | null; afterPaying?: string };
+
 /** Whom the money goes to, then copying, then the QR code: nobody can scan their own screen. */
-export function PixCode({ holder, amount }: { holder: Holder; amount: number | null }) {
+export function PixCode({ holder, amount, afterPaying }: Props) {
   const { t } = useTexts();
   const code = buildPixCode({ ...holder, amount });
   if (!code.ok) return null;
@@ -24,7 +26,7 @@ export function PixCode({ holder, amount }: { holder: Holder; amount: number | n
         prominent
         text={code.value}
         label={t.pix.copy}
-        next={amount ? t.pix.paste : `${t.pix.paste} ${t.pix.open}`}
+        next={[t.pix.paste, !amount && t.pix.open, afterPaying].filter(Boolean).join(' ')}
       />
       <figure>
         <QrCode text={code.value} label={t.pix.qr} />

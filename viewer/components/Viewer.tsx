@@ -2,7 +2,6 @@ import { useEffect, useLayoutEffect, useMemo, useState } from 'preact/hooks';
 import { readLink } from '../../domain/share';
 import { FONTS } from '../fonts';
 import { LanguageContext, readersLanguage, TEXTS } from '../texts';
-import { Footer } from './Footer';
 import { ListPage } from './ListPage';
 import { ProblemPage } from './ProblemPage';
 import { ReplyPage } from './ReplyPage';
@@ -56,11 +55,12 @@ export function Viewer() {
   return (
     <LanguageContext.Provider value={language}>
       <Page key={fragment} fragment={fragment} />
-      <Footer>
+      <footer className="screen-only">
+        <p className="hint">{TEXTS[language].privacy}</p>
         <button className="plain" lang={other} onClick={() => setLanguage(other)}>
           {TEXTS[other].languageName}
         </button>
-      </Footer>
+      </footer>
     </LanguageContext.Provider>
   );
 }

@@ -5,7 +5,8 @@
   gap: var(--cardGap) var(--tight);
 }
 .toolbar h2 {
-  flex: auto;
+  flex: 1 5rem;
+  font-size: min(1.25rem, 5.2vw);
 }
 
 .search {
@@ -38,6 +39,14 @@
     content-visibility: auto;
     contain-intrinsic-size: auto 9rem;
   }
+}
+
+.gift .headline {
+  flex-wrap: wrap;
+  row-gap: var(--hair);
+}
+.gift h3 {
+  flex: 1 8rem;
 }
 
 .price {
@@ -106,7 +115,6 @@
 
 .actions {
   display: flex;
-  flex-wrap: wrap;
   align-items: center;
   gap: 0 var(--cardGap);
   margin-top: auto;
@@ -114,10 +122,17 @@
 .actions:empty {
   display: none;
 }
+.actions .plain {
+  justify-content: start;
+  line-height: 1.25;
+}
 .actions .button {
+  flex: none;
   margin-left: auto;
 }
 .barcode {
+  align-self: start;
+  margin-block: calc(-1 * var(--tight));
   color: var(--inkHint);
   text-decoration: none;
 }

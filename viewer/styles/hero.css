@@ -58,7 +58,7 @@
   position: absolute;
   right: 0;
   bottom: -2px;
-  width: 42vw;
+  width: calc(100vw - 14rem);
   fill: currentColor;
   fill-opacity: 0.25;
   stroke: currentColor;

@@ -16,6 +16,10 @@
   color: var(--brand);
 }
 
+.pix-code .selectable {
+  word-break: break-all;
+}
+
 .holder {
   display: grid;
 }

@@ -66,7 +66,17 @@
     print-color-adjust: exact;
   }
 
+  .backdrop > h2,
+  .backdrop > p,
+  .backdrop .card {
+    margin: 0;
+    padding: 0;
+  }
+  .barcode {
+    margin: 0;
+  }
   .pix-code {
+    grid-template-rows: auto 1fr;
     grid-template-columns: 1fr auto;
     align-content: start;
   }

@@ -14,9 +14,10 @@ dialog {
 dialog::backdrop {
   background: #0009;
 }
-html:has(dialog[open]) {
-  overflow: hidden;
-  scrollbar-gutter: stable;
+@media (pointer: coarse) {
+  html:has(dialog[open]) {
+    overflow: hidden;
+  }
 }
 
 .sheet {

@@ -72,6 +72,7 @@ export const en = {
     title: 'Tell the owner',
     giveIntro: 'Send a message, so that the gift is marked as taken and nobody buys it twice.',
     pledgeIntro: 'Send a message, so that your share is written down.',
+    reminder: 'Then tell the owner, below.',
     name: 'Your name',
     nameNeeded: 'Type your name.',
     amountNeeded: 'Type the amount above.',

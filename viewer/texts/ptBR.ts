@@ -13,9 +13,9 @@ export const ptBR: Texts = {
     other: 'Lista de desejos',
   },
   listOf: (owner) => `Lista de ${owner}`,
-  daysToGo: (days) => (days === 1 ? 'dia para a data' : 'dias para a data'),
+  daysToGo: (days) => (days === 1 ? 'dia até' : 'dias até'),
   today: 'É hoje!',
-  asOf: (date) => `Atualizada em ${date}. Mudanças depois disso, só em um novo link.`,
+  asOf: (date) => `Atualizada em ${date}. Novidades chegam em um novo link.`,
   omitted: {
     intro: 'Este link foi reduzido para caber. Peça a lista completa para ver:',
     notes: 'observações',
@@ -43,7 +43,7 @@ export const ptBR: Texts = {
     chipIn: 'Contribuir',
     progress: 'Pago até agora',
     paidOf: (paid, goal) => `${paid} de ${goal}`,
-    missing: (amount, date) => `Faltavam ${amount} em ${date}.`,
+    missing: (amount, date) => `Em ${date}, ainda faltavam ${amount}.`,
   },
   amount: {
     label: 'Valor',
@@ -74,6 +74,7 @@ export const ptBR: Texts = {
     title: 'Avisar quem fez a lista',
     giveIntro: 'Mande uma mensagem para o presente ser marcado e ninguém comprar repetido.',
     pledgeIntro: 'Mande uma mensagem para a sua parte ser anotada.',
+    reminder: 'Depois, avise quem fez a lista, logo abaixo.',
     name: 'Seu nome',
     nameNeeded: 'Digite seu nome.',
     amountNeeded: 'Digite o valor acima.',
