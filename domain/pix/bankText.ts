@@ -23,18 +23,33 @@ const SPELLINGS: Record<string, string> = {
   ı: 'i',
 };
 
-const UNSAFE = /[^A-Za-z0-9 .,'/-]/g;
+const PLAIN_WORDS = /^[A-Za-z]+(?: [A-Za-z]+)*$/;
 
-const toAscii = (character: string) =>
+const spellOut = (character: string) =>
   SPELLINGS[character] ??
   stripInvisible(character)
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(UNSAFE, ' ');
+    .replace(/[^A-Za-z0-9 .,'/-]/g, ' ');
+
+/** Spellings by character code, filled as they are met: normalising is the slow part of a code. */
+const latinSpellings = new Array<string | undefined>(256);
+
+function toAscii(text: string): string {
+  if (PLAIN_WORDS.test(text)) return text;
+  let ascii = '';
+  for (let index = 0; index < text.length; index++) {
+    const code = text.charCodeAt(index);
+    ascii +=
+      code < 256
+        ? (latinSpellings[code] ??= spellOut(text.charAt(index)))
+        : spellOut(text.charAt(index));
+  }
+  return ascii.replace(/ {2,}/g, ' ').trim();
+}
 
 function toBankText(text: string, maxLength: number): string {
-  const ascii = text.replace(UNSAFE, toAscii).replace(/ {2,}/g, ' ').trim();
-  const cut = ascii.slice(0, maxLength).trimEnd();
+  const cut = toAscii(text).slice(0, maxLength).trimEnd();
   return /[A-Za-z0-9]/.test(cut) ? cut : '';
 }
 

@@ -15,6 +15,13 @@ type Payment = {
 
 type Refusal = 'badKey' | 'nameRequired' | 'cityRequired' | 'badAmount';
 
+const FORMAT = field('00', '01');
+const SCHEME = field('00', PIX_GUI);
+const NO_CATEGORY_IN_REAIS = field('52', '0000') + field('53', '986');
+const COUNTRY = field('58', 'BR');
+const NO_TRANSACTION_ID = field('62', field('05', '***'));
+const CHECKSUM_HEADER = '6304';
+
 const inReais = (centavos: number) =>
   `${Math.floor(centavos / 100)}.${String(centavos % 100).padStart(2, '0')}`;
 
@@ -29,15 +36,14 @@ export function buildPixCode(payment: Payment): Result<string, Refusal> {
   if (!Number.isInteger(amount) || amount < 0 || amount > MAX_CENTAVOS) return fail('badAmount');
 
   const unsealed =
-    field('00', '01') +
-    field('26', field('00', PIX_GUI) + field('01', payment.key)) +
-    field('52', '0000') +
-    field('53', '986') +
+    FORMAT +
+    field('26', SCHEME + field('01', payment.key)) +
+    NO_CATEGORY_IN_REAIS +
     (amount > 0 ? field('54', inReais(amount)) : '') +
-    field('58', 'BR') +
+    COUNTRY +
     field('59', name) +
     field('60', city) +
-    field('62', field('05', '***')) +
-    '6304';
+    NO_TRANSACTION_ID +
+    CHECKSUM_HEADER;
   return ok(unsealed + checksum(unsealed));
 }
