@@ -28,7 +28,7 @@ export const deviceSchema = z.object({
   giftDraft: z.optional(
     z.object({
       listId: field.id,
-      giftId: z.optional(field.id),
+      giftId: field.id,
       values: z.record(z.string(), z.string()),
     }),
   ),

@@ -21,3 +21,15 @@ export const wishListSchema = z.object({
   updatedAt: field.instant,
 });
 export type WishList = z.infer<typeof wishListSchema>;
+
+export type PixAccount = { key: string; name: string; city: string };
+
+export const pixOf = ({
+  pixKey: key,
+  pixName: name,
+  pixCity: city,
+}: Pick<WishList, 'pixKey' | 'pixName' | 'pixCity'>): PixAccount | undefined =>
+  key && name && city ? { key, name, city } : undefined;
+
+export const hasChangedSinceShared = ({ version, sharedVersion }: WishList) =>
+  sharedVersion !== undefined && sharedVersion < version;

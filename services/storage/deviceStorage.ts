@@ -21,5 +21,6 @@ export const deviceStorage: DeviceStorage = {
     },
     remove: async () => void (spareFile().exists && spareFile().delete()),
   },
+  takeOver: () => undefined,
   onTakenOver: () => undefined,
 };

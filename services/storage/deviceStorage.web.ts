@@ -7,7 +7,6 @@ const spare = createStore('gift-spare', 'rows');
 
 // Two tabs would write over each other, so the newest one tells the others to stop.
 const tabs = new BroadcastChannel('gift-tabs');
-tabs.postMessage('opened');
 
 export const deviceStorage: DeviceStorage = {
   rows: {
@@ -21,5 +20,6 @@ export const deviceStorage: DeviceStorage = {
     write: (text) => set('copy', text, spare),
     remove: () => del('copy', spare),
   },
+  takeOver: () => tabs.postMessage('opened'),
   onTakenOver: (listener) => tabs.addEventListener('message', listener),
 };

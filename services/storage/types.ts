@@ -16,6 +16,7 @@ export interface SpareCopy {
 export interface DeviceStorage {
   rows: RowStore;
   spare: SpareCopy;
-  /** Calls back when another window of the app starts writing. Only browsers have several. */
+  /** Tells the app's other windows to stop writing. Only browsers have several. */
+  takeOver(): void;
   onTakenOver(listener: () => void): void;
 }

@@ -3,7 +3,13 @@ import { applyChange, inverseOf, withCascade } from '@/domain/records/change';
 import { withVersions } from '@/domain/records/listVersions';
 import { dangles } from '@/domain/records/references';
 import { writesOf } from '@/domain/records/tables';
-import { recordSchemas, type Change, type Records } from '@/types/records';
+import {
+  recordSchemas,
+  type Change,
+  type Collection,
+  type RecordOf,
+  type Records,
+} from '@/types/records';
 import type { Command } from '..';
 import { recordsWritten } from '../slices/records';
 
@@ -41,3 +47,20 @@ const write =
 
 /** The one way to change records: all of the change lands, or none of it. */
 export const commit = (change: Change) => write(change);
+
+/** Changes some fields of a stored record. */
+export const patch =
+  <C extends Collection>(
+    collection: C,
+    id: string,
+    fields: Partial<RecordOf<C>>,
+  ): Command<Outcome> =>
+  (dispatch, getState) => {
+    const stored = getState().records[collection][id];
+    return stored
+      ? dispatch(commit({ [collection]: { [id]: { ...stored, ...fields } } }))
+      : MISSING;
+  };
+
+export const remove = (collection: Collection, id: string) =>
+  commit({ [collection]: { [id]: null } });

@@ -1,0 +1,54 @@
+import type { ParamListBase } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import type { ScreenProps } from '@/hooks/useStack';
+import { dateScreens } from './dates/screens';
+import { listScreens } from './lists/screens';
+import { moreScreens } from './more/screens';
+import { paymentScreens } from './payments/screens';
+import { plannerScreens } from './planner/screens';
+import { premiumScreens } from './premium/screens';
+import { santaScreens } from './santa/screens';
+import { scannerScreens } from './scanner/screens';
+import { sharingScreens } from './sharing/screens';
+import { HomeTabs } from './tabs/HomeTabs';
+
+const screens = {
+  Home: HomeTabs,
+  ...listScreens,
+  ...sharingScreens,
+  ...paymentScreens,
+  ...scannerScreens,
+  ...santaScreens,
+  ...plannerScreens,
+  ...dateScreens,
+  ...moreScreens,
+  ...premiumScreens,
+};
+
+type ParamsOf<Screen> = Screen extends (...args: infer Args) => unknown
+  ? Args extends [ScreenProps<infer Params>]
+    ? Params
+    : undefined
+  : never;
+type Routes = { [Name in keyof typeof screens]: ParamsOf<(typeof screens)[Name]> };
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation looks here
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merged into the library's
+    interface RootParamList extends Routes {}
+  }
+}
+
+const Stack = createNativeStackNavigator<ParamListBase>();
+
+export function RootNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {Object.entries(screens).map(([name, screen]) => (
+        <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+import { GiftEditor } from './GiftEditor';
+import { ListDetail } from './ListDetail';
+import { ListEditor } from './ListEditor';
+
+export const listScreens = { ListEditor, ListDetail, GiftEditor };

@@ -1,0 +1,5 @@
+import type { ScreenProps } from '@/hooks/useStack';
+
+const Scanner: (props: ScreenProps<{ listId?: string }>) => null = () => null;
+
+export const scannerScreens = { Scanner };

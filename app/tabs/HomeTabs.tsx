@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { TabBar, type TabName } from '@/components/shell/TabBar';
+import { useReopenedGiftDraft } from '@/hooks/useGiftDraft';
+import { ListsTab } from './ListsTab';
+import { MoreTab } from './MoreTab';
+import { PlannerTab } from './PlannerTab';
+import { SantaTab } from './SantaTab';
+import { SavedTab } from './SavedTab';
+
+const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
+
+export function HomeTabs() {
+  useReopenedGiftDraft();
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="Lists" component={ListsTab} />
+      <Tabs.Screen name="Saved" component={SavedTab} />
+      <Tabs.Screen name="Santa" component={SantaTab} />
+      <Tabs.Screen name="Planner" component={PlannerTab} />
+      <Tabs.Screen name="More" component={MoreTab} />
+    </Tabs.Navigator>
+  );
+}

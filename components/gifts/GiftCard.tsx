@@ -1,0 +1,29 @@
+import { memo } from 'react';
+import { useGroupTally } from '@/hooks/useGroupTally';
+import { useReadOnly } from '@/hooks/useReadOnly';
+import type { Gift } from '@/types/gift';
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Flex';
+import { Txt } from '../ui/Txt';
+import { GiftFacts } from './GiftFacts';
+import { GiftPhoto } from './GiftPhoto';
+
+type Props = { gift: Gift; onOpen(giftId: string): void };
+
+export const GiftCard = memo(function GiftCard({ gift, onOpen }: Props) {
+  const group = useGroupTally(gift);
+  const isReadOnly = useReadOnly('gifts', gift.id) !== undefined;
+  return (
+    <Card tight onPress={() => onOpen(gift.id)}>
+      <Row gap="cardGap">
+        <GiftPhoto name={gift.photoPath} />
+        <Column fill>
+          <Txt kind="strong" numberOfLines={3}>
+            {gift.name}
+          </Txt>
+          <GiftFacts gift={gift} group={group} isReadOnly={isReadOnly} />
+        </Column>
+      </Row>
+    </Card>
+  );
+});

@@ -1,0 +1,47 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { Toaster } from 'sonner-native';
+import { DialogsContext, type Dialogs, type Question } from '@/hooks/useDialogs';
+import { ConfirmSheet } from '../sheets/ConfirmSheet';
+import { showToast } from './Toast';
+
+/** Below the header, so that a toast never covers Back or Save. */
+const TOAST_OFFSET = 64;
+
+export function DialogHost({ children }: { children: ReactNode }) {
+  const [question, setQuestion] = useState<Question>();
+  const settle = useRef<(isConfirmed: boolean) => void>(undefined);
+  const dialogs = useMemo<Dialogs>(
+    () => ({
+      notify: showToast,
+      confirm: (asked) =>
+        new Promise((resolve) => {
+          settle.current?.(false);
+          settle.current = resolve;
+          setQuestion(asked);
+        }),
+    }),
+    [],
+  );
+
+  function answer(isConfirmed: boolean) {
+    settle.current?.(isConfirmed);
+    setQuestion(undefined);
+  }
+
+  return (
+    <DialogsContext value={dialogs}>
+      <BottomSheetModalProvider>
+        {children}
+        {question && <ConfirmSheet question={question} onAnswer={answer} />}
+      </BottomSheetModalProvider>
+      {/* Not in iOS's window overlay, which would show above the lock. */}
+      <Toaster
+        position="top-center"
+        offset={TOAST_OFFSET}
+        visibleToasts={2}
+        fullWindowOverlay={false}
+      />
+    </DialogsContext>
+  );
+}

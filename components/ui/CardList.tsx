@@ -1,0 +1,43 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/theme/metrics';
+import { Column } from './Flex';
+import { useContentPadding } from './insets';
+
+type Props<T> = {
+  items: readonly T[];
+  keyOf(item: T): string;
+  /** Cards are recycled, so they keep no state of their own. */
+  render(item: T): ReactElement;
+  header?: ReactNode;
+  empty?: ReactElement;
+};
+
+// Holding the scroll position would hide a card that is added at the top.
+const FOLLOW_CONTENT = { disabled: true };
+
+/** A list of cards that draws only those in view. */
+export function CardList<T>({ items, keyOf, render, header, empty }: Props<T>) {
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <View style={styles.spaced}>{render(item)}</View>}
+      ListHeaderComponent={
+        header ? (
+          <Column gap="cardGap" style={styles.spaced}>
+            {header}
+          </Column>
+        ) : undefined
+      }
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={FOLLOW_CONTENT}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={useContentPadding()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ spaced: { paddingBottom: space.cardGap } });

@@ -1,0 +1,123 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from '@/hooks/usePalette';
+import { useTexts } from '@/hooks/useTexts';
+import { radius, space } from '@/theme/metrics';
+import { Column, Row } from './Flex';
+import { RoundButton } from './RoundButton';
+import { Txt } from './Txt';
+
+type Props = { title: string; onClose(): void; children: ReactNode };
+
+// The library's own parts announce themselves in English, and as sliders.
+const Backdrop = (props: BottomSheetBackdropProps) => (
+  <BottomSheetBackdrop
+    {...props}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    opacity={0.6}
+    accessible={false}
+    accessibilityRole={null}
+    accessibilityLabel={null}
+    accessibilityHint={null}
+  />
+);
+const Background = ({ style }: BottomSheetBackgroundProps) => (
+  <View style={[style, useStyles().background]} />
+);
+const Handle = () => <View style={useStyles().handle} />;
+
+/** A bottom sheet that is open for as long as it is rendered. */
+export function Sheet({ title, onClose, children }: Props) {
+  const styles = useStyles();
+  const { t } = useTexts();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const modal = useRef<BottomSheetModal>(null);
+  const isRendered = useRef(false);
+  const close = useEffectEvent(onClose);
+
+  useEffect(() => {
+    isRendered.current = true;
+    Keyboard.dismiss();
+    modal.current?.present();
+    return () => {
+      isRendered.current = false;
+    };
+  }, []);
+
+  // The sheet floats above the navigator, so it must not outstay its screen.
+  useEffect(() => navigation.addListener('blur', () => close()), [navigation]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => back.remove();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      stackBehavior="push"
+      topInset={insets.top + space.section}
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onDismiss={() => isRendered.current && onClose()}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <Column
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          gap="cardGap"
+          style={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}
+        >
+          <Row style={styles.head}>
+            <Txt kind="title" role="heading" fill>
+              {title}
+            </Txt>
+            <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Row>
+          {children}
+        </Column>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  background: {
+    borderTopLeftRadius: radius.hero,
+    borderTopRightRadius: radius.hero,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: space.tight,
+    marginBottom: space.hair,
+    borderRadius: 2,
+    backgroundColor: colors.divider,
+  },
+  content: { paddingHorizontal: space.gutter },
+  head: { marginRight: -space.tight },
+}));

@@ -1,0 +1,84 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { Vault } from '../../store/persistence/vault';
+import { fakeStorage } from '../../testing/fakeStorage';
+import { stateOf } from '../../testing/records';
+
+/** Writes rows straight into one of the web build's databases. The page must be on the site. */
+export const putRows = (page: Page, database: string, rows: [string, string][]) =>
+  page.evaluate(
+    ([name, entries]) =>
+      new Promise((resolve, reject) => {
+        const opening = indexedDB.open(name);
+        opening.onupgradeneeded = () => opening.result.createObjectStore('rows');
+        opening.onerror = reject;
+        opening.onsuccess = () => {
+          const writing = opening.result.transaction('rows', 'readwrite');
+          for (const [key, value] of entries) writing.objectStore('rows').put(value, key);
+          writing.oncomplete = () => resolve(opening.result.close());
+        };
+      }),
+    [database, rows] as const,
+  );
+
+/** Stores records (see `stateOf`) and `photos` (base64 by name), as an earlier run would have. */
+export async function seed(page: Page, { photos = {}, ...contents }) {
+  const device = fakeStorage();
+  await new Vault(device).replace(stateOf(contents));
+  await page.goto('metadata.json');
+  await putRows(page, 'gift-records', [...device.data]);
+  await putRows(page, 'gift-photos', Object.entries(photos));
+}
+
+/** Opens the app, fresh or on stored records. */
+export async function openApp(page: Page, contents?: object) {
+  if (contents) await seed(page, contents);
+  await page.goto('./');
+  await expect(page.getByRole('tablist')).toBeVisible();
+}
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+/** Visible text only: the screens below the top one stay in the page. */
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true });
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+export const clipboard = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
+
+/** Waits until nothing on the page has moved for a few frames. */
+export const settle = (page: Page) =>
+  page.evaluate(async () => {
+    for (let before = '', still = 0; still < 8;) {
+      await new Promise(requestAnimationFrame);
+      const now = document.body.innerHTML + document.getAnimations().length;
+      still = now === before ? still + 1 : 0;
+      before = now;
+    }
+  });
+
+/** No axe violation, no control under 44 points, and nothing past the screen's sides. */
+export async function expectAccessible(page: Page) {
+  await settle(page);
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(
+    violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`)),
+  ).toEqual([]);
+  const misfits = await page.evaluate(() => {
+    const controls =
+      'button, input, textarea, [role=button], [role=tab], [role=radio], [role=switch], [role=checkbox]';
+    return [...document.querySelectorAll(`${controls}, [dir=auto]`)]
+      .filter((element) => {
+        const { width, height, left, right } = element.getBoundingClientRect();
+        if (width === 0 || element.closest('[aria-hidden=true], [role=radiogroup] *')) return false;
+        const isSmall = element.matches(controls) && Math.min(width, height) < 43.5;
+        return isSmall || left < -0.5 || right > innerWidth + 0.5;
+      })
+      .map((element) => element.getAttribute('aria-label') ?? element.textContent);
+  });
+  expect(misfits).toEqual([]);
+}
+
+/** Two taps that both reach the control, before the screen can change. */
+export const doubleTap = (control: Locator) =>
+  control.evaluate((element: HTMLElement) => [element.click(), element.click()]);

@@ -1,0 +1,42 @@
+import * as Clipboard from 'expo-clipboard';
+import * as Linking from 'expo-linking';
+import { shareMessage } from '@/services/shareMessage';
+import { saveNow } from '@/store/commands/wholeState';
+import { useAppDispatch } from '@/store/hooks';
+import { useDialogs } from './useDialogs';
+import { useTexts } from './useTexts';
+
+/** Hands things to other apps. Each resolves to whether it worked, and says so if it did not. */
+export function useHandOff() {
+  const dispatch = useAppDispatch();
+  const { notify } = useDialogs();
+  const { t } = useTexts();
+
+  async function attempt(work: () => Promise<unknown>, failure: string = t('common.shareFailed')) {
+    try {
+      await dispatch(saveNow());
+      await work();
+      return true;
+    } catch {
+      notify(failure, { isError: true });
+      return false;
+    }
+  }
+
+  async function copy(text: string, copied: string) {
+    const isCopied = await Clipboard.setStringAsync(text).catch(() => false);
+    notify(isCopied ? copied : t('common.copyFailed'), { isError: !isCopied });
+    return isCopied;
+  }
+
+  return {
+    attempt,
+    copy,
+    /** A browser without a share sheet gets the text copied. */
+    send: (text: string) => {
+      const share = shareMessage;
+      return share ? attempt(() => share(text)) : copy(text, t('common.copiedForChat'));
+    },
+    openLink: (url: string) => attempt(() => Linking.openURL(url), t('common.openFailed')),
+  };
+}

@@ -1,0 +1,26 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { byPriorityThenName, compareText, oldestFirst } from '@/domain/order';
+import { where } from '@/domain/records/tables';
+import type { RootState } from '.';
+
+/** In no particular order. */
+export const giftsOf = (state: RootState, listId: string) =>
+  where(state.records.gifts, 'listId', listId);
+
+export const contributionsOf = (state: RootState, giftId: string) =>
+  where(state.records.contributions, 'giftId', giftId);
+
+export const sortedGiftsOf = createSelector([giftsOf], (gifts) =>
+  [...gifts].sort(byPriorityThenName),
+);
+
+/** Coming events first, soonest at the top; then the rest, newest first. */
+export const sortedLists = createSelector(
+  [(state: RootState) => state.records.lists, (_: RootState, today: string) => today],
+  (lists, today) => {
+    const due = (date = '') => (date >= today ? date : '~');
+    return Object.values(lists).sort(
+      (a, b) => compareText(due(a.eventDate), due(b.eventDate)) || oldestFirst(b, a),
+    );
+  },
+);
