@@ -16,7 +16,7 @@ const shippedAsEsm = [
 module.exports = {
   preset: 'jest-expo',
   testMatch: ['**/*.test.ts?(x)'],
-  setupFiles: ['<rootDir>/testing/hermes.ts'],
+  setupFiles: ['<rootDir>/testing/hermes.ts', '<rootDir>/testing/phone.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: [`/node_modules/(?!(${shippedAsEsm.join('|')}))`],
   testTimeout: 60_000,

@@ -1,0 +1,55 @@
+// Stand-ins for the native side. A test file's own `jest.mock` of the same module wins.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('expo-crypto', () => require('./nodeCrypto'));
+jest.mock('expo-file-system', () => require('./fakeFileSystem'));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('expo-localization', () => ({ useLocales: () => [{ languageCode: 'en' }] }));
+jest.mock('expo-linking', () => ({
+  getInitialURL: jest.fn(async () => null),
+  addEventListener: jest.fn(() => ({ remove() {} })),
+  openURL: jest.fn(async () => true),
+  openSettings: jest.fn(async () => undefined),
+}));
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
+jest.mock('expo-image', () => ({ Image: require('react-native').Image }));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+
+// Toasts as plain content that stays until dismissed.
+jest.mock('sonner-native', () => {
+  const { createElement, Fragment, useEffect, useState } = require('react');
+  let update;
+  let lastId = 0;
+  return {
+    toast: {
+      custom: (content, { id = ++lastId }) => (update((all) => ({ ...all, [id]: content })), id),
+      dismiss: (id) => update((all) => (id === undefined ? {} : { ...all, [id]: null })),
+    },
+    Toaster() {
+      const [toasts, setToasts] = useState({});
+      update = setToasts;
+      useEffect(() => () => void (update = () => undefined), []);
+      return createElement(Fragment, null, ...Object.values(toasts));
+    },
+  };
+});
