@@ -1,11 +1,9 @@
-/** Where ads come from. A vendor's version would replace `placeholderAds`. */
+type Banner = { kind: 'placeholder' };
+
+/** Where ads come from. A vendor's version would add its own kind of banner. */
 type Ads = {
   /** The banner for Home, or null when there is none to show. */
-  loadBanner(): Promise<Banner | null>;
+  banner(): Banner | null;
 };
 
-export type Banner = { kind: 'placeholder' };
-
-const placeholderAds: Ads = { loadBanner: async () => ({ kind: 'placeholder' }) };
-
-export const ads = placeholderAds;
+export const ads: Ads = { banner: () => ({ kind: 'placeholder' }) };

@@ -1,6 +1,3 @@
-import type { Limit } from '@/domain/limits';
-import type { ScreenProps } from '@/hooks/useStack';
-
-const Paywall: (props: ScreenProps<{ limit?: Limit }>) => null = () => null;
+import { Paywall } from './Paywall';
 
 export const premiumScreens = { Paywall };

@@ -1,0 +1,33 @@
+import { useEffect, useState } from 'react';
+import { useStoreCall, type StoreCall } from '@/hooks/useStoreCall';
+import { useTexts } from '@/hooks/useTexts';
+import { billing } from '@/services/billing';
+import type { Answer, Plan, PlanId } from '@/services/billing/types';
+import { buyPlan, type StoreReply } from '@/store/commands/premium';
+import { useAppDispatch } from '@/store/hooks';
+import { PillButton } from '../ui/PillButton';
+import { PlanPicker } from './PlanPicker';
+import { StoreStatus } from './StoreStatus';
+
+/** The store's plans and the button that buys one, as a call of `order`. */
+export function Offer({ order }: { order: StoreCall<StoreReply> }) {
+  const dispatch = useAppDispatch();
+  const { t } = useTexts();
+  const { call, start, retry } = useStoreCall<Answer<Plan[]>>();
+  const [chosen, choose] = useState<PlanId>();
+  useEffect(() => void start(billing.getPlans), [start]);
+
+  const plans = call.phase === 'done' && call.reply.ok ? call.reply.value : [];
+  const planId = chosen ?? plans[0]?.id;
+  if (!planId) return <StoreStatus call={call} retry={retry} />;
+  return (
+    <>
+      <PlanPicker plans={plans} chosen={planId} onChoose={choose} />
+      <PillButton
+        label={t(billing.sandbox ? 'premium.test.subscribe' : 'premium.subscribe')}
+        disabled={order.call.phase === 'waiting'}
+        onPress={() => void order.start(() => dispatch(buyPlan(planId)))}
+      />
+    </>
+  );
+}
