@@ -78,7 +78,9 @@ export function createAppLock(vault = secrets) {
       try {
         if (firstRun) await vault.remove(KEY).catch(console.warn);
         saved = firstRun ? undefined : parseSavedPin(await vault.read(KEY));
-        publish(saved ? 'locked' : 'off');
+        // Going on from the recovery screen loads again, and must not ask twice.
+        if (!saved) publish('off');
+        else publish(state.status === 'open' ? 'open' : 'locked');
       } catch {
         publish('unreadable');
       }

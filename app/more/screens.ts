@@ -1,1 +1,6 @@
-export const moreScreens = {};
+import { Backup } from './Backup';
+import { OwnerName } from './OwnerName';
+import { PinLock } from './PinLock';
+import { Privacy, Terms } from './textPages';
+
+export const moreScreens = { Backup, OwnerName, PinLock, Privacy, Terms };

@@ -1,1 +1,43 @@
-export const lock = {} as const;
+export const lock = {
+  title: 'PIN lock',
+  on: 'On',
+  off: 'Off',
+  about:
+    'Asks for your PIN when the app opens, and after a minute in the background. It also hides the app from screenshots and the app switcher.',
+  warning:
+    'If you forget the PIN, the only way back in is to erase everything and restore a backup. Export one first.',
+  turnOn: 'Set a PIN',
+  change: 'Change the PIN',
+  turnOff: 'Turn off the lock',
+  enter: 'Enter your PIN',
+  current: 'Enter your current PIN',
+  choose: 'Choose 4 to 6 digits',
+  repeat: 'Repeat the new PIN',
+  mismatch: 'The PINs were different. Choose again.',
+  saved: 'PIN saved',
+  removed: 'The lock is off',
+  notSaved: 'Could not save. The lock is as it was.',
+  ok: 'Confirm',
+  deleteDigit: 'Delete a digit',
+  typed_one: '1 digit entered',
+  typed_other: '{{count}} digits entered',
+  wrong_one: 'Wrong PIN. 1 try left.',
+  wrong_other: 'Wrong PIN. {{count}} tries left.',
+  blocked: 'Too many tries. Wait {{seconds}} s.',
+  forgot: {
+    action: 'I forgot my PIN',
+    title: 'A PIN cannot be recovered',
+    body: 'The only way back in is to erase everything in the app. Then you can restore a backup under More. Your Premium subscription stays.',
+    erase: 'Erase everything',
+  },
+  erase: {
+    title: 'Erase everything?',
+    body: 'All lists, photos and other records on this phone will be erased, along with the PIN. This cannot be undone.',
+    confirm: 'Yes, erase everything',
+  },
+  unreadable: {
+    title: 'The lock did not open',
+    body: 'The phone’s secure storage could not be read. Try again, or restart the phone.',
+    wayOut: 'It keeps failing',
+  },
+} as const;

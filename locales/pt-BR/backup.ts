@@ -1,4 +1,60 @@
 import type { backup as english } from '../en/backup';
 import type { Translated } from '../translated';
 
-export const backup: Translated<typeof english> = {};
+export const backup: Translated<typeof english> = {
+  title: 'Backup',
+  summary: 'Exportar ou restaurar, com fotos',
+  about:
+    'Seus dados ficam só neste celular. Guarde um backup em outro lugar, caso você perca ou troque o aparelho.',
+  count: {
+    lists_one: '1 lista',
+    lists_other: '{{count}} listas',
+    gifts_one: '1 presente',
+    gifts_other: '{{count}} presentes',
+    photos_one: '1 foto',
+    photos_other: '{{count}} fotos',
+    contributions_one: '1 contribuição',
+    contributions_other: '{{count}} contribuições',
+    savedLists_one: '1 lista salva',
+    savedLists_other: '{{count}} listas salvas',
+    santas_one: '1 amigo secreto',
+    santas_other: '{{count}} amigos secretos',
+    people_one: '1 pessoa no planejador',
+    people_other: '{{count}} pessoas no planejador',
+    specialDates_one: '1 data especial',
+    specialDates_other: '{{count}} datas especiais',
+    nothing: 'nenhum registro',
+  },
+  export: {
+    title: 'Exportar',
+    body: 'Um arquivo com tudo o que há aqui: {{contents}}. Quem tiver o arquivo consegue ler.',
+    action: 'Exportar backup',
+    busy: 'Gerando o arquivo…',
+    handedOver: 'Confira se o arquivo chegou aonde você mandou.',
+    tooLarge: 'O backup passaria do limite de {{max}} GB. Exclua algumas listas ou fotos.',
+    notWritten: 'Não deu para gerar o arquivo. Confira o espaço livre e tente de novo.',
+  },
+  restore: {
+    title: 'Restaurar',
+    body: 'Troca os dados daqui pelos de um backup. Você vê o que há no arquivo antes de decidir.',
+    action: 'Restaurar backup',
+    busy: 'Conferindo o arquivo…',
+    question: 'Substituir todos os dados?',
+    holds:
+      'O backup de {{date}} tem {{contents}}.\n\nTudo o que está neste celular será substituído. Não dá para desfazer.',
+    replace: 'Substituir tudo',
+    done: 'O backup foi restaurado.',
+    unchanged: 'Nada foi alterado.',
+  },
+  refused: {
+    empty: 'Este arquivo está vazio.',
+    foreign: 'Isto não é um backup deste app. Escolha o arquivo .json que ele exportou.',
+    newer: 'Este backup é de uma versão mais nova do app. Atualize o app primeiro.',
+    cut: 'Este arquivo está incompleto. Baixe ou envie de novo.',
+    damaged: 'Este arquivo está danificado: não é mais um JSON válido em UTF-8.',
+    damagedAt: 'Este arquivo está danificado, em {{place}}.',
+    tooLarge: 'Este arquivo é grande demais. Um backup tem até {{max}} GB.',
+    unreadable: 'Não deu para ler este arquivo. Salve-o no celular e tente de novo.',
+    noSpace: 'Não há espaço suficiente no celular.',
+  },
+};
