@@ -1,6 +1,9 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build, type BuildOptions, type Plugin } from 'esbuild';
+import { minify } from 'terser';
+import { ZodMiniType } from 'zod/mini';
+import * as fields from '../types/fields';
 import { pageOf } from './viewer/page';
 import { themeCss } from './viewer/themeCss';
 import { writeFonts } from './viewer/writeFonts';
@@ -8,18 +11,28 @@ import { writeFonts } from './viewer/writeFonts';
 // Usage: npx tsx scripts/buildViewer.ts. Expo serves public/ and copies it into dist/.
 const FOLDER = 'public/viewer';
 
-/** The oldest browsers with `<dialog>`. */
-const BROWSERS = ['chrome90', 'safari15.4', 'firefox98'];
+/** Safari and Firefox got `<dialog>` in these versions. */
+const BROWSERS = ['chrome91', 'safari15.4', 'firefox98'];
 
-/** Loading one of our modules does nothing, so one that is only passed through can be left out. */
-const pureModules: Plugin = {
-  name: 'pure-modules',
+/** The rules import limits from types/fields.ts, whose schemas would bring 8 KB of zod with them. */
+const fieldsWithoutSchemas: Plugin = {
+  name: 'fields-without-schemas',
   setup(bundler) {
-    bundler.onResolve({ filter: /^\./ }, async ({ path, kind, resolveDir, pluginData }) => {
-      if (pluginData || kind !== 'import-statement') return undefined;
-      const resolved = await bundler.resolve(path, { kind, resolveDir, pluginData: true });
-      return { ...resolved, sideEffects: false };
-    });
+    const contents = Object.entries(fields)
+      .filter(([, value]) => typeof value !== 'function' && !(value instanceof ZodMiniType))
+      .map(([name, value]) => `export const ${name} = ${JSON.stringify(value)};`)
+      .join('\n');
+    bundler.onLoad({ filter: /types[\\/]fields\.ts$/ }, () => ({ contents }));
+  },
+};
+
+const LINKS_GLOBAL = 'giftLinks';
+
+const linksFromFirstScript: Plugin = {
+  name: 'links-from-first-script',
+  setup(bundler) {
+    const contents = `module.exports = ${LINKS_GLOBAL};`;
+    bundler.onLoad({ filter: /viewer[\\/]links\.ts$/ }, () => ({ contents }));
   },
 };
 
@@ -35,11 +48,26 @@ async function bundle(options: BuildOptions): Promise<string> {
   return outputFiles.map((file) => file.text.trim()).join('');
 }
 
+/** A second pass saves another kilobyte, gzipped. */
+async function bundleScript(options: BuildOptions): Promise<string> {
+  const { code = '' } = await minify(await bundle(options), {
+    ecma: 2020,
+    compress: { passes: 2 },
+  });
+  return code;
+}
+
 async function buildViewer() {
-  const script = await bundle({
+  const links = await bundleScript({
+    entryPoints: ['viewer/links.ts'],
+    globalName: LINKS_GLOBAL,
+    // Only pako has properties in snake case.
+    mangleProps: /^[a-z]+_[a-z_]+$/,
+    plugins: [fieldsWithoutSchemas],
+  });
+  const screens = await bundleScript({
     entryPoints: ['viewer/main.tsx'],
-    tsconfig: 'viewer/tsconfig.json',
-    plugins: [pureModules],
+    plugins: [fieldsWithoutSchemas, linksFromFirstScript],
   });
   const style = await bundle({
     stdin: {
@@ -49,7 +77,7 @@ async function buildViewer() {
     },
   });
   await mkdir(FOLDER, { recursive: true });
-  await writeFile(join(FOLDER, 'index.html'), pageOf(script, style));
+  await writeFile(join(FOLDER, 'index.html'), pageOf([links, screens], style));
   await writeFonts(FOLDER);
 }
 

@@ -1,5 +1,6 @@
 import {
-  deflate,
+  zlibDeflate,
+  zlibDeflateInit,
   Z_BUF_ERROR,
   Z_FINISH,
   Z_STREAM_END,
@@ -15,6 +16,9 @@ const FORMAT = 1;
 
 const MAX_JSON_BYTES = 4_000_000;
 const DEFLATE_BEST_RATIO = 1032;
+const ZLIB_OVERHEAD = 16;
+/** As short as level 9 on lists, and faster. From 7 up, the fragment starts with `eN`. */
+const LEVEL = 7;
 
 export type EnvelopeRefusal = 'incomplete' | 'damaged' | 'newer' | 'tooLarge';
 
@@ -31,26 +35,37 @@ function fromBase64Url(text: string): Uint8Array {
   return Uint8Array.from(binary, (character) => character.charCodeAt(0));
 }
 
-function inflateCapped(bytes: Uint8Array): Result<Uint8Array, EnvelopeRefusal> {
-  const output = new Uint8Array(Math.min(bytes.length * DEFLATE_BEST_RATIO, MAX_JSON_BYTES));
-  const stream = Object.assign(new ZStream(), {
-    input: bytes,
-    avail_in: bytes.length,
-    output,
-    avail_out: output.length,
+/** pako's low-level calls take a fixed buffer, which caps the output, and weigh less in the viewer. */
+const streamOf = (input: Uint8Array, room: number) =>
+  Object.assign(new ZStream(), {
+    input,
+    avail_in: input.length,
+    output: new Uint8Array(room),
+    avail_out: room,
   });
+
+function deflate(json: string): Uint8Array {
+  const bytes = new TextEncoder().encode(json);
+  const stream = streamOf(bytes, 2 * bytes.length + ZLIB_OVERHEAD);
+  zlibDeflateInit(stream, LEVEL);
+  zlibDeflate(stream, Z_FINISH);
+  return stream.output.subarray(0, stream.next_out);
+}
+
+function inflateCapped(bytes: Uint8Array): Result<Uint8Array, EnvelopeRefusal> {
+  const stream = streamOf(bytes, Math.min(bytes.length * DEFLATE_BEST_RATIO, MAX_JSON_BYTES));
   zlibInflateInit(stream);
   const status = zlibInflate(stream, Z_FINISH);
-  if (status === Z_STREAM_END) return ok(output.subarray(0, stream.next_out));
+  if (status === Z_STREAM_END) return ok(stream.output.subarray(0, stream.next_out));
   if (status !== Z_BUF_ERROR) return fail('damaged');
   return fail(stream.avail_out === 0 ? 'tooLarge' : 'incomplete');
 }
 
-/** The fragment that carries `message`. Levels from 7 up all make it start with `eN`. */
+/** The fragment that carries `message`. */
 export function seal(message: readonly unknown[]): string {
   const body = JSON.stringify(message);
   for (let json = `[${FORMAT},${hash(body)},${body}]`; ; json += ' ') {
-    const fragment = toBase64Url(deflate(json, { level: 7 }));
+    const fragment = toBase64Url(deflate(json));
     // Chat apps take a final - or _ for punctuation, and leave it out of the link.
     if (!/[-_]/.test(fragment.slice(-1))) return fragment;
   }

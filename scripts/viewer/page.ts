@@ -6,11 +6,14 @@ const hashOf = (source: string) =>
 
 const ICON = `<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 9 9'><text y='7.5' font-size='7.5'>🎁</text></svg>`;
 
+/** An empty hero. Its unseen text has the browser ready its fonts while the scripts download. */
+const PLACEHOLDER = `<div class="hero placeholder"><p>á <b>á</b> 🎁</p><h1>á</h1></div>`;
+
 /** The whole viewer as one document, which may load its fonts and nothing else. */
-export function pageOf(script: string, style: string): string {
+export function pageOf(scripts: string[], style: string): string {
   const policy = [
     `default-src 'none'`,
-    `script-src ${hashOf(script)}`,
+    `script-src ${scripts.map(hashOf).join(' ')}`,
     `style-src ${hashOf(style)}`,
     `font-src 'self'`,
     `img-src data:`,
@@ -38,7 +41,7 @@ export function pageOf(script: string, style: string): string {
 <link rel="icon" href="data:image/svg+xml,${encodeURI(ICON)}">
 <style>${style}</style>
 </head>
-<body><noscript>Ative o JavaScript para ver a lista. Turn on JavaScript to see the list.</noscript><script>${script}</script></body>
+<body><noscript>Ative o JavaScript para ver a lista. Turn on JavaScript to see the list.</noscript>${PLACEHOLDER}${scripts.map((script) => `<script>${script}</script>`).join('')}</body>
 </html>
 `;
 }

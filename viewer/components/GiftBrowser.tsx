@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'preact/hooks';
 import { categoriesOf } from '../../domain/categories';
 import type { SharedGift } from '../../types/sharedList';
+import { afterPaint } from '../afterPaint';
 import { arrangeGifts, ORDERS, type Arrangement } from '../arrangeGifts';
 import { useTexts } from '../texts';
 import { GiftCard } from './GiftCard';
@@ -18,7 +19,8 @@ function GiftCards({ gifts, onChoose }: Props) {
   const [drawn, setDrawn] = useState({ gifts, count: FIRST_BATCH });
   const count = drawn.gifts === gifts ? drawn.count : FIRST_BATCH;
   useEffect(() => {
-    if (count < gifts.length) setDrawn({ gifts, count: count + LATER_BATCH });
+    if (count >= gifts.length) return undefined;
+    return afterPaint(() => setDrawn({ gifts, count: count + LATER_BATCH }));
   }, [gifts, count]);
   // Preact skips an element that it has already drawn, so each batch costs only itself.
   const cards = useMemo(

@@ -3,7 +3,6 @@ import { hostOf } from '../../domain/storeLink';
 import type { SharedGift } from '../../types/sharedList';
 import { costOf, isSettled } from '../arrangeGifts';
 import { useTexts } from '../texts';
-import { Icon } from './Icon';
 import { Progress } from './Progress';
 
 const LEAVES_NO_TRACE = { target: '_blank', rel: 'noopener noreferrer' };
@@ -43,21 +42,18 @@ export function GiftCard({ gift, onChoose }: Props) {
           aria-label={`${t.gift.searchBarcode} ${barcode}`}
           {...LEAVES_NO_TRACE}
         >
-          <Icon name="barcode" />
           {barcode}
-          <Icon name="search" />
         </a>
       )}
       <div className="actions">
         {host && (
           <a
-            className="plain"
+            className="plain store"
             href={link}
             aria-label={`${t.gift.store} ${host}: ${name}`}
             {...LEAVES_NO_TRACE}
           >
-            <span>{host}</span>
-            <Icon name="out" />
+            {host}
           </a>
         )}
         {!settled && (

@@ -3,9 +3,9 @@ const PATHS = {
   copy: 'M9 9h11v11H9zM5 15H4V4h11v1',
   check: 'M5 13l4 4L19 7',
   close: 'M6 6l12 12M18 6 6 18',
-  out: 'M7 17 17 7M9 7h8v8',
+
   search: 'M4 11a7 7 0 1 0 14 0 7 7 0 0 0-14 0m12 5 4 4',
-  barcode: 'M4 6v12M8 6v12M11 6v12M16 6v12M20 6v12',
+
   alert: 'M3 12a9 9 0 1 0 18 0 9 9 0 0 0-18 0m9-4v5m0 3v.1',
   pix: 'M12 2 22 12 12 22 2 12zM6 8h2l4 4 4-4h2M6 16h2l4-4 4 4h2',
 };

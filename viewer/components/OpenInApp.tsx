@@ -1,4 +1,4 @@
-import { toAppLink } from '../../domain/share';
+import { toAppLink } from '../links';
 import { useTexts } from '../texts';
 import { Copyable } from './Copyable';
 

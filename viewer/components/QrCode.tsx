@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'preact/hooks';
 import { encode } from 'uqr';
+import { afterPaint } from '../afterPaint';
 
 const QUIET_ZONE = 4;
 
@@ -14,7 +15,7 @@ function draw(text: string) {
 export function QrCode({ text, label }: { text: string; label: string }) {
   const [drawn, setDrawn] = useState<ReturnType<typeof draw>>();
   // After the paint, so that neither the gifts nor a keystroke wait for it.
-  useEffect(() => setDrawn(draw(text)), [text]);
+  useEffect(() => afterPaint(() => setDrawn(draw(text))), [text]);
   return (
     <div className="qr">
       {drawn?.text === text && (

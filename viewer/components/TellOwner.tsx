@@ -1,5 +1,5 @@
 import { useState } from 'preact/hooks';
-import { encodeReplyLink } from '../../domain/share';
+import { encodeReplyLink } from '../links';
 import { tidy } from '../../domain/text';
 import { MAX_LENGTH } from '../../types/fields';
 import type { SharedGift } from '../../types/sharedList';

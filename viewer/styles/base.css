@@ -12,20 +12,21 @@ html {
 body {
   background: var(--page);
   color: var(--ink);
-  font:
-    1rem/1.5 'DM Sans',
-    system-ui,
-    sans-serif;
+  font: 1rem/1.5 sans-serif;
+  --headingFont: serif;
   overflow-wrap: break-word;
+}
+
+/* Named only once loaded: looking for a font that is not there delays the first paint. */
+.with-fonts {
+  font-family: 'DM Sans', sans-serif;
+  --headingFont: Fraunces, serif;
 }
 
 h1,
 h2,
 h3 {
-  font:
-    700 1.125rem/1.333 Fraunces,
-    Georgia,
-    serif;
+  font: 700 1.125rem/1.333 var(--headingFont);
 }
 h2 {
   font-size: 1.25rem;
@@ -158,6 +159,15 @@ footer {
 }
 footer .plain {
   padding: 0 var(--cardGap);
+}
+
+/* Off screen, nothing is laid out before the first paint, nor far down a long list after it. */
+@media screen {
+  body:not(.painted) :is(.gift, .side),
+  .gift:nth-child(n + 200) {
+    content-visibility: auto;
+    contain-intrinsic-size: auto 10rem;
+  }
 }
 
 .print-only {

@@ -36,8 +36,6 @@
 @media screen {
   .gift {
     box-shadow: 0 0 0 1px color-mix(in srgb, var(--divider) 55%, transparent);
-    content-visibility: auto;
-    contain-intrinsic-size: auto 9rem;
   }
 }
 
@@ -134,7 +132,31 @@
   align-self: start;
   margin-block: calc(-1 * var(--tight));
   color: var(--inkHint);
-  text-decoration: none;
+}
+
+/* Drawn here, since an SVG in every card delays the first paint. */
+.barcode::before,
+.store::after {
+  content: '';
+  flex: none;
+}
+.barcode::before {
+  width: 16px;
+  height: 12px;
+  background: repeating-linear-gradient(
+    90deg,
+    currentColor 0 1px,
+    transparent 0 3px,
+    currentColor 0 5px,
+    transparent 0 6px
+  );
+}
+.store::after {
+  width: 7px;
+  height: 7px;
+  border: solid;
+  border-width: 1.5px 1.5px 0 0;
+  transform: rotate(45deg);
 }
 
 @media (max-width: 36rem) {

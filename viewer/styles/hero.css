@@ -5,6 +5,13 @@
   color: var(--onBrand);
 }
 
+.placeholder {
+  height: 14rem;
+}
+.placeholder * {
+  visibility: hidden;
+}
+
 .hero .page {
   position: relative;
   display: grid;
@@ -35,10 +42,7 @@
 }
 .countdown b {
   flex: none;
-  font:
-    700 2.5rem/1 Fraunces,
-    Georgia,
-    serif;
+  font: 700 2.5rem/1 var(--headingFont);
 }
 .countdown time {
   display: block;

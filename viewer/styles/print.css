@@ -8,7 +8,8 @@
 
   .screen-only,
   .button,
-  .plain .icon,
+  .store::after,
+  .barcode::before,
   .presents,
   figcaption,
   dialog {

@@ -1,0 +1,30 @@
+import type { Locator, Page } from '@playwright/test';
+import { sampleList } from '../../bench/sampleList';
+import { encodeShareLink } from '../../domain/share';
+import { readQr } from './qr';
+
+/** A list with exactly these gifts. Each may have `contributions`; `list` overrides its fields. */
+export function listWith(gifts, { list = {}, ...rest } = {}) {
+  const sample = sampleList(0);
+  return {
+    ...sample,
+    ...rest,
+    list: { ...sample.list, ...list },
+    gifts: gifts.map((gift, index) => ({ id: `g${index}`, priority: 'medium', ...gift })),
+    contributions: gifts.flatMap(({ contributions = [] }, index) =>
+      contributions.map((contribution) => ({ ...contribution, giftId: `g${index}` })),
+    ),
+  };
+}
+
+export const viewerLink = (input) => encodeShareLink(input, 'viewer/').url;
+
+export const giftNames = (page: Page) => page.getByRole('listitem').getByRole('heading');
+
+export const giftCard = (page: Page, name: string) =>
+  page.getByRole('listitem').filter({ hasText: name });
+
+export const clipboardOf = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
+
+export const scanPix = async (area: Locator | Page) =>
+  readQr(await area.getByRole('img', { name: 'Pix QR code' }).screenshot());

@@ -1,0 +1,9 @@
+import { readLink } from '../domain/share';
+
+// Built as the page's first script, so that the list is decoded while the rest downloads.
+
+export { encodeReplyLink, toAppLink } from '../domain/share';
+
+export const readAddress = () => ({ fragment: location.hash, read: readLink(location.hash) });
+
+export const firstAddress = readAddress();
