@@ -39,3 +39,6 @@ export const palettes = { light, dark };
 
 /** Scanners want dark on light, whatever the theme. */
 export const qrColors = { ink: '#000000', paper: '#FFFFFF' };
+
+/** Drawn over the camera's picture, whatever the theme. */
+export const cameraColors = { blank: '#0F0E11', mark: '#FFFFFF', veil: 'rgba(0, 0, 0, 0.35)' };

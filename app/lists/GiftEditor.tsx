@@ -66,7 +66,7 @@ export function GiftEditor({ route }: ScreenProps<{ listId: string; giftId?: str
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <BarcodeField form={form} listId={listId} giftId={giftId} />
+      <BarcodeField form={form} listId={listId} giftId={giftId} beforePick={keepDraft} />
       <Fold label={t('gifts.moreDetails')} startsOpen={route.params.giftId !== undefined}>
         <CategoryField form={form} listId={listId} />
         <TextField

@@ -1,5 +1,3 @@
-import type { ScreenProps } from '@/hooks/useStack';
-
-const Scanner: (props: ScreenProps<{ listId?: string }>) => null = () => null;
+import { Scanner } from './Scanner';
 
 export const scannerScreens = { Scanner };

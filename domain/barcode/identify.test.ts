@@ -3,7 +3,7 @@ import { cases } from '../../testing/cases/barcodes.json';
 import list from '../../testing/cases/list-30.json';
 import { giftSchema } from '../../types/gift';
 import { encodeShareLink } from '../share';
-import { identify } from './identify';
+import { canBeShopCode, identify } from './identify';
 
 const { url } = encodeShareLink(list, 'https://listas.example/');
 
@@ -31,6 +31,16 @@ test.each(cases.filter(({ expect: want }) => ['boleto', 'receipt', 'pix'].includ
     expect(identify({ type, text: input }).kind).toBe(want.refuse);
   },
 );
+
+test.each([
+  ['ABC-123', true],
+  ['12345678', true],
+  ['23799755200003700003381260007827139500006330', false],
+  ['https://loja.example/p', false],
+  [' ', false],
+])('"%s" may be kept as a shop’s code: %s', (typed, want) => {
+  expect(canBeShopCode(typed)).toBe(want);
+});
 
 test('whatever is offered for keeping fits a gift', () => {
   const text = fc.oneof(

@@ -20,9 +20,10 @@ const holdsAnyText = (read: Read) =>
   isSelfCorrecting(read) || ['code128', 'code39', 'typed'].includes(read.type);
 
 /** One short printable line, and no `WIFI:`, `tel:` or other instruction for a phone. */
-export const canBeShopCode = (text: string) =>
+const isPlainLabel = (text: string) =>
   text.length <= MAX_LENGTH.label &&
-  /^[^\u0000-\u001f\u007f]+$/.test(text) &&
+  /\S/.test(text) &&
+  !/[\u0000-\u001f\u007f]/.test(text) &&
   !/^[a-z]+:/i.test(text);
 
 /** Absent for a partial or garbled read of bars, which is not worth a message. */
@@ -46,5 +47,11 @@ export function identify(read: Read): Code | undefined {
 
   const link = /^(https?:\/\/|www\.)/i.test(text) ? parseStoreLink(text) : undefined;
   if (link?.ok) return { kind: 'link', text: link.value };
-  return { kind: canBeShopCode(text) ? 'shopCode' : 'unknown', text };
+  return { kind: isPlainLabel(text) ? 'shopCode' : 'unknown', text };
+}
+
+/** Whether typed text that is no product may be kept as a shop's own code, should the user ask. */
+export function canBeShopCode(typed: string) {
+  const kind = identify({ type: 'typed', text: typed })?.kind;
+  return (kind === 'shopCode' || kind === 'badDigit') && isPlainLabel(typed);
 }

@@ -16,7 +16,8 @@ function camera(gap = 60) {
   const stream = createReadStream();
   let now = 0;
   return {
-    resume: (after, handled) => stream.resume((now += after), handled),
+    hold: (text) => stream.hold(text, now),
+    resume: (after) => stream.resume((now += after)),
     show: (reads) =>
       reads.flatMap((read) => {
         now += gap;
@@ -77,16 +78,17 @@ test('two products in view are offered as one choice, and the one left in view w
 });
 
 test('after one of two is saved, the other is not taken on its own', () => {
-  const { show, resume } = camera();
+  const { show, hold, resume } = camera();
   show(times(10, BOOK, DOLL));
-  resume(5000, DOLL.text);
+  hold(DOLL.text);
+  resume(5000);
   expect(show(times(50, BOOK, DOLL))).toEqual([[DOLL.text, BOOK.text]]);
 });
 
 test('a saved product stays quiet while in view, and counts again once it has left', () => {
   const { show, resume } = camera();
   show(times(3, DOLL));
-  resume(20_000, DOLL.text);
+  resume(20_000);
   expect(show(times(100, DOLL))).toEqual([]);
   expect(show([...times(40, null), ...times(3, DOLL)])).toEqual([DOLL.text]);
 });
@@ -94,7 +96,7 @@ test('a saved product stays quiet while in view, and counts again once it has le
 test('the next product is taken at once after a pause', () => {
   const { show, resume } = camera();
   show(times(20, DOLL));
-  resume(100, DOLL.text);
+  resume(100);
   expect(show(times(3, BOOK))).toEqual([BOOK.text]);
 });
 
@@ -102,6 +104,10 @@ test('other codes are named once each and do not hold a product back', () => {
   const { show } = camera();
   expect(show(times(50, PROMO, BOLETO))).toEqual([PROMO.text, BOLETO.text]);
   expect(show(times(3, PROMO, DOLL))).toEqual([DOLL.text]);
+});
+
+test('an advertising code beside a product is passed over', () => {
+  expect(camera().show([...times(3, DOLL), ...times(50, PROMO, DOLL)])).toEqual([DOLL.text]);
 });
 
 test('partial reads of bars are ignored', () => {

@@ -23,6 +23,8 @@ export function createReadStream() {
   const reported = new Map<string, number>();
   let offered = '';
 
+  const productsInView = () => [...recent.values()].filter(({ code }) => code.kind === 'product');
+
   function forgetOld(now: number) {
     for (const [text, seen] of recent) {
       seen.times = seen.times.filter((time) => now - time <= WINDOW_MS);
@@ -40,9 +42,10 @@ export function createReadStream() {
   }
 
   function judgeProduct(seen: Sightings, now: number): Verdict | undefined {
-    const products = [...recent.values()]
-      .filter(({ code }) => code.kind === 'product')
-      .map((sightings) => ({ ...sightings, reads: sightings.times.length }));
+    const products = productsInView().map((sightings) => ({
+      ...sightings,
+      reads: sightings.times.length,
+    }));
     const steady = products.filter(isSteady);
     const winner = steady.find((tally) => wins(tally, products));
     if (winner) return winner.code.text === seen.code.text ? report(winner.code, now) : undefined;
@@ -66,14 +69,18 @@ export function createReadStream() {
       recent.set(code.text, seen);
 
       if (code.kind === 'product') return judgeProduct(seen, now);
+      // Boxes carry advertising codes beside the barcode, and the product is what was meant.
+      if (code.kind !== 'share' && productsInView().some(isSteady)) return undefined;
       return isSelfCorrecting(read) || isSteady(seen) ? report(code, now) : undefined;
     },
 
-    /** Starts afresh after a pause, without reporting `handled` for as long as it stays in view. */
-    resume(now: number, handled?: string) {
+    /** Treats a code as reported, though it came by other means. */
+    hold: (text: string, now: number) => void reported.set(text, now),
+
+    /** Starts afresh after a pause. What was reported stays quiet while it is still in view. */
+    resume(now: number) {
       recent.clear();
       for (const text of reported.keys()) reported.set(text, now);
-      if (handled) reported.set(handled, now);
     },
   };
 }

@@ -1,4 +1,95 @@
 import type { scanner as english } from '../en/scanner';
 import type { Translated } from '../translated';
 
-export const scanner: Translated<typeof english> = {};
+export const scanner: Translated<typeof english> = {
+  title: { gift: 'Ler código de barras', list: 'Ler presentes', saved: 'Ler uma lista' },
+  aim: {
+    gift: 'Aponte para o código de barras do produto.',
+    list: 'Aponte para um código de barras para adicionar a “{{list}}”.',
+    saved: 'Aponte para o QR code da lista de um amigo.',
+  },
+  stuck: 'Não leu? Afaste o celular e use o zoom, acenda a lanterna ou digite o código.',
+  torchOn: 'Acender a lanterna',
+  torchOff: 'Apagar a lanterna',
+  noTorch: 'Esta câmera não tem lanterna.',
+  zoom: 'Zoom {{level}}×',
+  camera: {
+    unasked: {
+      title: 'Leia com a câmera',
+      body: 'Os códigos são lidos no próprio celular, sem internet. Nada é gravado.',
+    },
+    denied: {
+      title: 'A câmera não foi liberada',
+      body: 'Libere para ler ou digite o código abaixo.',
+    },
+    blocked: {
+      title: 'A câmera está bloqueada',
+      body: 'Libere a câmera para este app nos ajustes ou digite o código abaixo.',
+    },
+    noCamera: {
+      title: 'Nenhuma câmera encontrada',
+      body: 'Digite o código abaixo ou leia de uma foto.',
+    },
+    failed: {
+      title: 'A câmera não abriu',
+      body: 'Outro app pode estar usando a câmera. Tente de novo ou digite o código abaixo.',
+    },
+    allow: 'Liberar a câmera',
+    settings: 'Abrir os Ajustes',
+  },
+  picture: {
+    pick: 'Galeria',
+    reading: 'Procurando um código na foto…',
+    empty: 'Não deu para ler um código nessa foto. Tente uma mais nítida ou digite o código.',
+    qrOnly: 'Nenhum QR code nessa foto. No iPhone, leia o código de barras com a câmera ou digite.',
+    unreadable: 'Não deu para abrir essa foto. Tente outra ou digite o código.',
+  },
+  typing: {
+    open: 'Digitar código',
+    hint: 'Todos os números abaixo das barras, ou o ISBN do livro.',
+    linkLabel: 'Link ou código de barras',
+    letters: 'Letras',
+    digits: 'Números',
+    use: 'Usar este código',
+  },
+  barcode: 'Código de barras',
+  scan: 'Ler',
+  refused: {
+    empty: 'Digite os números abaixo das barras.',
+    length: 'O código tem 8, 12, 13 ou 14 números. Inclua os das pontas.',
+    checkDigit: 'Os números não conferem. Algum está errado ou faltando.',
+    allZeros: 'Um código de barras nunca é só de zeros.',
+    notAProduct: 'Isso não é o código de barras de um produto.',
+    otherLink: 'Isso é um link, não um código de barras.',
+    boleto: 'Isso é um boleto, não o código de um produto.',
+    receipt: 'Isso é uma nota fiscal, não o código de um produto.',
+    pix: 'Isso é um código Pix. Pague no app do seu banco.',
+  },
+  found: {
+    link: 'Isso é um link para {{host}}.',
+    foreignLink: 'Isso é um link para {{host}}, não uma lista de presentes.',
+    useLink: 'Usar como link do presente',
+    shopCode: '“{{code}}” não é um código de produto. Pode ser um código interno da loja.',
+    keep: 'Guardar como código da loja',
+    badDigit: 'Esse código tem um número errado. Tente o código de barras ao lado.',
+    unknown: 'Esse código não é de um produto nem de uma lista de presentes.',
+    several: 'Há mais de um código. Toque no certo ou chegue mais perto.',
+    nowhere: 'Este produto não está nas listas dos seus amigos.',
+  },
+  kinds: {
+    inStore: 'Este código foi criado pela loja. Outras lojas não o reconhecem.',
+    case: 'Este é o código da caixa fechada. A unidade pode ter outro.',
+  },
+  duplicate: 'Já está nesta lista: “{{name}}”.',
+  openGift: 'Abrir esse presente',
+  onFriendsList: 'Está na lista “{{list}}”, de {{owner}}.',
+  onUnsignedList: 'Está na lista salva “{{list}}”.',
+  takenThere: 'Alguém já reservou.',
+  filledFrom: 'Preenchido com os dados de “{{list}}”.',
+  defaultName: 'Item {{code}}',
+  saveAndNext: 'Salvar e ler o próximo',
+  added: '“{{name}}” entrou na lista. Aponte para o próximo.',
+  notAdded: '{{code}} não foi adicionado.',
+  addedCount_one: '{{count}} adicionado',
+  addedCount_other: '{{count}} adicionados',
+};

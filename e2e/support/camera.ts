@@ -1,0 +1,112 @@
+import { writeFileSync } from 'node:fs';
+import type { Page } from '@playwright/test';
+import { toBuffer } from 'bwip-js/node';
+import { PNG } from 'pngjs';
+import { launchOptions } from './browser';
+
+/** A symbol by its bwip-js name, such as `ean13`, `gs1-128` or `qrcode`. */
+export type Printed = { symbol: string; text: string };
+/** What the camera sees for a while. The symbols are stacked from top to bottom. */
+export type Shot = { show: Printed[]; seconds?: number };
+
+const [WIDTH, HEIGHT, FRAMES_PER_SECOND] = [960, 720, 4];
+const PAPER = 215;
+const INK = 30;
+
+async function print({ symbol, text }: Printed, room: number): Promise<PNG> {
+  const isSquare = /qr|matrix/.test(symbol);
+  const draw = async (scale: number) =>
+    PNG.sync.read(
+      await toBuffer({
+        bcid: symbol,
+        text,
+        scale,
+        backgroundcolor: 'ffffff',
+        ...(isSquare ? {} : { height: 14 }),
+        ...(symbol === 'qrcode' ? { eclevel: 'L' } : {}),
+      }),
+    );
+  const small = await draw(1);
+  const fit = Math.min((0.85 * WIDTH) / small.width, (0.92 * room) / small.height, 4);
+  return draw(Math.max(Math.floor(fit), 1));
+}
+
+async function greyFrame(symbols: Printed[]): Promise<Buffer> {
+  const frame = Buffer.alloc(WIDTH * HEIGHT, PAPER);
+  const room = HEIGHT / symbols.length;
+  for (const [index, printed] of symbols.entries()) {
+    const { width, height, data } = await print(printed, room);
+    const left = Math.round((WIDTH - width) / 2);
+    const top = Math.round(index * room + (room - height) / 2);
+    for (let y = 0; y < height; y++) {
+      for (let x = 0; x < width; x++) {
+        if (data[4 * (y * width + x)] === 0) frame[(top + y) * WIDTH + left + x] = INK;
+      }
+    }
+  }
+  return frame;
+}
+
+/** A PNG file, as if photographed. */
+export async function photograph(...symbols: Printed[]): Promise<Buffer> {
+  const png = Object.assign(new PNG(), {
+    width: WIDTH,
+    height: HEIGHT,
+    data: await greyFrame(symbols),
+  });
+  return PNG.sync.write(png, { colorType: 0, inputColorType: 0, inputHasAlpha: false });
+}
+
+/** Writes the video that the fake camera loops. Chromium reads it anew each time the camera starts. */
+export async function film(path: string, ...shots: Shot[]) {
+  const noColour = Buffer.alloc((WIDTH * HEIGHT) / 2, 128);
+  const parts: Buffer[] = [
+    Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F${FRAMES_PER_SECOND}:1 Ip A1:1 C420jpeg\n`),
+  ];
+  for (const { show, seconds = 0.5 } of shots) {
+    const frame = await greyFrame(show);
+    for (let count = 0; count < seconds * FRAMES_PER_SECOND; count++) {
+      parts.push(Buffer.from('FRAME\n'), frame, noColour);
+    }
+  }
+  writeFileSync(path, Buffer.concat(parts));
+}
+
+export const withFakeCamera = (path: string) =>
+  launchOptions('--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${path}`);
+
+/**
+ * Feeds the camera from a canvas, since a looping file cannot wait for the test. Call it before
+ * opening the app; the result changes what is in view.
+ */
+export async function handHeldCamera(page: Page) {
+  await page.addInitScript(
+    ([width, height]) => {
+      const canvas = Object.assign(document.createElement('canvas'), { width, height });
+      const view = new Image();
+      Object.assign(window, { view });
+      setInterval(() => {
+        const context = canvas.getContext('2d');
+        context?.fillRect(0, 0, 1, 1);
+        if (view.complete) context?.drawImage(view, 0, 0);
+      }, 100);
+      navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
+    },
+    [WIDTH, HEIGHT],
+  );
+  return async (...symbols: Printed[]) => {
+    const picture = (await photograph(...symbols)).toString('base64');
+    await page.evaluate(`view.src = 'data:image/png;base64,${picture}'; view.decode()`);
+  };
+}
+
+/** Picks `file` in the scanner's gallery. */
+export async function pickPicture(page: Page, file: string | Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Gallery' }).click();
+  await (
+    await chooser
+  ).setFiles(
+    typeof file === 'string' ? file : { name: 'photo.png', mimeType: 'image/png', buffer: file },
+  );
+}
