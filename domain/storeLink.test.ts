@@ -11,6 +11,8 @@ test.each([
   { input: 'https://loja.example/Azul_(jogo)', expect: 'https://loja.example/Azul_(jogo)' },
   { input: '\u200ehttps://loja.example/café', expect: 'https://loja.example/café' },
   { input: 'https://amazon.com.br@loja.example/', expect: 'refuse' },
+  { input: 'https://\u0430mazon.example/', expect: 'refuse' },
+  { input: 'ATELIÊ.example/Vaso', expect: 'https://ateliê.example/Vaso' },
   { input: 'ana@example.com', expect: 'refuse' },
   { input: 'na loja.Veja lá', expect: 'refuse' },
   { input: '49.90', expect: 'refuse' },

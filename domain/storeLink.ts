@@ -8,9 +8,9 @@ const MAX_PASTED_LENGTH = 5 * MAX_LENGTH.link;
 
 const WITH_SCHEME = /https?:\/\/[^\s<>"“”]+/i;
 const WITH_WWW = /(?:^|[\s(“"])(www\.[^\s<>"“”]+)/i;
-/** No `user@` part: `https://amazon.com.br@other.example` only pretends to be a shop. */
-const PARTS = /^(https?:\/\/(?:[\p{L}\p{N}_-]+\.)+[\p{L}\p{N}-]{2,}(?::\d{1,5})?)([/?#].*)?$/iu;
-const BARE_ADDRESS = /^(?:[\p{L}\p{N}-]+\.)+\p{L}{2,}(?:[/?#]\S*)?$/u;
+/** A host in Latin letters, with no `user@`: `https://amazon.com.br@b.example` is not the shop. */
+const PARTS = /^(https?:\/\/(?:[\wà-öø-ÿ-]+\.)+[a-z\d-]{2,}(?::\d{1,5})?)([/?#].*)?$/i;
+const BARE_ADDRESS = /^(?:[\wà-öø-ÿ-]+\.)+[a-z]{2,}(?:[/?#]\S*)?$/i;
 
 const OPENERS: Record<string, string> = { ')': '(', ']': '[', '}': '{' };
 

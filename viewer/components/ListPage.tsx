@@ -1,6 +1,7 @@
-import { useState } from 'preact/hooks';
+import { useEffect, useState } from 'preact/hooks';
 import { buildPixCode } from '../../domain/pix';
 import type { SharedGift, SharedList } from '../../types/sharedList';
+import { afterPaint } from '../afterPaint';
 import { useTexts } from '../texts';
 import { useTitle } from '../useTitle';
 import { GiftBrowser } from './GiftBrowser';
@@ -8,6 +9,7 @@ import { GiftSheet } from './GiftSheet';
 import { Hero } from './Hero';
 import { Icon } from './Icon';
 import { OpenInApp } from './OpenInApp';
+import type { Holder } from './PixCode';
 import { PixPanel, PixShortcut } from './PixPanel';
 
 function OmittedNotice({ omitted }: Pick<SharedList, 'omitted'>) {
@@ -22,6 +24,26 @@ function OmittedNotice({ omitted }: Pick<SharedList, 'omitted'>) {
       <Icon name="alert" />
       {words.intro} {missing.join(', ')}.
     </p>
+  );
+}
+
+/** Beside or below the gifts, and drawn a frame after them. */
+function Sidebar({ holder, premium }: { holder: Holder | undefined; premium: boolean }) {
+  const { t } = useTexts();
+  const [isDue, setIsDue] = useState(false);
+  useEffect(() => afterPaint(() => setIsDue(true)), []);
+  if (!isDue) return null;
+  return (
+    <div className="stack">
+      {holder && <PixPanel holder={holder} premium={premium} />}
+      <section className="card stack screen-only">
+        <h2>{t.app.keep}</h2>
+        <OpenInApp />
+      </section>
+      <button className="plain screen-only" onClick={() => print()}>
+        {t.print}
+      </button>
+    </div>
   );
 }
 
@@ -42,16 +64,7 @@ export function ListPage({ list }: { list: SharedList }) {
           <OmittedNotice omitted={list.omitted} />
           <GiftBrowser gifts={list.gifts} onChoose={setChosen} />
         </div>
-        <div className="stack side">
-          {holder && <PixPanel holder={holder} premium={list.premium} />}
-          <section className="card stack screen-only">
-            <h2>{t.app.keep}</h2>
-            <OpenInApp />
-          </section>
-          <button className="plain screen-only" onClick={() => print()}>
-            {t.print}
-          </button>
-        </div>
+        <Sidebar holder={holder} premium={list.premium} />
       </main>
       {chosen && (
         <GiftSheet

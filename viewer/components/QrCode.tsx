@@ -3,6 +3,8 @@ import { encode } from 'uqr';
 import { afterPaint } from '../afterPaint';
 
 const QUIET_ZONE = 4;
+/** Roughly: each square gets a whole number of pixels, so that all are the same size. */
+const WIDTH = 220;
 
 function draw(text: string) {
   const { size, data } = encode(text, { ecc: 'M', border: QUIET_ZONE });
@@ -19,7 +21,12 @@ export function QrCode({ text, label }: { text: string; label: string }) {
   return (
     <div className="qr">
       {drawn?.text === text && (
-        <svg role="img" aria-label={label} viewBox={`0 0 ${drawn.size} ${drawn.size}`}>
+        <svg
+          role="img"
+          width={drawn.size * Math.round(WIDTH / drawn.size)}
+          aria-label={label}
+          viewBox={`0 0 ${drawn.size} ${drawn.size}`}
+        >
           <rect width={drawn.size} height={drawn.size} />
           <path d={drawn.path} />
         </svg>

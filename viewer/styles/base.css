@@ -163,7 +163,7 @@ footer .plain {
 
 /* Off screen, nothing is laid out before the first paint, nor far down a long list after it. */
 @media screen {
-  body:not(.painted) :is(.gift, .side),
+  body:not(.painted) .gift,
   .gift:nth-child(n + 200) {
     content-visibility: auto;
     contain-intrinsic-size: auto 10rem;

@@ -113,6 +113,7 @@
 
 .actions {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 0 var(--cardGap);
   margin-top: auto;

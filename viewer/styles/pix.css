@@ -31,13 +31,12 @@ figure {
   text-align: center;
 }
 .qr {
-  width: 14rem;
-  max-width: 100%;
-  aspect-ratio: 1;
-  margin: 0 auto var(--hair);
+  display: grid;
+  place-items: center;
+  min-height: 248px;
 }
 .qr svg {
-  display: block;
+  max-width: 100%;
   border-radius: var(--fieldRadius);
   shape-rendering: crispEdges;
   forced-color-adjust: none;

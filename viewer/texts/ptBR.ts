@@ -35,7 +35,7 @@ export const ptBR: Texts = {
   },
   gift: {
     priorities: { high: 'Prioridade alta', medium: 'Prioridade média', low: 'Prioridade baixa' },
-    taken: 'Já escolhido',
+    taken: 'Reservado',
     funded: 'Meta atingida',
     searchBarcode: 'Buscar na web por',
     store: 'Ver em',
