@@ -11,7 +11,8 @@ type Props<T> = {
   /** Names the group for screen readers. */
   label: string;
   choices: readonly Choice<T>[];
-  value: T | undefined;
+  /** An array makes the chips checkboxes; `onChange` then gives the one that was toggled. */
+  value: T | readonly T[] | undefined;
   onChange(value: NoInfer<T>): void;
   /** One line that scrolls sideways, in place of wrapping. */
   scroll?: boolean;
@@ -20,15 +21,20 @@ type Props<T> = {
 /** One choice among a few. */
 export function Chips<T extends string>({ label, choices, value, onChange, scroll }: Props<T>) {
   const styles = useStyles();
+  const isMultiple = typeof value === 'object';
   const group = (
-    <View role="radiogroup" aria-label={label} style={[styles.group, !scroll && styles.wrap]}>
+    <View
+      role={isMultiple ? 'group' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.group, !scroll && styles.wrap]}
+    >
       {choices.map((choice) => {
-        const isChosen = choice.value === value;
+        const isChosen = isMultiple ? value.includes(choice.value) : choice.value === value;
         const tone = isChosen ? 'onBrand' : 'ink';
         return (
           <Tappable
             key={choice.value}
-            role="radio"
+            role={isMultiple ? 'checkbox' : 'radio'}
             aria-checked={isChosen}
             onPress={() => onChange(choice.value)}
             style={[styles.chip, isChosen && styles.chosen]}
