@@ -16,6 +16,8 @@ type Props<Typed extends FieldValues, Parsed> = {
   onSave(values: Parsed): boolean | Promise<boolean>;
   /** Where to go afterwards; back, by default. */
   onSaved?(): void;
+  /** A last button. Its press returns whether the record went; the screen then leaves unasked. */
+  deletion?: { label: string; onPress(): boolean | Promise<boolean> };
   children: ReactNode;
 };
 
@@ -45,7 +47,7 @@ function LeaveGuard<Typed extends FieldValues, Parsed>(props: {
 /** A screen that edits one record. It saves once, and asks before dropping changes. */
 export function FormScreen<Typed extends FieldValues, Parsed>(props: Props<Typed, Parsed>) {
   const leave = useLeave();
-  const { title, form, onSave, onSaved = leave, children } = props;
+  const { title, form, onSave, onSaved = leave, deletion, children } = props;
   const { t } = useTexts();
   const isSaved = useRef(false);
 
@@ -56,13 +58,29 @@ export function FormScreen<Typed extends FieldValues, Parsed>(props: Props<Typed
       if (isSaved.current) onSaved();
     })();
 
+  async function deleteRecord() {
+    if (isSaved.current || !deletion) return;
+    isSaved.current = await deletion.onPress();
+    if (isSaved.current) leave();
+  }
+
   return (
     <Page>
       <LeaveGuard control={form.control} isSaved={isSaved} />
       <TopBar title={title}>
         <PillButton look="plain" label={t('common.save')} onPress={save} />
       </TopBar>
-      <Scroll>{children}</Scroll>
+      <Scroll>
+        {children}
+        {deletion && (
+          <PillButton
+            look="soft"
+            icon="trash-outline"
+            label={deletion.label}
+            onPress={deleteRecord}
+          />
+        )}
+      </Scroll>
     </Page>
   );
 }
