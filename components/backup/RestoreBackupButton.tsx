@@ -29,7 +29,7 @@ function OutcomeNotice({ outcome }: { outcome: Outcome }) {
 export function RestoreBackupButton({ onRestore }: Props) {
   const { confirm } = useDialogs();
   const { t, date } = useTexts();
-  const [share, setShare] = useState<number>();
+  const [progress, setProgress] = useState<{ step: 'checking' | 'replacing'; share: number }>();
   const [outcome, setOutcome] = useState<Outcome>();
   const isShown = useRef(false);
   useEffect(() => {
@@ -48,20 +48,27 @@ export function RestoreBackupButton({ onRestore }: Props) {
       destructive: true,
     });
 
-  async function restore(): Promise<Outcome | undefined> {
-    const file = await pickFile().catch(() => 'unreadable' as const);
-    if (!file) return undefined;
-    if (file === 'unreadable') return fail(file);
-    setShare(0);
-    const staged = await stageBackup(file, setShare);
-    setShare(undefined);
-    if (!staged.ok) return staged;
+  async function replaceIfWanted(backup: Backup) {
+    const { records, preferences } = backup;
+    const isWanted = isShown.current && (await ask(backup));
+    if (isWanted) setProgress({ step: 'replacing', share: 1 });
+    const isReplaced = isWanted && (await onRestore({ records, preferences }));
+    if (!isReplaced) await discardPhotos(records);
+    if (!isWanted) return;
+    setProgress(undefined);
+    setOutcome(isReplaced ? { ok: true } : fail('noSpace'));
+  }
 
-    const { records, preferences } = staged.value;
-    const isWanted = isShown.current && (await ask(staged.value));
-    if (isWanted && (await onRestore({ records, preferences }))) return { ok: true };
-    await discardPhotos(records);
-    return isWanted ? fail('noSpace') : undefined;
+  async function pickAndCheck() {
+    setOutcome(undefined);
+    const file = await pickFile().catch(() => setOutcome(fail('unreadable')));
+    if (!file) return;
+    const report = (share: number) => setProgress({ step: 'checking', share });
+    report(0);
+    const staged = await stageBackup(file, report);
+    setProgress(undefined);
+    if (staged.ok) void replaceIfWanted(staged.value);
+    else setOutcome(staged);
   }
 
   return (
@@ -70,12 +77,12 @@ export function RestoreBackupButton({ onRestore }: Props) {
         look="soft"
         icon="folder-open-outline"
         label={t('backup.restore.action')}
-        onPress={() => {
-          setOutcome(undefined);
-          return restore().then(setOutcome);
-        }}
+        disabled={progress !== undefined}
+        onPress={pickAndCheck}
       />
-      {share !== undefined && <BackupProgress label={t('backup.restore.busy')} share={share} />}
+      {progress && (
+        <BackupProgress label={t(`backup.restore.${progress.step}`)} share={progress.share} />
+      )}
       {outcome && <OutcomeNotice outcome={outcome} />}
     </>
   );

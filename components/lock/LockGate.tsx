@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { Fragment, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { AppState, Platform, StyleSheet, View } from 'react-native';
 import { useLock } from '@/hooks/useLock';
 import { themedStyles } from '@/hooks/usePalette';
@@ -18,6 +18,7 @@ export function LockGate({ firstRun, onErase, children }: Props) {
   const { status } = useLock();
   const isOpen = status === 'open' || status === 'off';
   const [isMounted, setIsMounted] = useState(isOpen);
+  const [erasures, setErasures] = useState(0);
   if (isOpen && !isMounted) setIsMounted(true);
 
   const load = useCallback(() => appLock.load({ firstRun }), [firstRun]);
@@ -37,7 +38,7 @@ export function LockGate({ firstRun, onErase, children }: Props) {
   /** The PIN goes last, and the screens start afresh: an open form may hold erased data. */
   async function erase() {
     if (!(await onErase())) return false;
-    setIsMounted(false);
+    setErasures((count) => count + 1);
     await clearSharedFiles().catch(console.warn);
     return appLock.removePin().then(
       () => true,
@@ -52,7 +53,7 @@ export function LockGate({ firstRun, onErase, children }: Props) {
         aria-hidden={!isOpen}
         style={[styles.app, !isOpen && styles.hidden]}
       >
-        {isMounted && children}
+        {isMounted && <Fragment key={erasures}>{children}</Fragment>}
       </View>
       {(status === 'locked' || status === 'unreadable') && (
         <View style={[StyleSheet.absoluteFill, styles.cover]}>

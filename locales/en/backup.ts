@@ -35,7 +35,8 @@ export const backup = {
     title: 'Restore',
     body: 'Replaces the data here with a backup’s. You see what the file holds before deciding.',
     action: 'Restore a backup',
-    busy: 'Checking the file…',
+    checking: 'Checking the file…',
+    replacing: 'Replacing the data…',
     question: 'Replace all data?',
     holds:
       'The backup of {{date}} holds {{contents}}.\n\nEverything now on this phone will be replaced. This cannot be undone.',

@@ -38,7 +38,8 @@ export const backup: Translated<typeof english> = {
     title: 'Restaurar',
     body: 'Troca os dados daqui pelos de um backup. Você vê o que há no arquivo antes de decidir.',
     action: 'Restaurar backup',
-    busy: 'Conferindo o arquivo…',
+    checking: 'Conferindo o arquivo…',
+    replacing: 'Substituindo os dados…',
     question: 'Substituir todos os dados?',
     holds:
       'O backup de {{date}} tem {{contents}}.\n\nTudo o que está neste celular será substituído. Não dá para desfazer.',
