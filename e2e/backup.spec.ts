@@ -44,7 +44,7 @@ test('acceptance 12: a backup brings back every record and photo after a reinsta
   const file = await exportBackup(page);
   expect(readFileSync(file, 'utf8')).not.toContain('isPremium');
 
-  const fresh = await browser.newPage();
+  const fresh = await (await browser.newContext()).newPage();
   await openApp(fresh);
   await expect(shown(fresh, 'Create your first list')).toBeVisible();
   await openBackup(fresh);
@@ -68,7 +68,7 @@ test('acceptance 12: a backup brings back every record and photo after a reinsta
   const again = JSON.parse(readFileSync(await exportBackup(fresh), 'utf8'));
   expect(lasting(again)).toEqual(lasting(sample));
   expect(again.records.lists[0].version).toBeGreaterThan(records.lists[0].version);
-  await fresh.close();
+  await fresh.context().close();
 });
 
 test('a refused file names its cause, and neither it nor cancelling changes anything', async ({

@@ -73,6 +73,10 @@ export function RestoreBackupButton({ onRestore }: Props) {
 
   return (
     <>
+      {progress && (
+        <BackupProgress label={t(`backup.restore.${progress.step}`)} share={progress.share} />
+      )}
+      {outcome && <OutcomeNotice outcome={outcome} />}
       <PillButton
         look="soft"
         icon="folder-open-outline"
@@ -80,10 +84,6 @@ export function RestoreBackupButton({ onRestore }: Props) {
         disabled={progress !== undefined}
         onPress={pickAndCheck}
       />
-      {progress && (
-        <BackupProgress label={t(`backup.restore.${progress.step}`)} share={progress.share} />
-      )}
-      {outcome && <OutcomeNotice outcome={outcome} />}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { photoNamesIn } from '@/domain/backup/format';
 import type { Texts } from '@/hooks/useTexts';
 import type { Records } from '@/types/records';
 
+const NO_BREAK_SPACE = '\u00a0';
 const TOLD = [
   'lists',
   'gifts',
@@ -18,7 +19,7 @@ export function describeBackup(records: Records, t: Texts['t']): string {
   const tables = { ...records, photos: photoNamesIn(records) };
   const parts = TOLD.flatMap((kind) => {
     const count = Object.keys(tables[kind]).length;
-    return count > 0 ? t(`backup.count.${kind}`, { count }) : [];
+    return count > 0 ? t(`backup.count.${kind}`, { count }).replace(' ', NO_BREAK_SPACE) : [];
   });
   return parts.join(', ') || t('backup.count.nothing');
 }

@@ -13,7 +13,7 @@ export const premium = {
   benefits: {
     lists: 'Unlimited lists, gifts and saved lists',
     santa: 'Secret Santas of up to {{max}} people',
-    planner: 'Everyone you give to in the planner',
+    planner: 'Unlimited people in the planner',
     pix: 'A Pix background inside your lists',
     ads: 'No ads',
   },
