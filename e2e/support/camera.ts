@@ -6,10 +6,8 @@ import { launchOptions } from './browser';
 
 /** A symbol by its bwip-js name, such as `ean13`, `gs1-128` or `qrcode`. */
 export type Printed = { symbol: string; text: string };
-/** What the camera sees for a while. The symbols are stacked from top to bottom. */
-export type Shot = { show: Printed[]; seconds?: number };
 
-const [WIDTH, HEIGHT, FRAMES_PER_SECOND] = [960, 720, 4];
+const [WIDTH, HEIGHT] = [960, 720];
 const PAPER = 215;
 const INK = 30;
 
@@ -31,6 +29,7 @@ async function print({ symbol, text }: Printed, room: number): Promise<PNG> {
   return draw(Math.max(Math.floor(fit), 1));
 }
 
+/** The symbols are stacked from top to bottom. */
 async function greyFrame(symbols: Printed[]): Promise<Buffer> {
   const frame = Buffer.alloc(WIDTH * HEIGHT, PAPER);
   const room = HEIGHT / symbols.length;
@@ -58,18 +57,10 @@ export async function photograph(...symbols: Printed[]): Promise<Buffer> {
 }
 
 /** Writes the video that the fake camera loops. Chromium reads it anew each time the camera starts. */
-export async function film(path: string, ...shots: Shot[]) {
+export async function film(path: string, symbols: Printed[]) {
+  const header = `YUV4MPEG2 W${WIDTH} H${HEIGHT} F15:1 Ip A1:1 C420jpeg\nFRAME\n`;
   const noColour = Buffer.alloc((WIDTH * HEIGHT) / 2, 128);
-  const parts: Buffer[] = [
-    Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F${FRAMES_PER_SECOND}:1 Ip A1:1 C420jpeg\n`),
-  ];
-  for (const { show, seconds = 0.5 } of shots) {
-    const frame = await greyFrame(show);
-    for (let count = 0; count < seconds * FRAMES_PER_SECOND; count++) {
-      parts.push(Buffer.from('FRAME\n'), frame, noColour);
-    }
-  }
-  writeFileSync(path, Buffer.concat(parts));
+  writeFileSync(path, Buffer.concat([Buffer.from(header), await greyFrame(symbols), noColour]));
 }
 
 export const withFakeCamera = (path: string) =>
