@@ -1,20 +1,21 @@
 import type { Page } from '@playwright/test';
-import { button, openTab } from './app';
+
+// The benchmark uses these too, and is type-checked, so they do without ./app.
 
 export async function openBackup(page: Page) {
-  await openTab(page, 'More');
-  await button(page, /^Backup/).click();
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: /^Backup/ }).click();
 }
 
 /** Returns the path of the downloaded file. */
 export async function exportBackup(page: Page) {
   const downloading = page.waitForEvent('download');
-  await button(page, 'Export a backup').click();
+  await page.getByRole('button', { name: 'Export a backup' }).click();
   return (await downloading).path();
 }
 
 export async function chooseBackup(page: Page, file: Parameters<Page['setInputFiles']>[1]) {
   const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Restore a backup').click();
+  await page.getByRole('button', { name: 'Restore a backup' }).click();
   await (await choosing).setFiles(file);
 }
