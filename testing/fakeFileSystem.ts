@@ -23,6 +23,17 @@ class File extends Entry {
   text = async () => contents.get(this.uri).toString();
   base64 = async () => contents.get(this.uri).toString('base64');
   delete = () => void contents.delete(this.uri);
+  open() {
+    const { uri } = this;
+    return {
+      offset: 0,
+      readBytes(length) {
+        return new Uint8Array(contents.get(uri).subarray(this.offset, (this.offset += length)));
+      },
+      writeBytes: (bytes) => void contents.set(uri, Buffer.concat([contents.get(uri), bytes])),
+      close() {},
+    };
+  }
   async copy(target, { overwrite } = {}) {
     if (target.exists && !overwrite) throw new Error('Destination already exists');
     contents.set(target.uri, contents.get(this.uri));
@@ -50,4 +61,4 @@ const Paths = {
   cache: new Directory('file:///cache'),
 };
 
-module.exports = { File, Directory, Paths, contents };
+module.exports = { File, Directory, FileMode: {}, Paths, contents };
