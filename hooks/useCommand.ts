@@ -2,11 +2,11 @@ import { hasRoom, LIMITS, type Limit } from '@/domain/limits';
 import type { Command } from '@/store';
 import type { Outcome, Refusal } from '@/store/commands/commit';
 import { useAppStore } from '@/store/hooks';
-import { useDialogs } from './useDialogs';
+import { useDialogs, type NoticeOptions } from './useDialogs';
 import { useStack } from './useStack';
 import { useTexts } from './useTexts';
 
-type Undoable = { undoable: string; onSettled?(): void };
+type Undoable = { undoable: string; onSettled?(): void } & Pick<NoticeOptions, 'secondAction'>;
 
 /** Runs commands for a screen, and tells the user when the store refuses one. */
 export function useCommand() {
@@ -34,6 +34,7 @@ export function useCommand() {
     else if (options) {
       notify(options.undoable, {
         action: { label: t('common.undo'), onPress: () => run(outcome.undo) },
+        secondAction: options.secondAction,
         onGone: options.onSettled,
       });
     }
@@ -48,5 +49,5 @@ export function useCommand() {
     return fits;
   }
 
-  return { run, ensureRoom };
+  return { run, ensureRoom, explain };
 }

@@ -11,6 +11,7 @@ export type Question = {
 export type NoticeOptions = {
   isError?: boolean;
   action?: { label: string; onPress(): void };
+  secondAction?: NoticeOptions['action'];
   /** Called when the toast goes, by time, by a swipe or by its action. */
   onGone?(): void;
 };

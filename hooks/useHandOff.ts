@@ -1,5 +1,8 @@
 import * as Clipboard from 'expo-clipboard';
 import * as Linking from 'expo-linking';
+import type { View } from 'react-native';
+import { capturePng } from '@/services/capture';
+import { shareFile, shareTextFile } from '@/services/files';
 import { shareMessage } from '@/services/shareMessage';
 import { saveNow } from '@/store/commands/wholeState';
 import { useAppDispatch } from '@/store/hooks';
@@ -37,6 +40,13 @@ export function useHandOff() {
       const share = shareMessage;
       return share ? attempt(() => share(text)) : copy(text, t('common.copiedForChat'));
     },
+    sendAsFile: (text: string, name: string) =>
+      attempt(() => shareTextFile({ text, name, mimeType: 'text/plain' })),
+    sendPicture: (view: View | null, name: string) =>
+      attempt(async () => {
+        if (!view) throw new Error('The picture is no longer on screen.');
+        await shareFile({ uri: await capturePng(view), name, mimeType: 'image/png' });
+      }),
     openLink: (url: string) => attempt(() => Linking.openURL(url), t('common.openFailed')),
   };
 }

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { byPriorityThenName, compareText, oldestFirst } from '@/domain/order';
+import { groupsOf } from '@/domain/payments/ledger';
 import { where } from '@/domain/records/tables';
 import type { RootState } from '.';
 
@@ -23,4 +24,14 @@ export const sortedLists = createSelector(
       (a, b) => compareText(due(a.eventDate), due(b.eventDate)) || oldestFirst(b, a),
     );
   },
+);
+
+export const groupsOfList = createSelector(
+  [giftsOf, (state: RootState) => state.records.contributions],
+  groupsOf,
+);
+
+export const sortedSavedLists = createSelector(
+  [(state: RootState) => state.records.savedLists],
+  (savedLists) => Object.values(savedLists).sort((a, b) => compareText(b.importedAt, a.importedAt)),
 );

@@ -2,8 +2,11 @@ import { useState } from 'react';
 import { GiftCard } from '@/components/gifts/GiftCard';
 import { CategoryFilter } from '@/components/lists/CategoryFilter';
 import { ListHero } from '@/components/lists/ListHero';
+import { ListPix } from '@/components/payments/ListPix';
+import { PaymentsSummary } from '@/components/payments/PaymentsSummary';
 import { GiftSheet } from '@/components/sheets/GiftSheet';
 import { ListActionsSheet } from '@/components/sheets/ListActionsSheet';
+import { ShareSheet } from '@/components/sheets/ShareSheet';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyCard } from '@/components/ui/EmptyCard';
 import { Gone } from '@/components/ui/Gone';
@@ -21,7 +24,7 @@ import { useTexts } from '@/hooks/useTexts';
 import { setArchived } from '@/store/commands/lists';
 import { useAppSelector } from '@/store/hooks';
 import { sortedGiftsOf } from '@/store/selectors';
-import { hasChangedSinceShared } from '@/types/wishList';
+import { hasChangedSinceShared, pixOf } from '@/types/wishList';
 
 export function ListDetail({ route }: ScreenProps<{ listId: string }>) {
   const { listId } = route.params;
@@ -31,12 +34,14 @@ export function ListDetail({ route }: ScreenProps<{ listId: string }>) {
   const list = useAppSelector((state) => state.records.lists[listId]);
   const gifts = useAppSelector((state) => sortedGiftsOf(state, listId));
   const limit = useReadOnly('lists', listId);
+  const isPremium = useAppSelector((state) => state.device.isPremium);
   const { shown, filter } = useCategoryFilter(gifts);
   const [sheet, setSheet] = useState<'actions' | 'share'>();
   const [openGiftId, openGift] = useState('');
   const gift = useAppSelector((state) => state.records.gifts[openGiftId]);
   if (!list) return <Gone />;
 
+  const account = pixOf(list);
   const closeSheet = () => setSheet(undefined);
   const add = () => ensureRoom('gifts', listId) && stack.navigate('GiftEditor', { listId });
   const scan = () => ensureRoom('gifts', listId) && stack.navigate('Scanner', { listId });
@@ -59,6 +64,8 @@ export function ListDetail({ route }: ScreenProps<{ listId: string }>) {
         />
       )}
       {hasChangedSinceShared(list) && <Notice kind="warning" text={t('lists.changedNotice')} />}
+      {isPremium && account && <ListPix account={account} isPremium />}
+      <PaymentsSummary listId={listId} />
       <CategoryFilter {...filter} />
     </>
   );
@@ -96,6 +103,7 @@ export function ListDetail({ route }: ScreenProps<{ listId: string }>) {
         }
       />
       {sheet === 'actions' && <ListActionsSheet list={list} onClose={closeSheet} />}
+      {sheet === 'share' && <ShareSheet list={list} onClose={closeSheet} />}
       {gift && <GiftSheet gift={gift} onClose={() => openGift('')} />}
     </Page>
   );

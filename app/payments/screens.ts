@@ -1,6 +1,5 @@
-import type { ScreenProps } from '@/hooks/useStack';
+import { ContributionEditor } from './ContributionEditor';
+import { Payments } from './Payments';
+import { SplitEditor } from './SplitEditor';
 
-const Payments: (props: ScreenProps<{ listId: string }>) => null = () => null;
-const GiftPayments: (props: ScreenProps<{ giftId: string }>) => null = () => null;
-
-export const paymentScreens = { Payments, GiftPayments };
+export const paymentScreens = { Payments, ContributionEditor, SplitEditor };

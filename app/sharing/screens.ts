@@ -1,5 +1,4 @@
-import type { ScreenProps } from '@/hooks/useStack';
+import { OpenLink } from './OpenLink';
+import { SavedList } from './SavedList';
 
-const OpenLink: (props: ScreenProps<{ text: string }>) => null = () => null;
-
-export const sharingScreens = { OpenLink };
+export const sharingScreens = { OpenLink, SavedList };

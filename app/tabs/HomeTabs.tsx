@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar, type TabName } from '@/components/shell/TabBar';
 import { useReopenedGiftDraft } from '@/hooks/useGiftDraft';
+import { useIncomingLinks } from '@/hooks/useIncomingLinks';
 import { ListsTab } from './ListsTab';
 import { MoreTab } from './MoreTab';
 import { PlannerTab } from './PlannerTab';
@@ -11,6 +12,7 @@ const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
 
 export function HomeTabs() {
   useReopenedGiftDraft();
+  useIncomingLinks();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

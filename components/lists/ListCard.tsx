@@ -6,14 +6,12 @@ import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
 import { giftsOf } from '@/store/selectors';
 import { hasChangedSinceShared, type WishList } from '@/types/wishList';
-import { Card } from '../ui/Card';
-import { Column, Row } from '../ui/Flex';
+import { Row } from '../ui/Flex';
 import { Hero } from '../ui/Hero';
-import { IconTile } from '../ui/IconTile';
 import { Tag } from '../ui/Tag';
 import { Tappable } from '../ui/Tappable';
 import { Txt } from '../ui/Txt';
-import { OCCASION_ICONS } from './occasionIcons';
+import { ListSummaryCard } from './ListSummaryCard';
 
 /** `isNext` marks the list whose event comes first: it gets the hero card. */
 export const ListCard = memo(function ListCard({
@@ -34,14 +32,14 @@ export const ListCard = memo(function ListCard({
     .filter(Boolean)
     .join(' · ');
   const tags = (
-    <Row wrap>
+    <>
       <Tag icon="gift-outline" label={t('lists.giftCount', { count })} />
       {eventDate && !isNext && <Tag icon="time-outline" label={countdown(eventDate)} />}
       {hasChangedSinceShared(list) && (
         <Tag tone="amber" icon="sync" label={t('lists.changedSinceShared')} />
       )}
       {isReadOnly && <Tag tone="amber" icon="lock-closed" label={t('common.readOnlyTag')} />}
-    </Row>
+    </>
   );
 
   if (isNext && eventDate) {
@@ -51,23 +49,14 @@ export const ListCard = memo(function ListCard({
           <Txt kind="display" tone="onBrand">
             {countdown(eventDate)}
           </Txt>
-          {tags}
+          <Row wrap>{tags}</Row>
         </Hero>
       </Tappable>
     );
   }
   return (
-    <Card onPress={open}>
-      <Row gap="cardGap">
-        <IconTile name={OCCASION_ICONS[list.occasion]} large />
-        <Column fill>
-          <Txt kind="subtitle">{list.name}</Txt>
-          <Txt kind="note" tone="inkSoft">
-            {summary}
-          </Txt>
-        </Column>
-      </Row>
+    <ListSummaryCard list={list} summary={summary} onPress={open}>
       {tags}
-    </Card>
+    </ListSummaryCard>
   );
 });

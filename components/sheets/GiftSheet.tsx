@@ -50,7 +50,7 @@ export function GiftSheet({ gift, onClose }: { gift: Gift; onClose(): void }) {
         <MenuRow
           icon="cash-outline"
           label={t('payments.contributions')}
-          onPress={() => stack.navigate('GiftPayments', { giftId })}
+          onPress={() => stack.navigate('Payments', { listId, giftId })}
         />
       )}
       <ReadOnlyNotice limit={limit} />

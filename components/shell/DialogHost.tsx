@@ -1,5 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { Toaster } from 'sonner-native';
 import { DialogsContext, type Dialogs, type Question } from '@/hooks/useDialogs';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
@@ -7,6 +8,8 @@ import { showToast } from './Toast';
 
 /** Below the header, so that a toast never covers Back or Save. */
 const TOAST_OFFSET = 64;
+
+const TOAST_MOTION = { enter: FadeInUp.duration(200), exit: FadeOut.duration(150) };
 
 export function DialogHost({ children }: { children: ReactNode }) {
   const [question, setQuestion] = useState<Question>();
@@ -40,6 +43,7 @@ export function DialogHost({ children }: { children: ReactNode }) {
         position="top-center"
         offset={TOAST_OFFSET}
         visibleToasts={2}
+        animation={TOAST_MOTION}
         fullWindowOverlay={false}
       />
     </DialogsContext>

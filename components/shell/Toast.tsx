@@ -7,33 +7,49 @@ import { Icon } from '../ui/Icon';
 import { PillButton } from '../ui/PillButton';
 import { Txt } from '../ui/Txt';
 
-function Toast({ message, isError, action }: NoticeOptions & { message: string }) {
+type Props = {
+  message: string;
+  isError?: boolean;
+  actions: NonNullable<NoticeOptions['action']>[];
+};
+
+function Toast({ message, isError, actions }: Props) {
+  const styles = useStyles();
   return (
-    <Row role={isError ? 'alert' : 'status'} style={useStyles().toast}>
+    <Row role={isError ? 'alert' : 'status'} style={styles.toast}>
       <Icon
         name={isError ? 'alert-circle' : 'checkmark-circle'}
         tone={isError ? 'error' : 'success'}
       />
-      <Txt kind="label" fill>
-        {message}
-      </Txt>
-      {action && <PillButton small look="plain" label={action.label} onPress={action.onPress} />}
+      <Row fill wrap gap="hair" style={styles.body}>
+        <Txt kind="label" style={styles.message}>
+          {message}
+        </Txt>
+        {actions.map(({ label, onPress }) => (
+          <PillButton key={label} small look="plain" label={label} onPress={onPress} />
+        ))}
+      </Row>
     </Row>
   );
 }
 
-export function showToast(message: string, { isError, action, onGone }: NoticeOptions = {}) {
+export function showToast(
+  message: string,
+  { isError, action, secondAction, onGone }: NoticeOptions = {},
+) {
   let wasPressed = false;
-  const once = action && {
-    label: action.label,
-    onPress() {
-      if (wasPressed) return;
-      wasPressed = true;
-      action.onPress();
-      toast.dismiss(id);
-    },
-  };
-  const id = toast.custom(<Toast message={message} isError={isError} action={once} />, {
+  const actions = [secondAction, action]
+    .filter((each) => each !== undefined)
+    .map(({ label, onPress }) => ({
+      label,
+      onPress() {
+        if (wasPressed) return;
+        wasPressed = true;
+        onPress();
+        toast.dismiss(id);
+      },
+    }));
+  const id = toast.custom(<Toast message={message} isError={isError} actions={actions} />, {
     // A repeated message replaces itself, but each Undo belongs to its own change.
     id: action ? undefined : message,
     duration: action || isError ? 6000 : 3000,
@@ -54,4 +70,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.16)',
   },
+  body: { justifyContent: 'flex-end' },
+  message: { flexGrow: 1, flexBasis: 100, paddingVertical: space.hair },
 }));

@@ -10,6 +10,8 @@ type Props<T> = {
   keyOf(item: T): string;
   /** Cards are recycled, so they keep no state of their own. */
   render(item: T): ReactElement;
+  /** For lists of unlike rows, so that each is recycled as its own kind. */
+  kindOf?(item: T): string;
   header?: ReactNode;
   empty?: ReactElement;
 };
@@ -18,11 +20,12 @@ type Props<T> = {
 const FOLLOW_CONTENT = { disabled: true };
 
 /** A list of cards that draws only those in view. */
-export function CardList<T>({ items, keyOf, render, header, empty }: Props<T>) {
+export function CardList<T>({ items, keyOf, render, kindOf, header, empty }: Props<T>) {
   return (
     <FlashList
       data={items}
       keyExtractor={keyOf}
+      getItemType={kindOf}
       renderItem={({ item }) => <View style={styles.spaced}>{render(item)}</View>}
       ListHeaderComponent={
         header ? (

@@ -1,7 +1,7 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { fail, ok, type Result } from '@/types/result';
 import { photos } from '.';
+import { shrink } from './shrink';
 
 export type PhotoSource = 'camera' | 'gallery';
 /** The stored photo's name, or null when the user backed out. */
@@ -9,24 +9,9 @@ export type PickedPhoto = Result<string | null, 'cameraDenied' | 'photoUnreadabl
 
 const LONGEST_SIDE = 1024;
 
-/** Drawing the picture anew turns it upright, and leaves EXIF, GPS and HEIC behind. */
 async function keep(result: ImagePicker.ImagePickerResult): Promise<PickedPhoto> {
   const asset = result.assets?.[0];
-  if (!asset) return ok(null);
-  const drawing = ImageManipulator.manipulate(asset.uri);
-  let image = await drawing.renderAsync();
-  if (Math.max(image.width, image.height) > LONGEST_SIDE) {
-    const side = image.width > image.height ? 'width' : 'height';
-    image = await drawing.resize({ [side]: LONGEST_SIDE }).renderAsync();
-  }
-  const { base64 } = await image.saveAsync({
-    format: SaveFormat.JPEG,
-    compress: 0.8,
-    base64: true,
-  });
-  image.release();
-  drawing.release();
-  return base64 ? ok(await photos.addBase64(base64)) : fail('photoUnreadable');
+  return ok(asset ? await photos.addBase64(await shrink(asset.uri, LONGEST_SIDE)) : null);
 }
 
 export async function pickPhoto(source: PhotoSource): Promise<PickedPhoto> {

@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import { totalsOf, type Group } from '@/domain/payments/ledger';
+import { useTexts } from '@/hooks/useTexts';
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Flex';
+import { Txt } from '../ui/Txt';
+
+const FIGURES = [
+  ['goal', 'ink'],
+  ['paid', 'success'],
+  ['pledged', 'amber'],
+  ['remaining', 'brand'],
+] as const;
+
+export function PaymentTotals({ groups }: { groups: readonly Group[] }) {
+  const { t, money } = useTexts();
+  const totals = totalsOf(groups);
+  return (
+    <Card>
+      <Row wrap gap="cardGap">
+        {FIGURES.map(([name, tone]) => (
+          <Column key={name} accessible style={styles.figure}>
+            <Txt kind="caption" tone="inkHint">
+              {t(`payments.totals.${name}`)}
+            </Txt>
+            <Txt kind="strong" tone={tone}>
+              {money(totals[name])}
+            </Txt>
+          </Column>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ figure: { flexGrow: 1, flexBasis: '45%' } });

@@ -1,0 +1,46 @@
+import { useState, type ReactNode } from 'react';
+import { useFieldRules } from '@/hooks/useFieldRules';
+import { useTexts } from '@/hooks/useTexts';
+import { ok } from '@/types/result';
+import type { PixAccount } from '@/types/wishList';
+import { TextBox } from '../form/TextBox';
+import { Notice } from '../ui/Notice';
+import { PixCode } from './PixCode';
+
+type Props = {
+  account: PixAccount | undefined;
+  /** Without one, the amount may stay blank, for the payer to type at the bank. */
+  suggested?: number;
+  /** Shown in place of the code when there is no account. */
+  noKeyText?: string;
+  /** What follows the code, given the amount. */
+  children?(amount: number): ReactNode;
+};
+
+/** An amount that can be edited, and its Pix code. A mistyped amount shows no code at all. */
+export function PixCharge({ account, suggested, noKeyText, children }: Props) {
+  const rules = useFieldRules();
+  const { t, amount: shown, money } = useTexts();
+  const [typed, setTyped] = useState(shown(suggested));
+  const amount = typed.trim() || suggested ? rules.positiveMoney(typed) : ok(undefined);
+  return (
+    <>
+      <TextBox
+        label={t('payments.amount')}
+        prefix="R$"
+        inputMode="decimal"
+        value={typed}
+        onChangeText={setTyped}
+        hint={
+          suggested
+            ? t('payments.suggested', { amount: money(suggested) })
+            : t('payments.anyAmount')
+        }
+        error={amount.ok ? undefined : amount.reason}
+      />
+      {account && amount.ok && <PixCode account={account} amount={amount.value} />}
+      {!account && noKeyText && <Notice text={noKeyText} />}
+      {amount.ok && amount.value !== undefined && children?.(amount.value)}
+    </>
+  );
+}

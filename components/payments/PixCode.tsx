@@ -1,0 +1,35 @@
+import { buildPixCode, formatPixKey, toBankName } from '@/domain/pix';
+import { useHandOff } from '@/hooks/useHandOff';
+import { useTexts } from '@/hooks/useTexts';
+import type { PixAccount } from '@/types/wishList';
+import { Notice } from '../ui/Notice';
+import { PillButton } from '../ui/PillButton';
+import { QrCode } from '../ui/QrCode';
+import { Quote } from '../ui/Quote';
+import { Txt } from '../ui/Txt';
+
+type Props = { account: PixAccount; amount?: number | undefined };
+
+/** Copying comes first, since nobody can scan their own screen. */
+export function PixCode({ account, amount }: Props) {
+  const { t } = useTexts();
+  const { copy } = useHandOff();
+  const code = buildPixCode({ ...account, amount });
+  if (!code.ok) return <Notice kind="error" text={t('payments.code.unusable')} />;
+  return (
+    <>
+      <PillButton
+        icon="copy-outline"
+        label={t('payments.code.copy')}
+        onPress={() => copy(code.value, t('payments.code.copied'))}
+      />
+      <Txt kind="note" tone="inkSoft" center>
+        {t('payments.code.check')}
+        <Txt kind="strong">{`\n${toBankName(account.name)}\n`}</Txt>
+        {formatPixKey(account.key)}
+      </Txt>
+      <QrCode text={code.value} label={t('payments.code.qr')} maxWidth={220} />
+      <Quote kind="caption">{code.value}</Quote>
+    </>
+  );
+}
