@@ -19,6 +19,10 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+// Tests read what was scheduled, and set the permission, through this module's `system`.
+jest.mock('@/services/reminders', () =>
+  require('@/services/reminders/memory').createMemoryReminders(),
+);
 jest.mock('expo-image', () => ({ Image: require('react-native').Image }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
