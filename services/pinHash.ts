@@ -1,4 +1,5 @@
-import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+import { newId } from './ids';
 
 export type HashedPin = { salt: string; pinHash: string };
 
@@ -9,7 +10,7 @@ const saltedHash = (pin: string, salt: string) => sha256(`${salt}:${pin}`);
 
 /** Hashes a PIN that is being set, with a new random salt. */
 export async function hashNewPin(pin: string): Promise<HashedPin> {
-  const salt = randomUUID();
+  const salt = newId();
   return { salt, pinHash: await saltedHash(pin, salt) };
 }
 

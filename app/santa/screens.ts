@@ -1,1 +1,13 @@
-export const santaScreens = {};
+import { ExclusionEditor } from './ExclusionEditor';
+import { ParticipantEditor } from './ParticipantEditor';
+import { SantaDetail } from './SantaDetail';
+import { SantaEditor } from './SantaEditor';
+import { SantaReveal } from './SantaReveal';
+
+export const santaScreens = {
+  SantaEditor,
+  SantaDetail,
+  ParticipantEditor,
+  ExclusionEditor,
+  SantaReveal,
+};

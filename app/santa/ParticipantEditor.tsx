@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { TextField } from '@/components/form/fields';
+import { FormScreen } from '@/components/form/FormScreen';
+import { PIN_INPUT } from '@/components/santa/pinInput';
+import { Notice } from '@/components/ui/Notice';
+import { PillButton } from '@/components/ui/PillButton';
+import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
+import { isParticipantPin } from '@/domain/santa/group';
+import { useCommand } from '@/hooks/useCommand';
+import { useDialogs } from '@/hooks/useDialogs';
+import { useParticipantForm } from '@/hooks/useParticipantForm';
+import { useReadOnly } from '@/hooks/useReadOnly';
+import type { ScreenProps } from '@/hooks/useStack';
+import { useTexts } from '@/hooks/useTexts';
+import { newId } from '@/services/ids';
+import { removeParticipant, saveParticipant } from '@/store/commands/santa';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+
+type Params = { santaId: string; participantId?: string };
+
+export function ParticipantEditor({ route }: ScreenProps<Params>) {
+  const { santaId, participantId } = route.params;
+  const dispatch = useAppDispatch();
+  const { run, ensureRoom } = useCommand();
+  const { confirm } = useDialogs();
+  const { t } = useTexts();
+  const [id, setId] = useState(() => participantId ?? newId());
+  const [added, setAdded] = useState('');
+  const name = useAppSelector((state) => state.records.participants[participantId ?? '']?.name);
+  const limit = useReadOnly('participants', participantId);
+  const form = useParticipantForm(santaId, id, name);
+  const { control } = form;
+
+  async function save(fields: { name: string; pin?: string }) {
+    const outcome = await dispatch(saveParticipant(santaId, id, fields));
+    return run(() => outcome);
+  }
+
+  const saveAndAddNext = form.handleSubmit(async (fields) => {
+    if (!(await save(fields))) return;
+    setAdded(fields.name);
+    setId(newId());
+    form.reset();
+    // A reset detaches the inputs from the form until the next render.
+    if (ensureRoom('participants', santaId)) setTimeout(() => form.setFocus('name'));
+  });
+
+  async function askToRemove() {
+    const isSure = await confirm({
+      title: t('santa.person.removeTitle', { name: name ?? '' }),
+      body: t('santa.person.removeBody'),
+      confirm: t('santa.person.removeConfirm'),
+      destructive: true,
+    });
+    return isSure && run(removeParticipant(santaId, id));
+  }
+
+  return (
+    <FormScreen
+      title={t(participantId ? 'santa.person.edit' : 'santa.person.add')}
+      form={form}
+      deletion={
+        participantId ? { label: t('santa.person.remove'), onPress: askToRemove } : undefined
+      }
+      onSave={save}
+    >
+      {added !== '' && <Notice kind="success" text={t('santa.person.added', { name: added })} />}
+      <ReadOnlyNotice limit={limit} />
+      <TextField
+        control={control}
+        name="name"
+        label={t('santa.person.name')}
+        autoCapitalize="words"
+        autoFocus={!participantId}
+        editable={!limit}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('pin')}
+      />
+      {!limit && (
+        <>
+          <TextField
+            {...PIN_INPUT}
+            control={control}
+            name="pin"
+            label={t(participantId ? 'santa.person.newPin' : 'santa.person.pin')}
+            hint={t(participantId ? 'santa.person.newPinHint' : 'santa.person.pinHint')}
+            onChangeText={(pin) => isParticipantPin(pin) && form.setFocus('pinAgain')}
+          />
+          <TextField
+            {...PIN_INPUT}
+            control={control}
+            name="pinAgain"
+            label={t('santa.person.pinAgain')}
+            onChangeText={(pin) => isParticipantPin(pin) && Keyboard.dismiss()}
+          />
+        </>
+      )}
+      {!participantId && (
+        <PillButton label={t('santa.person.saveAndNext')} onPress={saveAndAddNext} />
+      )}
+    </FormScreen>
+  );
+}

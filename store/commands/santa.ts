@@ -1,0 +1,156 @@
+import { getRandomValues } from 'expo-crypto';
+import { afterWrongPin, NO_WRONG_PINS, secondsBlocked } from '@/domain/pin';
+import { byId } from '@/domain/records/tables';
+import { drawMatches } from '@/domain/santa';
+import { excludedBy, findExclusion, isNameTaken, isParticipantPin } from '@/domain/santa/group';
+import { openMatch, sealMatch, startKeys } from '@/domain/santa/seal';
+import { newId } from '@/services/ids';
+import { hashNewPin, isRightPin, sha256 } from '@/services/pinHash';
+import type { Change } from '@/types/records';
+import { fail, ok, type Failure, type Result } from '@/types/result';
+import type { Santa } from '@/types/santa';
+import type { Command, RootState } from '..';
+import { exclusionsOf, participantsOf } from '../santaSelectors';
+import { commit, MISSING, patch, remove, type Outcome, type Refusal } from './commit';
+
+const INVALID: Refusal = { ok: false, reason: 'invalid' };
+const NOT_VIEWED = { viewed: false, ...NO_WRONG_PINS };
+
+const isDrawn = (state: RootState, santaId: string) =>
+  state.records.santas[santaId]?.state === 'drawn';
+
+export const saveSanta =
+  (id: string, fields: Pick<Santa, 'name' | 'date' | 'budgetNote'>): Command<Outcome> =>
+  (dispatch, getState) => {
+    const stored = getState().records.santas[id] ?? {
+      id,
+      state: 'draft' as const,
+      createdAt: new Date().toISOString(),
+    };
+    return dispatch(commit({ santas: { [id]: { ...stored, ...fields } } }));
+  };
+
+async function secretsFor(pin: string) {
+  const hashed = await hashNewPin(pin);
+  return { ...hashed, ...(await startKeys(pin, hashed.salt, sha256)), ...NOT_VIEWED };
+}
+
+/** Without `pin`, someone who is already in the group keeps theirs. */
+export const saveParticipant =
+  (
+    santaId: string,
+    id: string,
+    fields: { name: string; pin?: string },
+  ): Command<Promise<Outcome>> =>
+  async (dispatch, getState) => {
+    const { name, pin } = fields;
+    const secrets = pin === undefined ? undefined : await secretsFor(pin).catch(() => undefined);
+    if (pin !== undefined && !(secrets && isParticipantPin(pin))) return INVALID;
+
+    const state = getState();
+    if (isDrawn(state, santaId) || isNameTaken(participantsOf(state, santaId), id, name)) {
+      return INVALID;
+    }
+    if (state.records.participants[id]) {
+      return dispatch(patch('participants', id, { name, ...secrets }));
+    }
+    if (!secrets) return INVALID;
+    const participant = { id, santaId, name, ...secrets, createdAt: new Date().toISOString() };
+    return dispatch(commit({ participants: { [id]: participant } }));
+  };
+
+export const removeParticipant =
+  (santaId: string, id: string): Command<Outcome> =>
+  (dispatch, getState) =>
+    isDrawn(getState(), santaId) ? INVALID : dispatch(remove('participants', id));
+
+export type ExclusionFields = { giverId: string; receiverIds: string[]; bothWays: boolean };
+
+/** Sets all whom a giver must not draw. With `bothWays`, each pair's reverse follows suit. */
+export const setExclusions =
+  (santaId: string, { giverId, receiverIds, bothWays }: ExclusionFields): Command<Outcome> =>
+  (dispatch, getState) => {
+    if (isDrawn(getState(), santaId) || receiverIds.includes(giverId)) return INVALID;
+    const stored = exclusionsOf(getState(), santaId);
+    const exclusions: Change['exclusions'] = {};
+
+    const set = (from: string, to: string, isWanted: boolean) => {
+      const existing = findExclusion(stored, from, to);
+      if (existing && !isWanted) exclusions[existing.id] = null;
+      if (existing || !isWanted) return;
+      const id = newId();
+      exclusions[id] = { id, santaId, giverId: from, receiverId: to };
+    };
+    for (const otherId of new Set([...excludedBy(stored, giverId), ...receiverIds])) {
+      const isWanted = receiverIds.includes(otherId);
+      set(giverId, otherId, isWanted);
+      if (bothWays) set(otherId, giverId, isWanted);
+    }
+    return dispatch(commit({ exclusions }));
+  };
+
+/** Draws, or draws again. A draw that fails leaves everything as it was. */
+export const drawSanta =
+  (santaId: string): Command<Promise<Outcome | Failure<'tooFew' | 'impossible'>>> =>
+  async (dispatch, getState) => {
+    const before = getState();
+    const group = participantsOf(before, santaId);
+    const ids = group.map(({ id }) => id);
+    const matches = drawMatches(ids, exclusionsOf(before, santaId), getRandomValues);
+    if (!matches.ok) return matches;
+
+    const sealed = await Promise.all(
+      group.map(async (giver) => ({
+        ...giver,
+        ...NOT_VIEWED,
+        ...(await sealMatch(giver, matches.value[giver.id] as string, sha256)),
+      })),
+    );
+
+    const { participants, exclusions, santas } = getState().records;
+    if (participants !== before.records.participants || exclusions !== before.records.exclusions) {
+      // The group was edited while the matches were being sealed.
+      return dispatch(drawSanta(santaId));
+    }
+    const santa = santas[santaId];
+    if (!santa) return MISSING;
+    const drawn: Santa = { ...santa, state: 'drawn', drawSeedAt: new Date().toISOString() };
+    return dispatch(commit({ santas: byId([drawn]), participants: byId(sealed) }));
+  };
+
+export const discardDraw =
+  (santaId: string): Command<Outcome> =>
+  (dispatch, getState) => {
+    const santa = getState().records.santas[santaId];
+    if (!santa) return MISSING;
+    const draft: Santa = { ...santa, state: 'draft', drawSeedAt: undefined };
+    const group = participantsOf(getState(), santaId).map((participant) => ({
+      ...participant,
+      ...NOT_VIEWED,
+      sealedMatch: undefined,
+    }));
+    return dispatch(commit({ santas: byId([draft]), participants: byId(group) }));
+  };
+
+/** Gives the name of the person drawn. It goes to the caller alone, never into the store. */
+export const revealMatch =
+  (id: string, pin: string): Command<Promise<Result<string, 'wrongPin' | 'blocked' | 'noMatch'>>> =>
+  async (dispatch, getState) => {
+    const stored = () => getState().records.participants[id];
+    const asked = stored();
+    const isRight = asked !== undefined && (await isRightPin(pin, asked));
+
+    // Read again, so that tries made at the same time all count.
+    const giver = stored();
+    if (!giver?.sealedMatch) return fail('noMatch');
+    if (secondsBlocked(giver, new Date()) > 0) return fail('blocked');
+    if (!isRight) {
+      dispatch(patch('participants', id, afterWrongPin(giver, new Date())));
+      return fail('wrongPin');
+    }
+
+    const match = await openMatch(giver, pin, participantsOf(getState(), giver.santaId), sha256);
+    if (!match) return fail('noMatch');
+    dispatch(patch('participants', id, { viewed: true, ...NO_WRONG_PINS }));
+    return ok(match.name);
+  };
