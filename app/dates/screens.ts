@@ -1,1 +1,4 @@
-export const dateScreens = {};
+import { DateEditor } from './DateEditor';
+import { SpecialDates } from './SpecialDates';
+
+export const dateScreens = { SpecialDates, DateEditor };

@@ -1,1 +1,5 @@
-export const plannerScreens = {};
+import { PersonDetail } from './PersonDetail';
+import { PersonEditor } from './PersonEditor';
+import { PlannedGiftEditor } from './PlannedGiftEditor';
+
+export const plannerScreens = { PersonEditor, PersonDetail, PlannedGiftEditor };

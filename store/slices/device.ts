@@ -9,6 +9,9 @@ export const deviceSlice = createSlice({
     premiumChanged(device, action: PayloadAction<boolean>) {
       device.isPremium = action.payload;
     },
+    remindersLogged(device, action: PayloadAction<Device['reminderLog']>) {
+      device.reminderLog = action.payload;
+    },
     giftDraftKept(device, action: PayloadAction<Device['giftDraft']>) {
       device.giftDraft = action.payload;
     },

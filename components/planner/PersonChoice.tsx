@@ -1,0 +1,47 @@
+import { useEffect, useRef } from 'react';
+import { useCommand } from '@/hooks/useCommand';
+import type { PlannedGiftForm } from '@/hooks/usePlannedGiftForm';
+import { useStack } from '@/hooks/useStack';
+import { useTexts } from '@/hooks/useTexts';
+import { useAppSelector } from '@/store/hooks';
+import { sortedPeople } from '@/store/plannerSelectors';
+import { ChoiceField } from '../form/fields';
+import { PillButton } from '../ui/PillButton';
+
+/** Whom a friend's gift is for. Somebody added from here becomes the choice. */
+export function PersonChoice({ form, ownerName }: { form: PlannedGiftForm; ownerName?: string }) {
+  const stack = useStack();
+  const { ensureRoom } = useCommand();
+  const { t } = useTexts();
+  const people = useAppSelector(sortedPeople);
+  const known = useRef(people);
+
+  useEffect(() => {
+    const added = people.find((person) => !known.current.includes(person));
+    known.current = people;
+    if (added) form.setValue('personId', added.id, { shouldDirty: true, shouldValidate: true });
+  }, [form, people]);
+
+  function addPerson() {
+    const name = form.formState.defaultValues?.personId ? '' : ownerName;
+    if (ensureRoom('people')) stack.navigate('PersonEditor', { forGift: { name } });
+  }
+
+  return (
+    <>
+      <ChoiceField
+        control={form.control}
+        name="personId"
+        label={t('planner.gift.person')}
+        hint={people.length === 0 ? t('planner.gift.nobodyYet') : undefined}
+        choices={people.map(({ id, name }) => ({ value: id, label: name }))}
+      />
+      <PillButton
+        look="soft"
+        icon="person-add-outline"
+        label={t('planner.person.add')}
+        onPress={addPerson}
+      />
+    </>
+  );
+}
