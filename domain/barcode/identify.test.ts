@@ -18,6 +18,7 @@ test.each([
   ['a script', 'qr', 'javascript:alert(1)', 'unknown'],
   ['a long text', 'qr', 'a'.repeat(81), 'unknown'],
   ['a Digital Link with a wrong digit', 'qr', 'https://id.gs1.org/01/07891000315508', 'badDigit'],
+  ['half of a tilted EAN-13', 'upc_e', '0189350000097', undefined],
   ['part of a boleto', 'itf14', '2379975520', undefined],
   ['bars with a wrong digit', 'ean13', '7891000315508', undefined],
   ['an empty read', 'qr', '', undefined],

@@ -32,6 +32,8 @@ export function identify(read: Read): Code | undefined {
   const parsed = parseBarcode(read.text, read.type);
   if (parsed.ok) {
     const { gtin14, kind } = parsed.value;
+    // The left half of a tilted EAN-13 looks like a UPC-E that starts with 1, which GS1 never issues.
+    if (read.type === 'upc_e' && gtin14.startsWith('001')) return undefined;
     return { kind: 'product', text: printedDigits(gtin14), productKind: kind };
   }
 

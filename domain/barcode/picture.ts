@@ -6,7 +6,7 @@ import { identify, isSelfCorrecting, type Code, type Read } from './identify';
  * else it holds. `decode` reads one altered copy; the search ends as soon as the answer is clear.
  */
 export async function readCopies<Copy>(
-  copies: readonly Copy[],
+  copies: Iterable<Copy>,
   decode: (copy: Copy) => Promise<Read[]>,
 ): Promise<Code[]> {
   const tallies = new Map<string, Tally>();

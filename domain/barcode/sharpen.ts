@@ -1,4 +1,5 @@
-type Pixels = { data: Uint8ClampedArray; width: number; height: number };
+import { toGrey, type Pixels } from './pixels';
+
 type Line = { start: number; step: number; count: number };
 
 const STRENGTH = 2;
@@ -16,12 +17,9 @@ function blurLine(from: Float32Array, to: Float32Array, line: Line, radius: numb
 }
 
 /** An unsharp mask over RGBA pixels, in place and in grey. It restores bars that blur merged. */
-export function sharpen({ data, width, height }: Pixels, radius: number) {
-  const grey = new Float32Array(width * height);
-  for (let i = 0; i < grey.length; i++) {
-    grey[i] =
-      0.3 * (data[4 * i] ?? 0) + 0.59 * (data[4 * i + 1] ?? 0) + 0.11 * (data[4 * i + 2] ?? 0);
-  }
+export function sharpen(pixels: Pixels, radius: number) {
+  const { data, width, height } = pixels;
+  const grey = toGrey(pixels);
   const across = new Float32Array(grey.length);
   const blurred = new Float32Array(grey.length);
   for (let y = 0; y < height; y++)

@@ -1,43 +1,45 @@
+import { findBars } from '@/domain/barcode/findBars';
 import { readCopies } from '@/domain/barcode/picture';
 import type * as Native from './picture';
-import { loadDecoder, type Copy } from './webDecoder';
+import { loadDecoder, redraw, type Copy } from './webDecoder';
 
 export const picturesReadBars: typeof Native.picturesReadBars = () => true;
 
 /** Past this, decoding is slow and a phone's browser may run out of memory. */
 const MAX_SIDE = 3000;
 
-/** Plain and sharpened at several sizes, then turned: bars are read only along rows and columns. */
-const COPIES: Copy[] = [
+/** Blur comes in all widths, so sizes and sharpening vary. */
+const LOOKS: Copy[] = [
   { side: 1000 },
   { side: 640, sharpen: 2 },
   { side: 1000, sharpen: 3 },
   { side: 640 },
   { side: 400, sharpen: 1 },
-  { side: 1600 },
   { side: 800, sharpen: 4 },
   { side: 500, sharpen: 3 },
   { side: 1300, sharpen: 6 },
-  ...[45, 30, 60, 15, 75].map((degrees) => ({ side: 1000, sharpen: 3, degrees })),
 ];
 
-/** A small code in a large photo survives only in large copies. */
-const LARGE_COPIES: Copy[] = [
-  { side: 2000, sharpen: 2 },
-  { side: 2500 },
-  { side: MAX_SIDE, sharpen: 3 },
-];
+/** The decoder reads only along rows and columns, and loses a small code in a large photo. */
+function* copiesOf(picture: ImageBitmap): Generator<Copy> {
+  yield { side: Math.min(Math.max(picture.width, picture.height), MAX_SIDE) };
+  yield* LOOKS;
+  const { centre, degrees } = findBars(redraw(picture, picture, { side: 1300 }));
+  const sharpened = LOOKS.filter((look) => look.sharpen);
+  for (const look of sharpened) yield { ...look, degrees, centre, zoom: 2.5 };
+  for (const look of sharpened) yield { ...look, degrees };
+}
 
 export const readPicture: typeof Native.readPicture = async (uri) => {
-  const image = new Image();
-  image.src = uri;
-  const [decode] = await Promise.all([loadDecoder(), image.decode()]);
-  const size = { width: image.naturalWidth, height: image.naturalHeight };
-  const side = Math.min(Math.max(size.width, size.height), MAX_SIDE);
-
-  return readCopies([{ side }, ...COPIES, ...(side > 1600 ? LARGE_COPIES : [])], async (copy) => {
-    // Lets the page paint between copies.
-    await new Promise((resolve) => setTimeout(resolve));
-    return decode(image, size, copy);
-  });
+  const decode = await loadDecoder();
+  const picture = await createImageBitmap(await (await fetch(uri)).blob());
+  try {
+    return await readCopies(copiesOf(picture), async (copy) => {
+      // Lets the page paint between copies.
+      await new Promise((resolve) => setTimeout(resolve));
+      return decode(redraw(picture, picture, copy));
+    });
+  } finally {
+    picture.close();
+  }
 };

@@ -1,6 +1,6 @@
 import type { Read } from '@/domain/barcode/identify';
 import type { CameraFault } from './cameraAccess';
-import { loadDecoder, type Copy } from './webDecoder';
+import { loadDecoder, redraw, type Copy } from './webDecoder';
 
 /** A dense share code needs more than the 640 pixels that browsers give by default. */
 const VIDEO = { facingMode: 'environment', width: { ideal: 1920 }, height: { ideal: 1080 } };
@@ -51,7 +51,7 @@ export async function watchCamera(video: HTMLVideoElement, signal: AbortSignal, 
       const copies = copiesFor(Math.max(size.width, size.height));
       const copy = copies[frame % copies.length];
       if (copy && !paused && size.width > 0) {
-        const reads = await decode(video, size, { ...copy, zoom });
+        const reads = await decode(redraw(video, size, { ...copy, zoom }));
         if (!signal.aborted) reads.forEach(watcher.onRead);
       }
       await new Promise((resolve) => setTimeout(resolve, REST_MS));

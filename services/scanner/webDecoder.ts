@@ -1,10 +1,11 @@
 import type { ReadInputBarcodeFormat } from 'zxing-wasm/reader';
 import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm';
+import type { Bars } from '@/domain/barcode/findBars';
 import type { Read } from '@/domain/barcode/identify';
 import { sharpen } from '@/domain/barcode/sharpen';
 
 /** How to redraw a picture: its longer side in pixels, a sharpening radius, a turn and a zoom. */
-export type Copy = { side: number; sharpen?: number; degrees?: number; zoom?: number };
+export type Copy = { side: number; sharpen?: number; zoom?: number } & Partial<Bars>;
 type Size = { width: number; height: number };
 
 const SYMBOL_OF: Record<string, string> = {
@@ -24,13 +25,15 @@ const formats = Object.keys(SYMBOL_OF) as ReadInputBarcodeFormat[];
 /** The library's default is to fetch its wasm from a CDN. */
 const overrides = { locateFile: () => wasmUrl };
 
-function redraw(source: CanvasImageSource, size: Size, copy: Copy): ImageData {
+export function redraw(source: CanvasImageSource, size: Size, copy: Copy): ImageData {
   const scale = copy.side / Math.max(size.width, size.height);
   const [width, height] = [size.width * scale, size.height * scale];
   const angle = ((copy.degrees ?? 0) * Math.PI) / 180;
+  const [cos, sin] = [Math.abs(Math.cos(angle)), Math.abs(Math.sin(angle))];
+  const { x, y } = copy.centre ?? { x: 0.5, y: 0.5 };
   const canvas = new OffscreenCanvas(
-    Math.ceil(width * Math.cos(angle) + height * Math.sin(angle)),
-    Math.ceil(width * Math.sin(angle) + height * Math.cos(angle)),
+    Math.ceil(width * cos + height * sin),
+    Math.ceil(width * sin + height * cos),
   );
   const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error('The browser gave no canvas.');
@@ -42,7 +45,7 @@ function redraw(source: CanvasImageSource, size: Size, copy: Copy): ImageData {
   context.translate(canvas.width / 2, canvas.height / 2);
   context.rotate(angle);
   context.scale(copy.zoom ?? 1, copy.zoom ?? 1);
-  context.drawImage(source, -width / 2, -height / 2, width, height);
+  context.drawImage(source, -x * width, -y * height, width, height);
 
   const pixels = context.getImageData(0, 0, canvas.width, canvas.height);
   if (copy.sharpen) sharpen(pixels, copy.sharpen);
@@ -58,11 +61,8 @@ export async function loadDecoder() {
     zxing.purgeZXingModule();
     throw error;
   }
-  return async (source: CanvasImageSource, size: Size, copy: Copy): Promise<Read[]> => {
-    const found = await zxing.readBarcodes(redraw(source, size, copy), {
-      formats,
-      textMode: 'Plain',
-    });
+  return async (pixels: ImageData): Promise<Read[]> => {
+    const found = await zxing.readBarcodes(pixels, { formats, textMode: 'Plain' });
     return found.map(({ format, text }) => ({ type: SYMBOL_OF[format] ?? format, text }));
   };
 }
