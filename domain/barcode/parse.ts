@@ -5,7 +5,7 @@ import { isBoleto, isPixCode, isReceipt } from './documents';
 import { gtinInElements, gtinInLink } from './gs1';
 import { fromGtin, fromIsbn10, fromUpcE, type Product } from './gtin';
 
-export type BarcodeRefusal =
+type BarcodeRefusal =
   | 'empty'
   | 'length'
   | 'checkDigit'
