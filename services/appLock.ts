@@ -21,7 +21,7 @@ const savedPinSchema = z.object({
 });
 type SavedPin = z.infer<typeof savedPinSchema>;
 
-export type LockState = {
+type LockState = {
   /** `away` is in the background, where the app is covered but needs no PIN yet. */
   status: 'loading' | 'unreadable' | 'off' | 'locked' | 'away' | 'open';
   throttle: PinThrottle;

@@ -47,6 +47,12 @@ test.each([
   expect(await billing.purchase('monthly')).toMatchObject(expected);
 });
 
+test("on iOS the store's words come without Expo's notes", async () => {
+  const message = 'other: Card expired (at StoreBilling/StoreBillingModule.swift:99)';
+  const { billing } = setUp({ purchase: rejectsWith('STOREKIT_other', message) });
+  expect((await billing.purchase('monthly')).failure.storeMessage).toBe('Card expired');
+});
+
 test('a subscriber is never sold the other plan as well', async () => {
   const purchase = jest.fn();
   const { billing, store } = setUp({ purchase });

@@ -36,8 +36,10 @@ type StoreError = { code?: string; message?: string };
 function failureOf({ code = '', message }: StoreError): BillingFailure {
   const reason = REASONS[code];
   if (reason) return { ok: false, reason };
-  // Expo puts the name of the native call in front of the store's words.
-  return { ok: false, reason: 'refused', storeMessage: message?.split('Caused by: ').at(-1) };
+  // Expo wraps the store's words in the native call's name and, on iOS, a place in the source.
+  const cause = message?.split('Caused by: ').at(-1);
+  const storeMessage = cause?.replace(/^\w+: (.*) \(at \S+\)$/, '$1');
+  return { ok: false, reason: 'refused', storeMessage };
 }
 
 const answerOf = <T>(call: Promise<T>): Promise<Answer<T>> => call.then(ok, failureOf);
