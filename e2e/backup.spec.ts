@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { aList } from '../testing/records';
-import { button, expectAccessible, openApp, openTab, shown } from './support/app';
+import { button, expectAccessible, field, openApp, openTab, shown } from './support/app';
 import { chooseBackup, exportBackup, openBackup } from './support/backup';
 import { expect, test } from './support/test';
 
@@ -68,6 +68,13 @@ test('acceptance 12: a backup brings back every record and photo after a reinsta
   const again = JSON.parse(readFileSync(await exportBackup(fresh), 'utf8'));
   expect(lasting(again)).toEqual(lasting(sample));
   expect(again.records.lists[0].version).toBeGreaterThan(records.lists[0].version);
+
+  await button(fresh, 'Back').click();
+  await openTab(fresh, 'Secret Santa');
+  await button(fresh, /Natal da família/).click();
+  await button(fresh, /^Ana/).click();
+  await field(fresh, 'Your PIN').fill('1111');
+  await expect(shown(fresh, 'You give a gift to').locator('..')).toContainText('Bia');
   await fresh.context().close();
 });
 
