@@ -7,7 +7,6 @@ const COVER = {
   width: '100%',
   height: '100%',
   objectFit: 'cover',
-  borderRadius: 'inherit',
 } as const;
 
 /**

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { parseBarcode } from '@/domain/barcode';
 import { canBeShopCode, identify, type Code } from '@/domain/barcode/identify';
 import { tidy } from '@/domain/text';
@@ -18,6 +19,10 @@ function TypeCodeForm({ onCode, onKeep }: Props) {
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
   const [wantsLetters, setWantsLetters] = useState(!onKeep);
+
+  // With `autoFocus`, a browser scrolls to the box while the sheet is still below the screen.
+  const box = useRef<TextInput & { focus(options: FocusOptions): void }>(null);
+  useEffect(() => box.current?.focus({ preventScroll: true }), []);
 
   function submit() {
     const code = identify({ type: 'typed', text: typed });
@@ -41,7 +46,7 @@ function TypeCodeForm({ onCode, onKeep }: Props) {
         inputMode={wantsLetters ? 'text' : 'numeric'}
         autoCapitalize="none"
         autoCorrect={false}
-        autoFocus
+        ref={box}
         trailing={
           <PillButton
             small

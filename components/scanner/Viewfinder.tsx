@@ -47,7 +47,9 @@ export function Viewfinder({ isRunning, square, onReady, ...feed }: Props) {
           icon={torch ? 'flashlight' : 'flashlight-outline'}
           tone={torch ? 'brand' : 'ink'}
           label={t(torch ? 'scanner.torchOff' : 'scanner.torchOn')}
-          onPress={() => (hasTorch || torch ? setTorch(!torch) : notify(t('scanner.noTorch')))}
+          onPress={() =>
+            hasTorch || torch ? setTorch(!torch) : notify(t('scanner.noTorch'), { isError: true })
+          }
         />
         <PillButton
           small
@@ -69,7 +71,14 @@ const styles = StyleSheet.create({
     borderRadius: radius.hero,
     backgroundColor: cameraColors.blank,
   },
-  aim: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  aim: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    borderRadius: radius.hero,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   frame: {
     width: '86%',
     maxHeight: '56%',
