@@ -7,7 +7,7 @@ import { importList } from './savedLists';
 const list = aList({ ...PIX, version: 5 });
 const names = ['Bola', 'Dado', 'Pipa', 'Ioiô', 'Peão'];
 const gifts = names.map((name) => aGift(list, { name, notes: 'azul', groupGoal: 100 }));
-const saved = toSharedList({ list, gifts, contributions: [] });
+const saved = JSON.parse(JSON.stringify(toSharedList({ list, gifts, contributions: [] })));
 const newer = { ...saved, version: 6 };
 const lighter = {
   ...saved,
