@@ -16,8 +16,16 @@ export type Limit = keyof typeof LIMITS;
 /** Limits that count within a parent record, by the field that names the parent. */
 const PARENT_FIELD: Partial<Record<Limit, string>> = { gifts: 'listId', participants: 'santaId' };
 
-/** What may still change on a read-only record: archiving, sharing and revealing a match. */
-const ALWAYS_WRITABLE = ['archived', 'sharedVersion', 'viewed', 'failedTries', 'lockedUntil'];
+/** What may still change on a read-only record: archiving, sharing, and revealing or
+ * discarding a match. */
+const ALWAYS_WRITABLE = [
+  'archived',
+  'sharedVersion',
+  'sealedMatch',
+  'viewed',
+  'failedTries',
+  'lockedUntil',
+];
 
 const isLimited = (collection: Collection): collection is Limit => collection in LIMITS;
 const maximum = (limit: Limit, isPremium: boolean) => LIMITS[limit][isPremium ? 'premium' : 'free'];

@@ -4,7 +4,7 @@ import { Interruption } from '@/components/shell/Interruption';
 import { PillButton } from '@/components/ui/PillButton';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useTexts } from '@/hooks/useTexts';
-import { shareTextFile } from '@/services/files';
+import { clearSharedFiles, shareTextFile } from '@/services/files';
 import { asRestored, EMPTY_STATE, type SavedState } from '@/store/persistence/format';
 import type { LoadFault, Vault } from '@/store/persistence/vault';
 import { Shell } from './Shell';
@@ -13,8 +13,10 @@ type Props = { vault: Vault; fault: LoadFault; onRestart(): Promise<void> };
 
 async function restartWith({ vault, onRestart }: Props, state: Partial<SavedState>) {
   const isReplaced = await vault.replace(asRestored({ ...EMPTY_STATE, ...state }));
-  if (isReplaced) await onRestart();
-  return isReplaced;
+  if (!isReplaced) return false;
+  await clearSharedFiles().catch(() => undefined);
+  await onRestart();
+  return true;
 }
 
 function Choices(props: Props) {

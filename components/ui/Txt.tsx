@@ -20,6 +20,7 @@ export function Txt({
     <Text
       maxFontSizeMultiplier={kind === 'display' ? 1.4 : 2}
       style={[kinds[kind], tones[tone], center && styles.center, fill && styles.fill, style]}
+      {...(rest.role === 'heading' && TOP_LEVEL)}
       {...rest}
     >
       {children}
@@ -27,6 +28,7 @@ export function Txt({
   );
 }
 
+const TOP_LEVEL = { 'aria-level': 1 };
 const kinds = StyleSheet.create(textStyles);
 const styles = StyleSheet.create({ center: { textAlign: 'center' }, fill: { flex: 1 } });
 const useTones = themedStyles(
