@@ -194,3 +194,15 @@ test('the free plan stops at one event of 8 people', async ({ page }) => {
   await button(page, 'New Secret Santa').click();
   await expect(paywall).toBeVisible();
 });
+
+test('after a lapse, a group of 30 says why it is read-only and still reveals', async ({
+  page,
+}) => {
+  const names = times(30, (place) => `Primo ${place + 1}.`);
+  await openEvent(page, await aSecretSanta(names, { drawn: true }));
+  await expect(shown(page, 'Read-only: the free plan has up to 8 participants.')).toBeVisible();
+  await typePin(page, 'Primo 29', pinOf(28));
+  await expect(matchCard(page)).toContainText('Primo 30.');
+  await button(page, 'Hide now').click();
+  await expect(button(page, /Primo 29.*Viewed/)).toBeInViewport();
+});

@@ -124,10 +124,14 @@ test('five wrong PINs block only that person, also after a restart', async () =>
   expect((await restarted.dispatch(revealMatch(ids[1], pinOf(1)))).value).toBe('Caio');
 });
 
-test('after a lapse a large group can reveal, but not draw', async () => {
+test('after a lapse a large group can reveal and go back to draft, but not draw', async () => {
   const names = times(10, (place) => `P${place}`);
-  const { dispatch, santaId, group, revealAll } = await setUp(names, { drawn: true });
+  const { dispatch, santaId, ids, group, revealAll } = await setUp(names, { drawn: true });
   expect((await dispatch(drawSanta(santaId))).reason).toBe('readOnly');
   expect(await revealAll()).toEqual([...names.slice(1), 'P0']);
   expect(group().every(({ viewed }) => viewed)).toBe(true);
+
+  expect(dispatch(discardDraw(santaId)).ok).toBe(true);
+  for (const id of ids.slice(0, 2)) dispatch(removeParticipant(santaId, id));
+  expect((await dispatch(drawSanta(santaId))).ok).toBe(true);
 });
