@@ -4,7 +4,7 @@ import { button, expectAccessible, field, openApp, openTab, shown } from './supp
 import { chooseBackup, exportBackup, openBackup } from './support/backup';
 import { expect, test } from './support/test';
 
-const FIXTURE = 'testing/fixtures/backup-1.json';
+const FIXTURE = 'testing/released/backup-1.json';
 const text = readFileSync(FIXTURE, 'utf8');
 const sample = JSON.parse(text);
 const asFile = (content) => ({ name: 'a', mimeType: 'text/plain', buffer: Buffer.from(content) });

@@ -1,15 +1,7 @@
 import { aList } from '../testing/records';
-import {
-  button,
-  doubleTap,
-  expectAccessible,
-  field,
-  openApp,
-  openTab,
-  putRows,
-  shown,
-} from './support/app';
+import { button, doubleTap, expectAccessible, field, openApp, openTab, shown } from './support/app';
 import { chooseBackup } from './support/backup';
+import { putRows } from './support/seed';
 import { expect, test } from './support/test';
 import { leaveFor } from './support/visibility';
 
@@ -139,7 +131,7 @@ test('the lock also guards the recovery screen', async ({ page }) => {
   await expect(page.getByText('Export the raw data')).toHaveCount(0);
   await enter(page, '2468');
 
-  await chooseBackup(page, 'testing/fixtures/backup-1.json');
+  await chooseBackup(page, 'testing/released/backup-1.json');
   await button(page, 'Replace all').click();
   await expect(shown(page, 'Casa nova')).toBeVisible();
 });

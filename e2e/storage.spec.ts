@@ -1,6 +1,7 @@
 import { writeSnapshot } from '../store/persistence/format';
 import { aList, stateOf } from '../testing/records';
-import { button, expectAccessible, field, openApp, putRows, seed, shown } from './support/app';
+import { button, expectAccessible, field, openApp, seed, shown } from './support/app';
+import { putRows } from './support/seed';
 import { downloadFrom } from './support/share';
 import { expect, test } from './support/test';
 

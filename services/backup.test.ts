@@ -29,7 +29,7 @@ jest.mock('./files', () => ({
 }));
 
 // Written by the first release. Every later one must open it.
-const FILE = readFileSync('testing/fixtures/backup-1.json', 'utf8');
+const FILE = readFileSync('testing/released/backup-1.json', 'utf8');
 
 function stage(content, chunk = Infinity) {
   const bytes = new Uint8Array(Buffer.from(content));

@@ -25,7 +25,7 @@ jest.mock('expo-screen-capture', () => ({
 const VIEWER = 'https://viewer.invalid/';
 
 test("a backup goes through the phone's picker, files and share sheet", async () => {
-  const sample = readFileSync('testing/fixtures/backup-1.json');
+  const sample = readFileSync('testing/released/backup-1.json');
   const uri = 'file:///cache/picked';
   contents.set(uri, sample);
   getDocumentAsync.mockResolvedValue({ assets: [{ uri }] });

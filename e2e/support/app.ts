@@ -1,32 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
-import { Vault } from '../../store/persistence/vault';
-import { fakeStorage } from '../../testing/fakeStorage';
 import { stateOf } from '../../testing/records';
+import { putRows, seedState } from './seed';
 
-/** Writes rows straight into one of the web build's databases. The page must be on the site. */
-export const putRows = (page: Page, database: string, rows: [string, string][]) =>
-  page.evaluate(
-    ([name, entries]) =>
-      new Promise((resolve, reject) => {
-        const opening = indexedDB.open(name);
-        opening.onupgradeneeded = () => opening.result.createObjectStore('rows');
-        opening.onerror = reject;
-        opening.onsuccess = () => {
-          const writing = opening.result.transaction('rows', 'readwrite');
-          for (const [key, value] of entries) writing.objectStore('rows').put(value, key);
-          writing.oncomplete = () => resolve(opening.result.close());
-        };
-      }),
-    [database, rows] as const,
-  );
-
-/** Stores records (see `stateOf`) and `photos` (base64 by name), as an earlier run would have. */
+/** Stores records (see `stateOf`) and `photos` (base64 by name). */
 export async function seed(page: Page, { photos = {}, ...contents }) {
-  const device = fakeStorage();
-  await new Vault(device).replace(stateOf(contents));
-  await page.goto('metadata.json');
-  await putRows(page, 'gift-records', [...device.data]);
+  await seedState(page, stateOf(contents));
   await putRows(page, 'gift-photos', Object.entries(photos));
 }
 
