@@ -11,6 +11,7 @@ import { premiumScreens } from './premium/screens';
 import { santaScreens } from './santa/screens';
 import { scannerScreens } from './scanner/screens';
 import { sharingScreens } from './sharing/screens';
+import { layering } from './shell/layering';
 import { HomeTabs } from './tabs/HomeTabs';
 
 const screens = {
@@ -45,7 +46,10 @@ const Stack = createNativeStackNavigator<ParamListBase>();
 
 export function RootNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, ...layering.stackOptions }}
+      screenLayout={layering.screenLayout}
+    >
       {Object.entries(screens).map(([name, screen]) => (
         <Stack.Screen key={name} name={name} component={screen as ComponentType} />
       ))}

@@ -1,5 +1,5 @@
 import { categoriesOf, inCategory } from './categories';
-import { byName, byPriorityThenName } from './order';
+import { byName, inWishOrder } from './order';
 
 test('names sort as a Portuguese collator sorts them', () => {
   const names = ['Óculos', 'bola', 'Água', 'Zebra', 'Livro 10', 'Livro 2', 'Édipo', 'chá', 'Çapa'];
@@ -16,12 +16,7 @@ test('priority comes before the name, and a leading emoji or quote is passed ove
     { name: '🎁 Caixa', priority: 'high' },
     { name: 'Bola', priority: 'high' },
   ];
-  expect(gifts.sort(byPriorityThenName).map(({ name }) => name)).toEqual([
-    'Bola',
-    '🎁 Caixa',
-    'Dado',
-    'Água',
-  ]);
+  expect(inWishOrder(gifts).map(({ name }) => name)).toEqual(['Bola', '🎁 Caixa', 'Dado', 'Água']);
 });
 
 test('categories that differ in case or accent are one', () => {

@@ -21,12 +21,17 @@ export const compareText = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0
 export const byName = (a: { name: string }, b: { name: string }) =>
   compareText(nameKey(a), nameKey(b));
 
-type Wished = { name: string; priority: Priority };
+type Wished = { number: number; name: string; priority: Priority };
 
-export const byPriorityThenName = (a: Wished, b: Wished) =>
-  a.priority === b.priority
-    ? byName(a, b)
-    : PRIORITIES.indexOf(a.priority) - PRIORITIES.indexOf(b.priority);
+/** By priority, then by name. */
+export const inWishOrder = <T extends Wished>(gifts: readonly T[]): T[] =>
+  PRIORITIES.flatMap((priority) =>
+    gifts
+      .filter((gift) => gift.priority === priority)
+      .map((gift) => ({ gift, key: nameKey(gift) }))
+      .sort((a, b) => compareText(a.key, b.key) || a.gift.number - b.gift.number)
+      .map(({ gift }) => gift),
+  );
 
 type Dated = { id: string; createdAt: string };
 

@@ -138,3 +138,19 @@ test('archiving frees a place, and unarchiving needs one', async ({ page }) => {
   await button(page, 'Unarchive').click();
   await expect(page.getByRole('heading', { name: 'Premium' })).toBeVisible();
 });
+
+test('a long list keeps its place behind the gift form, and draws only what is near', async ({
+  page,
+}) => {
+  const list = aList();
+  await openApp(page, { lists: [list], gifts: times(500, () => aGift(list)), isPremium: true });
+  await button(page, /Aniversário/).click();
+  await giftNames(page).first().hover();
+  await page.mouse.wheel(0, 2200);
+  await button(page, /Presente 21\D/).click();
+  await button(page, 'Edit').click();
+  await field(page, 'Store').fill('Feira');
+  await button(page, 'Save').click();
+  await expect(button(page, /Feira/)).toBeInViewport();
+  expect(await giftNames(page).count()).toBeLessThan(40);
+});

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { byPriorityThenName, compareText, oldestFirst } from '@/domain/order';
-import { groupsOf } from '@/domain/payments/ledger';
+import { inWishOrder, compareText, oldestFirst } from '@/domain/order';
+import { groupsOf, totalsOf } from '@/domain/payments/ledger';
 import { where } from '@/domain/records/tables';
 import type { RootState } from '.';
 
@@ -11,9 +11,7 @@ export const giftsOf = (state: RootState, listId: string) =>
 export const contributionsOf = (state: RootState, giftId: string) =>
   where(state.records.contributions, 'giftId', giftId);
 
-export const sortedGiftsOf = createSelector([giftsOf], (gifts) =>
-  [...gifts].sort(byPriorityThenName),
-);
+export const sortedGiftsOf = createSelector([giftsOf], (gifts) => inWishOrder(gifts));
 
 /** Coming events first, soonest at the top; then the rest, newest first. */
 export const sortedLists = createSelector(
@@ -26,10 +24,11 @@ export const sortedLists = createSelector(
   },
 );
 
-export const groupsOfList = createSelector(
-  [giftsOf, (state: RootState) => state.records.contributions],
-  groupsOf,
-);
+const allContributions = (state: RootState) => state.records.contributions;
+
+export const groupsOfList = createSelector([giftsOf, allContributions], groupsOf);
+
+export const totalsOfList = createSelector([giftsOf, allContributions], totalsOf);
 
 export const sortedSavedLists = createSelector(
   [(state: RootState) => state.records.savedLists],

@@ -1,12 +1,13 @@
-import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme as navigationBase, type Theme } from '@react-navigation/native';
+// MD3LightTheme and MD3DarkTheme would bundle all of Paper: its Babel plugin does not know them.
+import { configureFonts, DefaultTheme as base } from 'react-native-paper';
 import { palettes, type Palette } from './colors';
 import { faces } from './type';
 
-export function paperTheme(colors: Palette): MD3Theme {
-  const base = colors === palettes.dark ? MD3DarkTheme : MD3LightTheme;
+export function paperTheme(colors: Palette) {
   return {
     ...base,
+    dark: colors === palettes.dark,
     fonts: configureFonts({ config: { fontFamily: faces.regular, letterSpacing: 0 } }),
     colors: {
       ...base.colors,
@@ -27,7 +28,7 @@ export function paperTheme(colors: Palette): MD3Theme {
 }
 
 export const navigationTheme = (colors: Palette): Theme => ({
-  ...DefaultTheme,
+  ...navigationBase,
   dark: colors === palettes.dark,
   colors: {
     primary: colors.brand,

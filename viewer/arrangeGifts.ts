@@ -1,6 +1,6 @@
 import { inCategory } from '../domain/categories';
 import { progressOf } from '../domain/groupGift';
-import { byPriorityThenName } from '../domain/order';
+import { inWishOrder } from '../domain/order';
 import { fold } from '../domain/text';
 import type { SharedGift } from '../types/sharedList';
 
@@ -29,7 +29,7 @@ export function arrangeGifts(gifts: SharedGift[], { category, search, order }: A
     order === 'priority'
       ? Number(isSettled(a)) - Number(isSettled(b))
       : byCost(a, b, order === 'cheapest' ? 1 : -1);
-  return (category ? inCategory(gifts, category) : gifts)
+  return inWishOrder(category ? inCategory(gifts, category) : gifts)
     .filter(matches)
-    .sort((a, b) => compare(a, b) || byPriorityThenName(a, b));
+    .sort(compare);
 }

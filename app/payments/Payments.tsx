@@ -50,7 +50,7 @@ export function Payments({ route }: ScreenProps<{ listId: string; giftId?: strin
   const header = (
     <>
       {!account && <NoKeyNotice listId={listId} />}
-      {isOverview && <PaymentTotals groups={groups} />}
+      {isOverview && <PaymentTotals listId={listId} />}
       {isOverview && (
         <Segments
           label={t('payments.title')}

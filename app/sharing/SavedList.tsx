@@ -14,7 +14,7 @@ import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { TopBar } from '@/components/ui/TopBar';
 import { Txt } from '@/components/ui/Txt';
-import { byPriorityThenName } from '@/domain/order';
+import { inWishOrder } from '@/domain/order';
 import { useCategoryFilter } from '@/hooks/useCategoryFilter';
 import { useCommand } from '@/hooks/useCommand';
 import { useDialogs } from '@/hooks/useDialogs';
@@ -34,7 +34,7 @@ export function SavedList({ route }: ScreenProps<{ savedListId: string; news?: I
   const { t, date } = useTexts();
   const list = useAppSelector((state) => state.records.savedLists[savedListId]?.payload);
   const limit = useReadOnly('savedLists', savedListId);
-  const gifts = useMemo(() => [...(list?.gifts ?? [])].sort(byPriorityThenName), [list]);
+  const gifts = useMemo(() => inWishOrder(list?.gifts ?? []), [list]);
   const { shown, filter } = useCategoryFilter(gifts);
   const [gift, openGift] = useState<SharedGift>();
   if (!list) return <Gone />;

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar, type TabName } from '@/components/shell/TabBar';
 import { useReopenedGiftDraft } from '@/hooks/useGiftDraft';
 import { useIncomingLinks } from '@/hooks/useIncomingLinks';
+import { layering } from '../shell/layering';
 import { ListsTab } from './ListsTab';
 import { MoreTab } from './MoreTab';
 import { PlannerTab } from './PlannerTab';
@@ -16,6 +17,8 @@ export function HomeTabs() {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={layering.screenLayout}
+      detachInactiveScreens={layering.detachInactiveTabs}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Lists" component={ListsTab} />

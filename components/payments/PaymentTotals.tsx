@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { totalsOf, type Group } from '@/domain/payments/ledger';
 import { useTexts } from '@/hooks/useTexts';
+import { useAppSelector } from '@/store/hooks';
+import { totalsOfList } from '@/store/selectors';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
 import { Txt } from '../ui/Txt';
@@ -12,9 +13,9 @@ const FIGURES = [
   ['remaining', 'brand'],
 ] as const;
 
-export function PaymentTotals({ groups }: { groups: readonly Group[] }) {
+export function PaymentTotals({ listId }: { listId: string }) {
   const { t, money } = useTexts();
-  const totals = totalsOf(groups);
+  const totals = useAppSelector((state) => totalsOfList(state, listId));
   return (
     <Card>
       <Row wrap gap="cardGap">

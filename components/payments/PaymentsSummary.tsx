@@ -1,9 +1,7 @@
-import { useMemo } from 'react';
-import { totalsOf } from '@/domain/payments/ledger';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
-import { groupsOfList } from '@/store/selectors';
+import { totalsOfList } from '@/store/selectors';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
@@ -14,9 +12,8 @@ import { Txt } from '../ui/Txt';
 export function PaymentsSummary({ listId }: { listId: string }) {
   const stack = useStack();
   const { t, money } = useTexts();
-  const groups = useAppSelector((state) => groupsOfList(state, listId));
-  const { goal, paid, percent } = useMemo(() => totalsOf(groups), [groups]);
-  if (groups.length === 0) return null;
+  const { goal, paid, percent } = useAppSelector((state) => totalsOfList(state, listId));
+  if (goal === 0) return null;
   return (
     <Card onPress={() => stack.navigate('Payments', { listId })}>
       <Row>

@@ -2,7 +2,7 @@ import { useMemo, useRef, useState } from 'react';
 import type { View } from 'react-native';
 import { imagePages } from '@/domain/export/imagePages';
 import { listAsHtml } from '@/domain/export/printCard';
-import { byPriorityThenName } from '@/domain/order';
+import { inWishOrder } from '@/domain/order';
 import { encodeQrLink, toSharedList } from '@/domain/share';
 import { useHandOff } from '@/hooks/useHandOff';
 import type { ListShare } from '@/hooks/useListShare';
@@ -24,7 +24,7 @@ function layOut(input: ListShare['input']) {
   const link = encodeQrLink(input, viewerUrl());
   // Under all the gifts, a code that opens only some of them would mislead.
   const qr = link.omitted.gifts === 0 ? link : undefined;
-  const pages = imagePages([...list.gifts].sort(byPriorityThenName), qr !== undefined);
+  const pages = imagePages(inWishOrder(list.gifts), qr !== undefined);
   const photos = new Map(input.gifts.map((gift) => [gift.number, gift.photoPath]));
   return { list, qr, pages, photos };
 }

@@ -1,4 +1,4 @@
-import { byPriorityThenName } from '../order';
+import { inWishOrder } from '../order';
 import { tidy } from '../text';
 import type { SharedGift, SharedList } from '../../types/sharedList';
 
@@ -20,7 +20,7 @@ function giftLines(gift: SharedGift, position: number, words: ListWords) {
 
 /** The list as a chat message, with each link on a line of its own. */
 export function listAsText(list: SharedList, words: ListWords): string {
-  const gifts = [...list.gifts].sort(byPriorityThenName);
+  const gifts = inWishOrder(list.gifts);
   const blocks = [
     [`🎁 ${list.name}`, words.subtitle, list.description],
     ...gifts.map((gift, index) => giftLines(gift, index + 1, words)),

@@ -2,7 +2,7 @@ import { renderSVG } from 'uqr';
 import { palettes } from '../../theme/colors';
 import { faces } from '../../theme/type';
 import type { SharedGift, SharedList } from '../../types/sharedList';
-import { byPriorityThenName } from '../order';
+import { inWishOrder } from '../order';
 import type { ListWords } from './listText';
 
 type Extras = {
@@ -41,9 +41,9 @@ function giftRow(gift: SharedGift, words: ListWords, thumbnail: string | undefin
 
 /** The list's card as a page to print. */
 export function listAsHtml(list: SharedList, words: ListWords, { thumbnails, qr }: Extras): string {
-  const rows = [...list.gifts]
-    .sort(byPriorityThenName)
-    .map((gift) => giftRow(gift, words, thumbnails.get(gift.number)));
+  const rows = inWishOrder(list.gifts).map((gift) =>
+    giftRow(gift, words, thumbnails.get(gift.number)),
+  );
   return [
     `<!doctype html><meta charset="utf-8">${tag('title', list.name)}<style>${STYLE}</style>`,
     `<header>${tag('h1', list.name)}${tag('p', words.subtitle)}${tag('p', list.description)}</header>`,

@@ -3,7 +3,7 @@ import type { Language } from '../../types/fields';
 import type { Gift } from '../../types/gift';
 import { progressOf, tally } from '../groupGift';
 import { parseMoney } from '../money';
-import { byPriorityThenName, compareText } from '../order';
+import { inWishOrder, compareText } from '../order';
 import { where } from '../records/tables';
 import { fold } from '../text';
 
@@ -19,15 +19,17 @@ export type Group = { gift: Gift; sums: ReturnType<typeof tally>; entries: Entry
 const byPerson = (a: Entry, b: Entry) =>
   compareText(a.person, b.person) || compareText(a.contribution.id, b.contribution.id);
 
+const sumsOf = ({ id, groupGoal = 0 }: Gift, contributions: Record<string, Contribution>) =>
+  tally(groupGoal, where(contributions, 'giftId', id));
+
 /** A list's group gifts, each with its sums and its contributions. */
 export function groupsOf(
   gifts: readonly Gift[],
   contributions: Record<string, Contribution>,
 ): Group[] {
-  const groups = gifts.flatMap((gift) => {
-    if (!gift.groupGoal) return [];
+  return inWishOrder(gifts.filter((gift) => gift.groupGoal)).map((gift) => {
     const shares = where(contributions, 'giftId', gift.id);
-    const sums = tally(gift.groupGoal, shares);
+    const sums = sumsOf(gift, contributions);
     const facts = { gift, isFunded: progressOf(sums).funded, giftName: fold(gift.name) };
     const entries = shares.map((contribution) => ({
       ...facts,
@@ -36,13 +38,14 @@ export function groupsOf(
     }));
     return { gift, sums, entries: entries.sort(byPerson) };
   });
-  return groups.sort((a, b) => byPriorityThenName(a.gift, b.gift));
 }
 
 /** One gift's excess does not pay for another, so `remaining` and `percent` go gift by gift. */
-export function totalsOf(groups: readonly Pick<Group, 'sums'>[]) {
+export function totalsOf(gifts: readonly Gift[], contributions: Record<string, Contribution>) {
   const totals = { goal: 0, paid: 0, pledged: 0, remaining: 0 };
-  for (const { sums } of groups) {
+  for (const gift of gifts) {
+    if (!gift.groupGoal) continue;
+    const sums = sumsOf(gift, contributions);
     totals.goal += sums.goal;
     totals.paid += sums.paid;
     totals.pledged += sums.pledged;

@@ -1,16 +1,12 @@
 import { COLLECTIONS, type Change, type Records } from '../../types/records';
 import { referencesOf } from './references';
-import { perCollection, rowsOf, where, writesOf, type RowChange } from './tables';
+import { perCollection, rowsOf, where, withWrites, writesOf, type RowChange } from './tables';
 
-export function applyChange(records: Records, change: Change): Records {
-  const next = perCollection((name) => (change[name] ? { ...records[name] } : records[name]));
-  for (const { collection, id, row } of writesOf(change)) {
-    const table: Record<string, unknown> = next[collection];
-    if (row) table[id] = row;
-    else delete table[id];
-  }
-  return next as Records;
-}
+export const applyChange = (records: Records, change: Change) =>
+  perCollection((name) => {
+    const writes = (change as RowChange)[name];
+    return writes ? withWrites(records[name], writes) : records[name];
+  }) as Records;
 
 /** Adds what a change's deletions take with them, and the references that they clear. */
 export function withCascade(records: Records, change: Change): Change {

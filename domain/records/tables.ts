@@ -33,7 +33,7 @@ export const changedFields = (before: Row, after: Row) =>
 const groupings = new WeakMap<object, Map<PropertyKey, Map<unknown, unknown[]>>>();
 const NONE: readonly never[] = [];
 
-/** The rows whose `field` is `value`. Tables are immutable, so each is grouped only once. */
+/** The rows whose `field` is `value`, in no set order. Tables are grouped once, being immutable. */
 export function where<T, K extends keyof T>(
   table: Record<string, T>,
   field: K,
@@ -52,4 +52,28 @@ export function where<T, K extends keyof T>(
     }
   }
   return (groups.get(value) as T[] | undefined) ?? NONE;
+}
+
+/** A copy of `table` with these writes. It inherits the groups, and remakes only those touched. */
+export function withWrites(table: Rows, writes: Record<string, Row | null>): Rows {
+  const next = { ...table };
+  for (const [id, row] of Object.entries(writes)) {
+    if (row) next[id] = row;
+    else delete next[id];
+  }
+  const olds = Object.keys(writes).flatMap((id) => table[id] ?? []);
+  const news = Object.values(writes).filter((row) => row !== null);
+  const isOld = new Set<unknown>(olds);
+  const byField = new Map<PropertyKey, Map<unknown, unknown[]>>();
+  for (const [field, inherited] of groupings.get(table) ?? []) {
+    const valueOf = (row: Row) => row[String(field)];
+    const groups = new Map(inherited);
+    for (const value of new Set([...olds, ...news].map(valueOf))) {
+      groups.set(value, inherited.get(value)?.filter((row) => !isOld.has(row)) ?? []);
+    }
+    for (const row of news) groups.get(valueOf(row))?.push(row);
+    byField.set(field, groups);
+  }
+  groupings.set(next, byField);
+  return next;
 }

@@ -1,5 +1,5 @@
 import type { SharedList } from '../../types/sharedList';
-import { byPriorityThenName } from '../order';
+import { inWishOrder } from '../order';
 import { seal, withFragment } from './envelope';
 import { writeList } from './listMessage';
 import { toSharedList, type ShareInput } from './toSharedList';
@@ -37,7 +37,7 @@ function withoutDescription(list: SharedList, longerThan = 0): SharedList {
 
 /** As many of the most wanted gifts as fit, and none if not even one does. */
 function mostWantedWithin(list: SharedList, room: number): SharedList {
-  const ranked = [...list.gifts].sort(byPriorityThenName);
+  const ranked = inWishOrder(list.gifts);
   const top = (count: number) => ({
     ...list,
     omitted: { ...list.omitted, gifts: ranked.length - count },
