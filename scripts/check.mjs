@@ -4,6 +4,7 @@ import { installDependencies, run } from './run.mjs';
 installDependencies();
 run('npm run lint');
 run('npm run typecheck');
+run('npx knip');
 run('npx jest');
 
 // A reserved name that nobody can own: these bundles are only checked.

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import * as field from './fields';
 
 /** A bare file name that we chose: never a path, since the app's folder moves on iOS. */
-export const photoName = z.string().check(z.regex(/^[0-9a-f-]{36}\.jpg$/));
+const photoName = z.string().check(z.regex(/^[0-9a-f-]{36}\.jpg$/));
 
 export const giftSchema = z.object({
   id: field.id,

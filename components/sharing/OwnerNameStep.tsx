@@ -1,23 +1,13 @@
-import * as z from 'zod/mini';
-import { useFieldRules } from '@/hooks/useFieldRules';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useOwnerNameForm } from '@/hooks/useOwnerNameForm';
 import { useTexts } from '@/hooks/useTexts';
-import { updatePreferences } from '@/store/commands/settings';
-import { useAppDispatch } from '@/store/hooks';
 import { TextField } from '../form/fields';
 import { PillButton } from '../ui/PillButton';
 
 /** Asked once, before the first share. */
 export function OwnerNameStep() {
-  const dispatch = useAppDispatch();
-  const rules = useFieldRules();
   const { t } = useTexts();
-  const form = useSchemaForm(z.object({ ownerName: rules.optional(rules.label) }), {
-    ownerName: '',
-  });
-  const submit = form.handleSubmit(({ ownerName }) =>
-    dispatch(updatePreferences({ ownerName, ownerNameAsked: true })),
-  );
+  const { form, save } = useOwnerNameForm();
+  const submit = form.handleSubmit(save);
   return (
     <>
       <TextField

@@ -1,5 +1,5 @@
 export { toBankCity, toBankName } from './bankText';
 export { buildPixCode } from './buildCode';
-export { formatPixKey, kindOfPixKey, type PixKey, type PixKeyKind } from './key';
-export { parsePixCode, type PixCodeRefusal } from './parseCode';
-export { parsePixKey, type PixKeyRefusal } from './parseKey';
+export { formatPixKey, kindOfPixKey } from './key';
+export { parsePixCode } from './parseCode';
+export { parsePixKey } from './parseKey';

@@ -13,7 +13,6 @@ type Mistake =
   | 'phoneNotMobile'
   | 'emailFormat'
   | 'emailTooLong';
-export type PixKeyRefusal = Mistake | 'ambiguous';
 
 type Reading = Result<PixKey, Mistake>;
 type Ambiguous = Failure<'ambiguous'> & { candidates: PixKey[] };

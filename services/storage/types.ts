@@ -7,7 +7,7 @@ export interface RowStore {
 }
 
 /** A whole copy of the data, kept apart from the rows. */
-export interface SpareCopy {
+interface SpareCopy {
   read(): Promise<string | undefined>;
   write(text: string): Promise<void>;
   remove(): Promise<void>;
