@@ -34,4 +34,4 @@ export function PaymentTotals({ listId }: { listId: string }) {
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1, flexBasis: '45%' } });
+const styles = StyleSheet.create({ figure: { minWidth: '46%' } });

@@ -34,6 +34,6 @@ const styles = StyleSheet.create({ center: { textAlign: 'center' }, fill: { flex
 const useTones = themedStyles(
   (colors) =>
     Object.fromEntries(
-      Object.entries(colors).map(([tone, color]) => [tone, { color, flexShrink: 1 }]),
+      Object.entries(colors).map(([tone, color]) => [tone, { color, flexShrink: 1, minWidth: 0 }]),
     ) as Record<Tone, TextStyle>,
 );

@@ -88,7 +88,10 @@ export function readGifts(value: unknown): SharedGift[] {
   return names.map((written, row) => {
     const name = readText(written, MAX_LENGTH.name);
     const price = prices?.[row] === '' ? undefined : readCentavos(prices?.[row], 0);
-    number = readInteger(number + readInteger(steps?.[row]));
+    const step = readInteger(steps?.[row]);
+    // No two gifts share a number.
+    ensure(step > 0 || row === 0);
+    number = readInteger(number + step);
     return {
       number,
       name,
