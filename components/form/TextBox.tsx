@@ -1,5 +1,5 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
 import { Txt } from '../ui/Txt';
@@ -13,19 +13,38 @@ export type TextBoxProps = FieldTexts &
     trailing?: ReactNode;
   };
 
+const IS_WEB = Platform.OS === 'web';
+
 /** A labelled text input. Inside a form, use `TextField`. */
-export function TextBox({ label, hint, error, prefix, trailing, ...input }: TextBoxProps) {
+export function TextBox({
+  label,
+  hint,
+  error,
+  prefix,
+  trailing,
+  ref,
+  autoFocus,
+  ...input
+}: TextBoxProps) {
   const styles = useBoxStyles();
   const colors = usePalette();
   const [isFocused, setIsFocused] = useState(false);
+  const box = useRef<TextInput & { focus(options?: FocusOptions): void }>(null);
+  useImperativeHandle(ref, () => box.current as TextInput, []);
+  // A browser's own `autoFocus` scrolls to a box whose sheet is still below the screen.
+  useEffect(() => {
+    if (autoFocus && IS_WEB) box.current?.focus({ preventScroll: true });
+  }, [autoFocus]);
   // A sheet rises above the keyboard only for its own kind of input, which browsers cannot run.
-  const isInSheet = useBottomSheetInternal(true) !== null && Platform.OS !== 'web';
+  const isInSheet = useBottomSheetInternal(true) !== null && !IS_WEB;
   const Input = (isInSheet ? BottomSheetTextInput : TextInput) as typeof TextInput;
   return (
     <Labelled label={label} hint={hint} error={error}>
       <View style={[styles.box, isFocused && styles.focused, !!error && styles.invalid]}>
         {prefix && <Txt tone="inkSoft">{prefix}</Txt>}
         <Input
+          ref={box}
+          autoFocus={autoFocus && !IS_WEB}
           aria-label={label}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.inkHint}

@@ -1,5 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { useState } from 'react';
 import { parseBarcode } from '@/domain/barcode';
 import { canBeShopCode, identify, type Code } from '@/domain/barcode/identify';
 import { tidy } from '@/domain/text';
@@ -19,10 +18,6 @@ function TypeCodeForm({ onCode, onKeep }: Props) {
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
   const [wantsLetters, setWantsLetters] = useState(!onKeep);
-
-  // With `autoFocus`, a browser scrolls to the box while the sheet is still below the screen.
-  const box = useRef<TextInput & { focus(options: FocusOptions): void }>(null);
-  useEffect(() => box.current?.focus({ preventScroll: true }), []);
 
   function submit() {
     const code = identify({ type: 'typed', text: typed });
@@ -46,7 +41,7 @@ function TypeCodeForm({ onCode, onKeep }: Props) {
         inputMode={wantsLetters ? 'text' : 'numeric'}
         autoCapitalize="none"
         autoCorrect={false}
-        ref={box}
+        autoFocus
         trailing={
           <PillButton
             small

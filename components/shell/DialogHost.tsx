@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { FadeInUp, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { DialogsContext, type Dialogs, type Question } from '@/hooks/useDialogs';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
@@ -12,6 +13,7 @@ const TOAST_OFFSET = 64;
 const TOAST_MOTION = { enter: FadeInUp.duration(200), exit: FadeOut.duration(150) };
 
 export function DialogHost({ children }: { children: ReactNode }) {
+  const { top } = useSafeAreaInsets();
   const [question, setQuestion] = useState<Question>();
   const settle = useRef<(isConfirmed: boolean) => void>(undefined);
   const dialogs = useMemo<Dialogs>(
@@ -41,7 +43,7 @@ export function DialogHost({ children }: { children: ReactNode }) {
       {/* Not in iOS's window overlay, which would show above the lock. */}
       <Toaster
         position="top-center"
-        offset={TOAST_OFFSET}
+        offset={top + TOAST_OFFSET}
         visibleToasts={2}
         animation={TOAST_MOTION}
         fullWindowOverlay={false}

@@ -38,7 +38,11 @@ const PILL = { roundness: radius.pill };
 
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
-  fab: { position: 'absolute', right: space.gutter, backgroundColor: colors.brand,
-// A ring, for when it floats over a hero of its own colour.
-boxShadow: `0 0 0 3px ${colors.page}` },
+  fab: {
+    position: 'absolute',
+    right: space.gutter,
+    backgroundColor: colors.brand,
+    // A ring, for when it floats over a hero of its own colour.
+    boxShadow: `0 0 0 3px ${colors.page}`,
+  },
 }));

@@ -103,3 +103,9 @@ test('a well-sealed message with any value in any place is refused or is a valid
 test('values added to the end of a message are ignored', () => {
   expect(decodeShareLink(seal([...writeList(list), 'later'])).value).toEqual(list);
 });
+
+test('a link in which two gifts share a number is damaged', () => {
+  const list = toSharedList(sampleList(2));
+  const gifts = list.gifts.map((gift) => ({ ...gift, number: 1 }));
+  expect(readLink(seal(writeList({ ...list, gifts })))).toEqual({ ok: false, reason: 'damaged' });
+});
