@@ -7,10 +7,8 @@ const ICON_FONT = join(__dirname, 'build', 'icons', 'Ionicons.ttf');
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 
-// A module runs when it is first used, so a launch pays only for the first screen.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
+// The address is written into the code, so code cached for another address must not be reused.
+config.cacheVersion = `viewer:${process.env.EXPO_PUBLIC_VIEWER_URL}`;
 
 // Paper's fallback icon font, which the Ionicons setting replaces, and zod's 50 translations.
 const isUnused = (name, from) =>

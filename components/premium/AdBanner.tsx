@@ -15,7 +15,7 @@ export function AdBanner() {
   const isPremium = useAppSelector((state) => state.device.isPremium);
   if (isPremium || !ads.banner()) return null;
   return (
-    <Row spread style={styles.banner}>
+    <Row spread wrap style={styles.banner}>
       <Txt kind="caption" tone="inkSoft">
         {t('premium.ad.placeholder')}
       </Txt>
