@@ -108,7 +108,7 @@ test('any valid list comes back the same, from a link that ends in a letter or d
     fc.property(
       fc.record({
         list,
-        gifts: fc.array(gift),
+        gifts: fc.uniqueArray(gift, { selector: ({ number }) => number }),
         contributions,
         ownerName: maybe(text),
         premium: fc.boolean(),

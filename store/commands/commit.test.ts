@@ -115,6 +115,16 @@ test('saving twice adds once, and a deleted gift’s number is not reused', asyn
   expect(Object.values(records(store).gifts)).toMatchObject([{ number: 2 }]);
 });
 
+test('undoing an archive after adding a gift does not hand its number out again', async () => {
+  const list = aList();
+  const store = await storeWith({ lists: [list] });
+  const { undo } = store.dispatch(setArchived(list.id, true));
+  store.dispatch(addGift(list));
+  store.dispatch(undo);
+  store.dispatch(addGift(list));
+  expect(Object.values(records(store).gifts)).toMatchObject([{ number: 1 }, { number: 2 }]);
+});
+
 describe('a list’s version', () => {
   const list = aList({ ...PIX, sharedVersion: 1 });
   const gift = aGift(list, { groupGoal: 100 });
