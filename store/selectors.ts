@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { inWishOrder, compareText, oldestFirst } from '@/domain/order';
+import { compareText, oldestFirst, reordered } from '@/domain/order';
 import { groupsOf, totalsOf } from '@/domain/payments/ledger';
 import { where } from '@/domain/records/tables';
+import type { Gift } from '@/types/gift';
 import type { RootState } from '.';
 
 /** In no particular order. */
@@ -11,7 +12,12 @@ export const giftsOf = (state: RootState, listId: string) =>
 export const contributionsOf = (state: RootState, giftId: string) =>
   where(state.records.contributions, 'giftId', giftId);
 
-export const sortedGiftsOf = createSelector([giftsOf], (gifts) => inWishOrder(gifts));
+let lastSorted = { gifts: [] as readonly Gift[], order: [] as Gift[] };
+
+export const sortedGiftsOf = createSelector([giftsOf], (gifts) => {
+  lastSorted = { gifts, order: reordered(gifts, lastSorted) };
+  return lastSorted.order;
+});
 
 /** Coming events first, soonest at the top; then the rest, newest first. */
 export const sortedLists = createSelector(

@@ -1,6 +1,14 @@
 import { COLLECTIONS, type Change, type Records } from '../../types/records';
 import { referencesOf } from './references';
-import { perCollection, rowsOf, where, withWrites, writesOf, type RowChange } from './tables';
+import {
+  perCollection,
+  rowsOf,
+  where,
+  withWrites,
+  writesBetween,
+  writesOf,
+  type RowChange,
+} from './tables';
 
 export const applyChange = (records: Records, change: Change) =>
   perCollection((name) => {
@@ -36,16 +44,12 @@ export function inverseOf(records: Records, change: Change): Change {
   return inverse as Change;
 }
 
-/** What turns `before` into `after`. Records are immutable, so identity tells what changed. */
+/** What turns `before` into `after`. */
 export function changeBetween(before: Records, after: Records): Change {
   const change: RowChange = {};
   for (const name of COLLECTIONS) {
     const [old, now] = [rowsOf(before, name), rowsOf(after, name)];
-    if (old === now) continue;
-    const writes: RowChange[typeof name] = {};
-    for (const id in now) if (now[id] !== old[id]) writes[id] = now[id] ?? null;
-    for (const id in old) if (!now[id]) writes[id] = null;
-    change[name] = writes;
+    if (old !== now) change[name] = writesBetween(old, now);
   }
   return change as Change;
 }

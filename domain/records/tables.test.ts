@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { where, withWrites } from './tables';
+import { where, withWrites, writesBetween } from './tables';
 
-test('groups that are inherited across writes equal groups made afresh', () => {
+test('the groups and writes that a table remembers equal those worked out afresh', () => {
   const write = fc.tuple(fc.constantFrom(...'abcdef'), fc.option(fc.constantFrom('x', 'y', 'z')));
   const ids = (rows) => rows.map(({ id }) => id).sort();
   fc.assert(
@@ -11,6 +11,9 @@ test('groups that are inherited across writes equal groups made afresh', () => {
         where(tables.at(-1), 'parent', 'x');
         const writes = step.map(([id, parent]) => [id, parent && { id, parent }]);
         tables.push(withWrites(tables.at(-1), Object.fromEntries(writes)));
+      }
+      for (const [old, now] of tables.flatMap((table) => tables.map((other) => [table, other]))) {
+        expect(withWrites(old, writesBetween(old, now))).toEqual(now);
       }
       for (const table of tables) {
         for (const parent of 'xyz') {

@@ -3,7 +3,8 @@ import { COLLECTIONS, type Change, type Collection, type Records } from '../../t
 /** A record of any kind, for the rules that treat all collections alike. */
 export type Row = { id: string } & Record<string, unknown>;
 export type Rows = Record<string, Row>;
-export type RowChange = Partial<Record<Collection, Record<string, Row | null>>>;
+type Writes = Record<string, Row | null>;
+export type RowChange = Partial<Record<Collection, Writes>>;
 
 export const perCollection = <T>(make: (collection: Collection) => T) =>
   Object.fromEntries(COLLECTIONS.map((name) => [name, make(name)])) as Record<Collection, T>;
@@ -54,8 +55,21 @@ export function where<T, K extends keyof T>(
   return (groups.get(value) as T[] | undefined) ?? NONE;
 }
 
+/** A table is known here by its groups, so that a new table does not keep the old one alive. */
+const lastWrites = new WeakMap<Rows, { from: object | undefined; writes: Writes }>();
+
+/** The writes that turn one table into another. Rows are immutable, so identity tells. */
+export function writesBetween(old: Rows, now: Rows): Writes {
+  const last = lastWrites.get(now);
+  if (last?.from && last.from === groupings.get(old)) return last.writes;
+  const writes: Writes = {};
+  for (const id in now) if (now[id] !== old[id]) writes[id] = now[id] ?? null;
+  for (const id in old) if (!now[id]) writes[id] = null;
+  return writes;
+}
+
 /** A copy of `table` with these writes. It inherits the groups, and remakes only those touched. */
-export function withWrites(table: Rows, writes: Record<string, Row | null>): Rows {
+export function withWrites(table: Rows, writes: Writes): Rows {
   const next = { ...table };
   for (const [id, row] of Object.entries(writes)) {
     if (row) next[id] = row;
@@ -75,5 +89,6 @@ export function withWrites(table: Rows, writes: Record<string, Row | null>): Row
     byField.set(field, groups);
   }
   groupings.set(next, byField);
+  lastWrites.set(next, { from: groupings.get(table), writes });
   return next;
 }
