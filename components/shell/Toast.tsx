@@ -16,7 +16,7 @@ type Props = {
 function Toast({ message, isError, actions }: Props) {
   const styles = useStyles();
   return (
-    <Row role={isError ? 'alert' : 'status'} style={styles.toast}>
+    <Row testID="toast" role={isError ? 'alert' : 'status'} style={styles.toast}>
       <Icon
         name={isError ? 'alert-circle' : 'checkmark-circle'}
         tone={isError ? 'error' : 'success'}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme/metrics';
 import { Column } from './Flex';
 import { useContentPadding } from './insets';
+import { ListCell } from './ListCell';
 
 type Props<T> = {
   items: readonly T[];
@@ -26,6 +27,7 @@ export function CardList<T>({ items, keyOf, render, kindOf, header, empty }: Pro
       data={items}
       keyExtractor={keyOf}
       getItemType={kindOf}
+      CellRendererComponent={ListCell}
       renderItem={({ item }) => <View style={styles.spaced}>{render(item)}</View>}
       ListHeaderComponent={
         header ? (

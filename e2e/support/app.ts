@@ -37,12 +37,14 @@ export const settle = (page: Page) =>
   });
 
 // They fade while axe reads their contrast. Their colours are those of any card.
-const TOASTS = '[aria-live]';
+const NO_TOASTS = '[data-testid=toast] { opacity: 0 !important }';
 
 /** No axe violation, no control under 44 points, and nothing past the screen's sides. */
 export async function expectAccessible(page: Page) {
   await settle(page);
-  const { violations } = await new AxeBuilder({ page }).exclude(TOASTS).analyze();
+  const style = await page.addStyleTag({ content: NO_TOASTS });
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  await style.evaluate((tag: Element) => tag.remove());
   expect(
     violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`)),
   ).toEqual([]);
