@@ -46,7 +46,7 @@ module.exports = defineConfig([
     const above = folders([...layers.slice(0, index + 1), 'viewer']);
     return restrict([`${layer}/**`], isPure ? [above, frameworks, alias] : [above]);
   }),
-  restrict(['viewer/**'], [folders([...layers.slice(0, 5), 'locales']), frameworks]),
+  restrict(['viewer/**'], [folders([...layers.slice(0, 5), 'locales(?!/guest/)']), frameworks]),
   {
     files: ['domain/**', 'types/**'],
     ignores: tests,

@@ -2,28 +2,34 @@ import type { ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { ScreenProps } from '@/hooks/useStack';
+import { backupScreens } from './backup/screens';
 import { dateScreens } from './dates/screens';
+import { giftScreens } from './gifts/screens';
 import { listScreens } from './lists/screens';
+import { lockScreens } from './lock/screens';
 import { moreScreens } from './more/screens';
 import { paymentScreens } from './payments/screens';
 import { plannerScreens } from './planner/screens';
 import { premiumScreens } from './premium/screens';
 import { santaScreens } from './santa/screens';
 import { scannerScreens } from './scanner/screens';
-import { sharingScreens } from './sharing/screens';
+import { savedScreens } from './saved/screens';
 import { layering } from './shell/layering';
 import { HomeTabs } from './tabs/HomeTabs';
 
 const screens = {
   Home: HomeTabs,
   ...listScreens,
-  ...sharingScreens,
+  ...giftScreens,
+  ...savedScreens,
   ...paymentScreens,
   ...scannerScreens,
   ...santaScreens,
   ...plannerScreens,
   ...dateScreens,
   ...moreScreens,
+  ...lockScreens,
+  ...backupScreens,
   ...premiumScreens,
 };
 

@@ -1,7 +1,7 @@
-import type { Change, Collection, Records } from '../types/records';
+import type { Change, Collection, FieldOf, FieldSets, Records } from '../types/records';
 import { oldestFirst } from './order';
 import { referencesOf } from './records/references';
-import { changedFields, rowsOf, where, writesOf, type Row } from './records/tables';
+import { changedBeyond, rowsOf, where, writesOf, type Row } from './records/tables';
 
 export const LIMITS = {
   lists: { free: 3, premium: Infinity },
@@ -14,18 +14,14 @@ export const LIMITS = {
 export type Limit = keyof typeof LIMITS;
 
 /** Limits that count within a parent record, by the field that names the parent. */
-const PARENT_FIELD: Partial<Record<Limit, string>> = { gifts: 'listId', participants: 'santaId' };
+const PARENT_FIELD: { [L in Limit]?: FieldOf<L> } = { gifts: 'listId', participants: 'santaId' };
 
 /** What may still change on a read-only record: archiving, sharing, and revealing or
  * discarding a match. */
-const ALWAYS_WRITABLE = [
-  'archived',
-  'sharedVersion',
-  'sealedMatch',
-  'viewed',
-  'failedTries',
-  'lockedUntil',
-];
+const ALWAYS_WRITABLE: FieldSets = {
+  lists: ['archived', 'sharedVersion'],
+  participants: ['sealedMatch', 'viewed', 'failedTries', 'lockedUntil'],
+};
 
 const isLimited = (collection: Collection): collection is Limit => collection in LIMITS;
 const maximum = (limit: Limit, isPremium: boolean) => LIMITS[limit][isPremium ? 'premium' : 'free'];
@@ -92,10 +88,16 @@ export function blockingLimit(records: Records, change: Change, isPremium: boole
   for (const { collection, id, row } of writesOf(change)) {
     if (!row) continue;
     const old = rowsOf(records, collection)[id];
-    if (old && changedFields(old, row).every((field) => ALWAYS_WRITABLE.includes(field))) continue;
+    if (old && changedBeyond(ALWAYS_WRITABLE, collection, old, row).length === 0) continue;
     const limit = old
       ? readOnlyLimit(records, false, collection, id)
       : limitOverOwners(records, collection, row);
     if (limit) return limit;
   }
 }
+
+/** Whether any of these records is past a free limit. */
+export const hasReadOnly = (records: Records) =>
+  (Object.keys(LIMITS) as Limit[]).some((limit) =>
+    Object.values(rowsOf(records, limit)).some((row) => isBeyondFreeLimit(records, limit, row)),
+  );

@@ -33,38 +33,6 @@ export const inWishOrder = <T extends Wished>(gifts: readonly T[]): T[] =>
       .map(({ gift }) => gift),
   );
 
-const FEW = 8;
-
-/**
- * `inWishOrder(gifts)`, from the order of the gifts before an edit. It is quick when few changed
- * and the rest kept their sequence, as after a write.
- */
-export function reordered<T extends Wished>(
-  gifts: readonly T[],
-  before: { gifts: readonly T[]; order: readonly T[] },
-): T[] {
-  let kept = 0;
-  const removed: T[] = [];
-  for (const gift of before.gifts) {
-    if (gift === gifts[kept]) kept++;
-    else removed.push(gift);
-  }
-  const added = gifts.slice(kept);
-  if (removed.length + added.length > FEW) return inWishOrder(gifts);
-  const order = [...before.order];
-  for (const gift of removed) order.splice(order.indexOf(gift), 1);
-  for (const gift of added) {
-    let [low, high] = [0, order.length];
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (inWishOrder([...order.slice(middle, middle + 1), gift])[0] === gift) high = middle;
-      else low = middle + 1;
-    }
-    order.splice(low, 0, gift);
-  }
-  return order;
-}
-
 type Dated = { id: string; createdAt: string };
 
 export const oldestFirst = (a: Dated, b: Dated) =>

@@ -202,7 +202,7 @@ for (const isPremium of [true, false]) {
     await openApp(page, { ...wedding, isPremium });
     await button(page, /Casamento/).click();
     await expect(button(page, /Livro/)).toBeVisible();
-    await expect(shown(page, 'Give with Pix')).toHaveCount(Number(isPremium));
+    await expect(shown(page, 'Give by Pix')).toHaveCount(Number(isPremium));
     await expectAccessible(page);
   });
 }

@@ -10,7 +10,7 @@ async function addList(page, name) {
   await field(page, 'List name').fill(name);
   await page.getByLabel('Event date').fill('2031-05-09');
   await button(page, 'Save').click();
-  await expect(shown(page, '9 May 2031')).toBeVisible();
+  await expect(shown(page, '9 May 2031').last()).toBeVisible();
 }
 
 test('damaged data is left alone, can be exported, and the last good copy opens', async ({
@@ -36,7 +36,7 @@ test('damaged data is left alone, can be exported, and the last good copy opens'
 
 test('data from a newer version cannot be overwritten', async ({ page }) => {
   await seed(page, {});
-  await putRows(page, 'gift-records', [['head', '{"format":2}']]);
+  await putRows(page, 'gift-records', [['head', '{"format":99}']]);
   await page.goto('./');
   await expect(shown(page, 'saved by a newer version')).toBeVisible();
   await expect(page.getByRole('button')).toHaveText([/Try again/, /Export the raw data/]);
@@ -68,6 +68,34 @@ test('a second tab takes over, so neither overwrites the other', async ({ page, 
   await button(page, 'Use it here').click();
   await expect(button(page, /Natal/)).toBeVisible();
   await expect(shown(second, 'Open in another tab')).toBeVisible();
+});
+
+test('a second tab waits for the first one’s slow writes, and keeps its own edits', async ({
+  page,
+  context,
+}) => {
+  await openApp(page, {});
+  await page.evaluate(() => {
+    // idb-keyval learns from `oncomplete` that a write has ended.
+    Object.defineProperty(IDBTransaction.prototype, 'oncomplete', {
+      set(done) {
+        this.addEventListener('complete', () => window.drained.then(done));
+      },
+    });
+    window.drained = new Promise((resolve) => (window.drain = resolve));
+  });
+  await addList(page, 'Natal');
+  await button(page, 'Back').click();
+  await addList(page, 'Páscoa');
+
+  const second = await context.newPage();
+  await second.goto('./');
+  await expect(shown(page, 'Open in another tab')).toBeVisible();
+  await expect(second.getByRole('tablist')).toBeHidden();
+  await page.evaluate(() => window.drain());
+  await addList(second, 'Casamento');
+  await button(page, 'Use it here').click();
+  await expect(button(page, /Natal|Páscoa|Casamento/)).toHaveCount(3);
 });
 
 for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {

@@ -66,7 +66,7 @@ test('a mistyped amount shows its error and no code', async ({ page }) => {
 
 test('a funded gift offers no code', async ({ page }) => {
   await page.goto(link);
-  await expect(giftCard(page, 'Fogão')).toContainText(/Fully funded.*100%/);
+  await expect(giftCard(page, 'Fogão')).toContainText(/Goal reached.*100%/);
   await expect(giftCard(page, 'Fogão').getByRole('button')).toHaveCount(0);
 });
 

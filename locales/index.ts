@@ -1,6 +1,8 @@
 import { createInstance } from 'i18next';
 import type { Language } from '@/types/fields';
 import { en } from './en';
+import { guest as englishForGuests } from './guest/en';
+import { guest as portugueseForGuests } from './guest/ptBR';
 import { ptBR } from './pt-BR';
 
 declare module 'i18next' {
@@ -9,6 +11,8 @@ declare module 'i18next' {
     strictKeyChecks: true;
   }
 }
+
+export const GUEST_TEXTS = { en: englishForGuests, 'pt-BR': portugueseForGuests };
 
 // Hermes has no PluralRules, and CLDR's Portuguese would say "0 presente".
 const ONE_OR_OTHER = {

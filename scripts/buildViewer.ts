@@ -44,6 +44,8 @@ async function bundle(options: BuildOptions): Promise<string> {
     charset: 'utf8',
     target: BROWSERS,
     write: false,
+    // Which is how a schema, and zod with it, would slip into the page.
+    logOverride: { 'import-is-undefined': 'error' },
   });
   return outputFiles.map((file) => file.text.trim()).join('');
 }

@@ -4,10 +4,10 @@ import { createAppLock } from './appLock';
 jest.mock('expo-crypto', () => require('@/testing/nodeCrypto'));
 
 let entries;
-let vault;
+let keychain;
 
 async function launch(firstRun = false) {
-  const lock = createAppLock(vault);
+  const lock = createAppLock(keychain);
   await lock.load({ firstRun });
   return lock;
 }
@@ -17,7 +17,7 @@ const refuse = () => Promise.reject(new Error('Keychain error'));
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-03-01T12:00:00Z') });
   entries = new Map();
-  vault = {
+  keychain = {
     read: async (key) => entries.get(key) ?? null,
     write: async (key, value) => void entries.set(key, value),
     remove: async (key) => void entries.delete(key),
@@ -46,10 +46,10 @@ test('tries and the block survive restarts, and the block refuses even the right
   expect(await (await launch()).unlock('024680')).toBe(true);
 });
 
-test('tries made at once, or with a vault that cannot write, still count', async () => {
+test('tries made at once, or with a keychain that cannot write, still count', async () => {
   const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
   const lock = await launch();
-  vault.write = refuse;
+  keychain.write = refuse;
   await Promise.all(['1111', '2222', '3333', '4444', '5555'].map(lock.unlock));
   expect(secondsBlocked(lock.getState().throttle, new Date())).toBe(30);
   warn.mockRestore();
@@ -95,17 +95,17 @@ test.each(['', '{', '{"salt":"s"}'])('the damaged entry %j locks nobody out', as
   expect((await launch()).getState().status).toBe('off');
 });
 
-test('a vault that cannot be read keeps the app closed', async () => {
-  vault.read = refuse;
+test('a keychain that cannot be read keeps the app closed', async () => {
+  keychain.read = refuse;
   expect((await launch()).getState().status).toBe('unreadable');
 });
 
 test('a PIN that is malformed or cannot be saved leaves the old one', async () => {
   const lock = await launch();
   for (const pin of ['123', '1234567', '12a4']) await expect(lock.setPin(pin)).rejects.toThrow();
-  const { write } = vault;
-  vault.write = refuse;
+  const { write } = keychain;
+  keychain.write = refuse;
   await expect(lock.setPin('1357')).rejects.toThrow();
-  vault.write = write;
+  keychain.write = write;
   expect(await lock.unlock('024680')).toBe(true);
 });

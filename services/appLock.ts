@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { isAppPin, wasAwayTooLong } from '@/domain/lock';
+import { isAppPin, wasAwayTooLong } from '@/domain/lock/rules';
 import {
   afterWrongPin,
   NO_WRONG_PINS,
@@ -37,7 +37,7 @@ function parseSavedPin(text: string | null): SavedPin | undefined {
 }
 
 /** The lock lives outside the Redux store, so that it also guards a store that failed to load. */
-export function createAppLock(vault = secrets) {
+export function createAppLock(keychain = secrets) {
   const listeners = new Set<() => void>();
   let state: LockState = { status: 'loading', throttle: NO_WRONG_PINS };
   let saved: SavedPin | undefined;
@@ -53,7 +53,7 @@ export function createAppLock(vault = secrets) {
   async function keepThrottle({ failedTries, lockedUntil }: PinThrottle) {
     if (!saved) return;
     saved = { ...saved, failedTries, lockedUntil };
-    await vault.write(KEY, JSON.stringify(saved)).catch(console.warn);
+    await keychain.write(KEY, JSON.stringify(saved)).catch(console.warn);
     publish();
   }
 
@@ -76,8 +76,8 @@ export function createAppLock(vault = secrets) {
     /** On a first run, a PIN can only be a leftover of an earlier install. */
     async load({ firstRun }: { firstRun: boolean }) {
       try {
-        if (firstRun) await vault.remove(KEY).catch(console.warn);
-        saved = firstRun ? undefined : parseSavedPin(await vault.read(KEY));
+        if (firstRun) await keychain.remove(KEY).catch(console.warn);
+        saved = firstRun ? undefined : parseSavedPin(await keychain.read(KEY));
         // Going on from the recovery screen loads again, and must not ask twice.
         if (!saved) publish('off');
         else publish(state.status === 'open' ? 'open' : 'locked');
@@ -96,13 +96,13 @@ export function createAppLock(vault = secrets) {
     async setPin(pin: string) {
       if (!isAppPin(pin)) throw new Error('A PIN has 4 to 6 digits.');
       const next = { ...(await hashNewPin(pin)), ...NO_WRONG_PINS };
-      await vault.write(KEY, JSON.stringify(next));
+      await keychain.write(KEY, JSON.stringify(next));
       saved = next;
       publish('open');
     },
 
     async removePin() {
-      await vault.remove(KEY);
+      await keychain.remove(KEY);
       saved = undefined;
       publish('off');
     },

@@ -1,4 +1,9 @@
-import { photoNamesIn, type Backup, type BackupFailure } from '@/domain/backup/format';
+import {
+  photoNamesIn,
+  type Backup,
+  type BackupFailure,
+  type SizeRefusal,
+} from '@/domain/backup/format';
 import { readBackup } from '@/domain/backup/read';
 import { BackupTooLarge, writeBackup } from '@/domain/backup/write';
 import { fail, ok, type Failure, type Result } from '@/types/result';
@@ -23,7 +28,7 @@ export async function shareBackup(
   backup: Backup,
   name: string,
   onProgress: (share: number) => void,
-): Promise<Result<void, 'tooLarge' | 'notWritten'>> {
+): Promise<Result<void, SizeRefusal | 'notWritten'>> {
   const outlet = { readPhoto: photos.readBase64, sha256, onProgress: paced(onProgress) };
   try {
     await shareWrittenFile({ name, mimeType: 'application/json' }, (append) =>
@@ -31,7 +36,7 @@ export async function shareBackup(
     );
     return ok(undefined);
   } catch (error) {
-    return fail(error instanceof BackupTooLarge ? 'tooLarge' : 'notWritten');
+    return fail(error instanceof BackupTooLarge ? error.reason : 'notWritten');
   }
 }
 

@@ -6,7 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import type { SavedState } from './persistence/format';
-import type { Vault } from './persistence/vault';
+import type { StateStorage } from './persistence/stateStorage';
 import { deviceSlice } from './slices/device';
 import { preferencesSlice } from './slices/preferences';
 import { recordsReducer } from './slices/records';
@@ -22,7 +22,7 @@ const rootReducer = combineReducers({
 export type RootState = ReturnType<typeof rootReducer>;
 
 type Persistence = {
-  vault: Vault;
+  stateStorage: StateStorage;
   /** Saves now, and resolves to whether everything is on the device. */
   flush(): Promise<boolean>;
 };
@@ -30,12 +30,12 @@ type Persistence = {
 export type Command<T = void> = ThunkAction<T, RootState, Persistence, UnknownAction>;
 
 /**
- * Starts the store on a state that the vault has loaded. redux-persist decides when to save, but
+ * Starts the store on a state that the stateStorage has loaded. redux-persist decides when to save, but
  * loads nothing itself: it would write the initial state over data that it failed to read.
  */
-export async function openStore(vault: Vault, loaded: SavedState) {
+export async function openStore(stateStorage: StateStorage, loaded: SavedState) {
   async function save({ records, preferences, device }: SavedState): Promise<boolean> {
-    const saved = await vault.save({ records, preferences, device });
+    const saved = await stateStorage.save({ records, preferences, device });
     if (saved === store.getState().saving.failed)
       store.dispatch(savingSlice.actions.finished(saved));
     return saved;
@@ -53,7 +53,7 @@ export async function openStore(vault: Vault, loaded: SavedState) {
     },
   };
   // Not redux-persist's own flush, which resolves after a failed write and never retries it.
-  const persistence: Persistence = { vault, flush: () => save(store.getState()) };
+  const persistence: Persistence = { stateStorage, flush: () => save(store.getState()) };
   const store = configureStore({
     reducer: persistReducer(config, rootReducer),
     middleware: (defaults) =>

@@ -2,7 +2,7 @@
 export function fakeStorage(initialRows = {}) {
   const device = {
     data: new Map(Object.entries(initialRows)),
-    spareText: undefined,
+    lastGoodText: undefined,
     /** Characters written to rows so far. */
     written: 0,
     capacity: Infinity,
@@ -34,13 +34,12 @@ export function fakeStorage(initialRows = {}) {
         keys.forEach((key) => device.data.delete(key));
       },
     },
-    spare: {
-      read: async () => (await device.before('read'), device.spareText),
-      write: async (text) => void (await device.before('write'), (device.spareText = text)),
-      remove: async () => void (await device.before('write'), (device.spareText = undefined)),
+    lastGoodCopy: {
+      read: async () => (await device.before('read'), device.lastGoodText),
+      write: async (text) => void (await device.before('write'), (device.lastGoodText = text)),
+      remove: async () => void (await device.before('write'), (device.lastGoodText = undefined)),
     },
-    takeOver: () => undefined,
-    onTakenOver: () => undefined,
+    takeOver: async () => undefined,
   };
   return device;
 }

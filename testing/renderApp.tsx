@@ -3,7 +3,7 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '@/app/App';
 import { deviceStorage } from '@/services/storage/deviceStorage';
-import { Vault } from '@/store/persistence/vault';
+import { StateStorage } from '@/store/persistence/stateStorage';
 import { stateOf } from './records';
 
 /** Launches the phone app on what is stored now. */
@@ -15,7 +15,7 @@ export async function relaunchApp() {
 /** Launches the phone app on these records; see `stateOf`. */
 export async function renderApp(contents = {}) {
   await AsyncStorage.clear();
-  await new Vault(deviceStorage).replace(stateOf(contents));
+  await new StateStorage(deviceStorage).replace(stateOf(contents));
   await relaunchApp();
 }
 
@@ -37,4 +37,4 @@ export const moveAppTo = (state) =>
   });
 
 /** What a launch would load now. */
-export const storedState = async () => (await new Vault(deviceStorage).load()).value.state;
+export const storedState = async () => (await new StateStorage(deviceStorage).load()).value.state;

@@ -10,7 +10,14 @@ export const pinOf = (place) => String(place + 1).padStart(4, '0');
 /** The records of a Secret Santa. When `drawn`, each person gives to the next of `names`. */
 export async function aSecretSanta(names, { drawn = false, excluded = [], ...fields } = {}) {
   const state = drawn ? 'drawn' : 'draft';
-  const santa = { id: randomUUID(), name: 'Natal', state, createdAt: nextInstant(), ...fields };
+  const santa = {
+    id: randomUUID(),
+    name: 'Natal',
+    state,
+    drawnAmong: drawn ? names.length : undefined,
+    createdAt: nextInstant(),
+    ...fields,
+  };
   const ids = names.map(() => randomUUID());
   const participants = await Promise.all(
     names.map(async (name, place) => {

@@ -3,13 +3,13 @@ import { judgeReply } from '@/domain/payments/judgeReply';
 import { encodeReplyLink, encodeShareLink, readLink } from '@/domain/share';
 import { photos } from '@/services/photos';
 import { remove } from '@/store/commands/commit';
-import { markPaid, recordPledge, splitAmong } from '@/store/commands/contributions';
+import { markPaid, recordPledge, splitAmong } from '@/store/commands/payments';
 import { saveDate } from '@/store/commands/dates';
 import { saveGift, setTaken } from '@/store/commands/gifts';
 import { deleteList, saveList, setArchived } from '@/store/commands/lists';
 import { savePerson, savePlannedGift } from '@/store/commands/planner';
 import * as santa from '@/store/commands/santa';
-import { importList } from '@/store/commands/savedLists';
+import { importList } from '@/store/commands/saved';
 import { aList, PIX } from './records';
 
 const VIEWER = 'https://listas.example/';

@@ -31,3 +31,8 @@ export type Records = { [C in Collection]: Record<string, RecordOf<C>> };
 
 /** Records to write, by collection and id; `null` deletes. */
 export type Change = { [C in Collection]?: Record<string, RecordOf<C> | null> };
+
+export type FieldOf<C extends Collection> = keyof RecordOf<C> & string;
+
+/** Some fields of some collections. A misspelt or renamed field fails the type check. */
+export type FieldSets = { readonly [C in Collection]?: readonly FieldOf<C>[] };

@@ -15,6 +15,8 @@ export const santaSchema = z.object({
   budgetNote: z.optional(field.name),
   state: z.enum(['draft', 'drawn']),
   drawSeedAt: z.optional(field.instant),
+  /** How many took part in the draw. Sealed matches cannot tell that someone is missing. */
+  drawnAmong: z.optional(field.count),
   createdAt: field.instant,
 });
 export type Santa = z.infer<typeof santaSchema>;

@@ -1,17 +1,18 @@
 import * as z from 'zod/mini';
 import * as field from './fields';
+import { giftSchema } from './gift';
 
-const sharedGiftSchema = z.object({
-  number: field.count,
-  name: field.name,
-  priority: z.enum(field.PRIORITIES),
-  price: z.optional(field.centavos),
-  store: z.optional(field.label),
-  link: z.optional(field.webLink),
-  category: z.optional(field.label),
-  barcode: z.optional(field.label),
-  notes: z.optional(field.notes),
-  taken: z.boolean(),
+/** What a link leaves out of a gift. Any other field of a gift needs a column in the link. */
+const NOT_SHARED = {
+  id: true,
+  listId: true,
+  photoPath: true,
+  currency: true,
+  createdAt: true,
+} as const;
+export const PRIVATE_GIFT_FIELDS = Object.keys(NOT_SHARED) as (keyof typeof NOT_SHARED)[];
+
+const sharedGiftSchema = z.extend(z.omit(giftSchema, { ...NOT_SHARED, groupGoal: true }), {
   /** Totals only: `pending` counts the distinct people who pledged and have not paid. */
   group: z.optional(
     z.object({ goal: field.positiveCentavos, paid: field.count, pending: field.count }),

@@ -1,5 +1,5 @@
-import { inCategory } from '../domain/categories';
-import { progressOf } from '../domain/groupGift';
+import { inCategory } from '../domain/lists/categories';
+import { costOf, isSettled } from '../domain/guest/gift';
 import { inWishOrder } from '../domain/order';
 import { fold } from '../domain/text';
 import type { SharedGift } from '../types/sharedList';
@@ -7,12 +7,6 @@ import type { SharedGift } from '../types/sharedList';
 export const ORDERS = ['priority', 'cheapest', 'dearest'] as const;
 
 export type Arrangement = { category: string; search: string; order: (typeof ORDERS)[number] };
-
-/** Taken by someone, or fully paid for: nothing is left for a guest to do. */
-export const isSettled = ({ taken, group }: SharedGift) =>
-  taken || (group !== undefined && progressOf(group).funded);
-
-export const costOf = (gift: SharedGift) => gift.price ?? gift.group?.goal;
 
 function byCost(a: SharedGift, b: SharedGift, direction: number) {
   const [first, second] = [costOf(a), costOf(b)];

@@ -1,8 +1,9 @@
-import { readLink } from '../domain/share';
+import { readLink } from '../domain/share/readLink';
 
 // Built as the page's first script, so that the list is decoded while the rest downloads.
 
-export { encodeReplyLink, toAppLink } from '../domain/share';
+export { toAppLink } from '../domain/share/readLink';
+export { encodeReplyLink } from '../domain/share/reply';
 
 export const readAddress = () => ({ fragment: location.hash, read: readLink(location.hash) });
 

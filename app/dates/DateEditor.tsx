@@ -2,17 +2,17 @@ import { ChoiceField, DateField, SwitchField, TextField } from '@/components/for
 import { Fold } from '@/components/form/Fold';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useCommand } from '@/hooks/useCommand';
-import { useDateForm } from '@/hooks/useDateForm';
+import { useDateForm } from '@/hooks/dates/useDateForm';
 import { useRecordId } from '@/hooks/useRecordId';
-import { useReminders } from '@/hooks/useReminders';
+import { useReminders } from '@/hooks/dates/useReminders';
 import { useLeave, type ScreenProps } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useToday } from '@/hooks/useToday';
 import { remove } from '@/store/commands/commit';
 import { saveDate } from '@/store/commands/dates';
 import { useAppSelector } from '@/store/hooks';
-import { sortedPeople } from '@/store/plannerSelectors';
-import { sortedLists } from '@/store/selectors';
+import { sortedPeople } from '@/store/selectors/planner';
+import { sortedLists } from '@/store/selectors/lists';
 import { MAX_NOTICE_DAYS } from '@/types/specialDate';
 
 export function DateEditor({ route }: ScreenProps<{ dateId?: string }>) {

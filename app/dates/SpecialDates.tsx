@@ -9,7 +9,7 @@ import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useToday } from '@/hooks/useToday';
 import { useAppSelector } from '@/store/hooks';
-import { sortedDates } from '@/store/plannerSelectors';
+import { sortedDates } from '@/store/selectors/dates';
 
 const MINUTE_MS = 60_000;
 

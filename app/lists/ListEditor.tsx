@@ -3,7 +3,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { OCCASION_ICONS } from '@/components/lists/occasionIcons';
 import { PixFields } from '@/components/payments/PixFields';
 import { useCommand } from '@/hooks/useCommand';
-import { useListForm } from '@/hooks/useListForm';
+import { useListForm } from '@/hooks/lists/useListForm';
 import { useRecordId } from '@/hooks/useRecordId';
 import { useStack, type ScreenProps } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';

@@ -1,5 +1,4 @@
-import { GiftEditor } from './GiftEditor';
 import { ListDetail } from './ListDetail';
 import { ListEditor } from './ListEditor';
 
-export const listScreens = { ListEditor, ListDetail, GiftEditor };
+export const listScreens = { ListEditor, ListDetail };

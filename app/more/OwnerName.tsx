@@ -1,6 +1,6 @@
 import { TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
-import { useOwnerNameForm } from '@/hooks/useOwnerNameForm';
+import { useOwnerNameForm } from '@/hooks/share/useOwnerNameForm';
 import { useTexts } from '@/hooks/useTexts';
 
 export function OwnerName() {

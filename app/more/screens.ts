@@ -1,6 +1,4 @@
-import { Backup } from './Backup';
 import { OwnerName } from './OwnerName';
-import { PinLock } from './PinLock';
 import { Privacy, Terms } from './textPages';
 
-export const moreScreens = { Backup, OwnerName, PinLock, Privacy, Terms };
+export const moreScreens = { OwnerName, Privacy, Terms };

@@ -13,7 +13,7 @@ import type { ScreenProps } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useToday } from '@/hooks/useToday';
 import { remove } from '@/store/commands/commit';
-import { saveContribution } from '@/store/commands/contributions';
+import { saveContribution } from '@/store/commands/payments';
 import { useAppSelector, useAppStore } from '@/store/hooks';
 import { contributionSchema } from '@/types/contribution';
 

@@ -5,16 +5,16 @@ import { MoneyField, TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Quote } from '@/components/ui/Quote';
 import { Txt } from '@/components/ui/Txt';
-import { progressOf, tally } from '@/domain/groupGift';
+import { progressOf, tally } from '@/domain/payments/groupGift';
 import { MAX_SPLIT_PEOPLE, parseNames, splitEvenly } from '@/domain/payments/split';
 import { useCommand } from '@/hooks/useCommand';
 import { typedAs, useFieldRules } from '@/hooks/useFieldRules';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { ScreenProps } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
-import { splitAmong } from '@/store/commands/contributions';
+import { splitAmong } from '@/store/commands/payments';
 import { useAppStore } from '@/store/hooks';
-import { contributionsOf } from '@/store/selectors';
+import { contributionsOf } from '@/store/selectors/payments';
 import { fail } from '@/types/result';
 
 function useSplitForm(uncovered: number) {

@@ -16,7 +16,7 @@ import { useLeave, useStack, type ScreenProps } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { remove } from '@/store/commands/commit';
 import { useAppSelector } from '@/store/hooks';
-import { plannedGiftsOf } from '@/store/plannerSelectors';
+import { plannedGiftsOf } from '@/store/selectors/planner';
 
 export function PersonDetail({ route }: ScreenProps<{ personId: string }>) {
   const { personId } = route.params;

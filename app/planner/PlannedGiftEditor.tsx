@@ -4,7 +4,7 @@ import { PersonChoice } from '@/components/planner/PersonChoice';
 import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
 import { useCommand } from '@/hooks/useCommand';
 import { useDialogs } from '@/hooks/useDialogs';
-import { usePlannedGiftForm, type Wish } from '@/hooks/usePlannedGiftForm';
+import { usePlannedGiftForm, type Wish } from '@/hooks/planner/usePlannedGiftForm';
 import { useReadOnly } from '@/hooks/useReadOnly';
 import { useRecordId } from '@/hooks/useRecordId';
 import { useLeave, type ScreenProps } from '@/hooks/useStack';

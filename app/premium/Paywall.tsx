@@ -12,10 +12,10 @@ import { Txt } from '@/components/ui/Txt';
 import { LIMITS, type Limit } from '@/domain/limits';
 import { useHandOff } from '@/hooks/useHandOff';
 import { useLeave, useStack, type ScreenProps } from '@/hooks/useStack';
-import { useStoreCall } from '@/hooks/useStoreCall';
+import { useBillingCall } from '@/hooks/premium/useBillingCall';
 import { useTexts } from '@/hooks/useTexts';
 import { billing } from '@/services/billing';
-import { restorePurchases, type StoreReply } from '@/store/commands/premium';
+import { restorePurchases, type BillingReply } from '@/store/commands/premium';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 const SUBSCRIPTIONS_PAGE =
@@ -43,7 +43,7 @@ function Subscribed() {
 function NotSubscribed() {
   const dispatch = useAppDispatch();
   const { t } = useTexts();
-  const order = useStoreCall<StoreReply>();
+  const order = useBillingCall<BillingReply>();
   return (
     <>
       <Offer order={order} />

@@ -14,7 +14,7 @@ import type { ScreenProps } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { setExclusions, type ExclusionFields } from '@/store/commands/santa';
 import { useAppSelector } from '@/store/hooks';
-import { exclusionsOf, participantsOf } from '@/store/santaSelectors';
+import { exclusionsOf, participantsOf } from '@/store/selectors/santa';
 import type { Exclusion } from '@/types/santa';
 
 function fieldsOf(exclusions: readonly Exclusion[], giverId: string): ExclusionFields {

@@ -9,7 +9,7 @@ import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
 import { isParticipantPin } from '@/domain/santa/group';
 import { useCommand } from '@/hooks/useCommand';
 import { useDialogs } from '@/hooks/useDialogs';
-import { useParticipantForm } from '@/hooks/useParticipantForm';
+import { useParticipantForm } from '@/hooks/santa/useParticipantForm';
 import { useReadOnly } from '@/hooks/useReadOnly';
 import type { ScreenProps } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';

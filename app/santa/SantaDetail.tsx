@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { DraftGroup } from '@/components/santa/DraftGroup';
 import { DrawnGroup } from '@/components/santa/DrawnGroup';
-import { SantaActionsSheet } from '@/components/sheets/SantaActionsSheet';
+import { SantaActionsSheet } from '@/components/santa/SantaActionsSheet';
 import { Row } from '@/components/ui/Flex';
 import { Gone } from '@/components/ui/Gone';
 import { Hero } from '@/components/ui/Hero';
@@ -13,11 +13,11 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { Scroll } from '@/components/ui/Scroll';
 import { TopBar } from '@/components/ui/TopBar';
 import { Txt } from '@/components/ui/Txt';
-import { useDraw } from '@/hooks/useDraw';
+import { useDraw } from '@/hooks/santa/useDraw';
 import type { ScreenProps } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
-import { groupLimit, participantsOf } from '@/store/santaSelectors';
+import { groupLimit, participantsOf } from '@/store/selectors/santa';
 import { MIN_PARTICIPANTS } from '@/types/santa';
 
 export function SantaDetail({ route }: ScreenProps<{ santaId: string }>) {

@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { Scroll } from '@/components/ui/Scroll';
 import { TopBar } from '@/components/ui/TopBar';
-import { useReveal } from '@/hooks/useReveal';
+import { useReveal } from '@/hooks/santa/useReveal';
 import type { ScreenProps } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';

@@ -13,7 +13,7 @@ import { PillButton } from '@/components/ui/PillButton';
 import { Tag } from '@/components/ui/Tag';
 import { TopBar } from '@/components/ui/TopBar';
 import { Txt } from '@/components/ui/Txt';
-import type { Code } from '@/domain/barcode/identify';
+import type { Code } from '@/domain/scanner/identify';
 import { useCameraAccess } from '@/hooks/scanner/useCameraAccess';
 import { useIsInFront } from '@/hooks/scanner/useIsInFront';
 import { useReadStream } from '@/hooks/scanner/useReadStream';

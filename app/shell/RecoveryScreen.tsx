@@ -2,17 +2,21 @@ import { useEffect, useState } from 'react';
 import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
 import { Interruption } from '@/components/shell/Interruption';
 import { PillButton } from '@/components/ui/PillButton';
+import { asRestored } from '@/domain/backup/asRestored';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useTexts } from '@/hooks/useTexts';
 import { clearSharedFiles, shareTextFile } from '@/services/files';
-import { asRestored, EMPTY_STATE, type SavedState } from '@/store/persistence/format';
-import type { LoadFault, Vault } from '@/store/persistence/vault';
+import { EMPTY_STATE, type SavedState } from '@/store/persistence/format';
+import type { LoadFault, StateStorage } from '@/store/persistence/stateStorage';
 import { Shell } from './Shell';
 
-type Props = { vault: Vault; fault: LoadFault; onRestart(): Promise<void> };
+type Props = { stateStorage: StateStorage; fault: LoadFault; onRestart(): Promise<void> };
 
-async function restartWith({ vault, onRestart }: Props, state: Partial<SavedState>) {
-  const isReplaced = await vault.replace(asRestored({ ...EMPTY_STATE, ...state }));
+async function restartWith({ stateStorage, onRestart }: Props, state: Partial<SavedState>) {
+  const lastKnown = (await stateStorage.readLastGoodCopy()) ?? EMPTY_STATE;
+  const isReplaced = await stateStorage.replace(
+    asRestored({ ...EMPTY_STATE, ...state }, lastKnown, new Date()),
+  );
   if (!isReplaced) return false;
   await clearSharedFiles().catch(() => undefined);
   await onRestart();
@@ -20,22 +24,22 @@ async function restartWith({ vault, onRestart }: Props, state: Partial<SavedStat
 }
 
 function Choices(props: Props) {
-  const { vault, fault, onRestart } = props;
+  const { stateStorage, fault, onRestart } = props;
   const { confirm, notify } = useDialogs();
   const { t } = useTexts();
-  const [spare, setSpare] = useState<SavedState>();
-  useEffect(() => void vault.readSpare().then(setSpare), [vault]);
+  const [lastGoodCopy, setLastGoodCopy] = useState<SavedState>();
+  useEffect(() => void stateStorage.readLastGoodCopy().then(setLastGoodCopy), [stateStorage]);
 
   const report = () => notify(t('shell.recovery.failed'), { isError: true });
 
   async function exportRaw() {
-    const text = await vault.exportRaw();
+    const text = await stateStorage.exportRaw();
     await shareTextFile({ text, name: 'raw-data.json', mimeType: 'application/json' }).catch(
       report,
     );
   }
 
-  async function replace(kind: 'useSpare' | 'erase', state: SavedState) {
+  async function replace(kind: 'useLastGoodCopy' | 'erase', state: SavedState) {
     const label = t(`shell.recovery.${kind}`);
     const body = t(`shell.recovery.${kind}Warning`);
     if (!(await confirm({ title: label, body, confirm: label, destructive: true }))) return;
@@ -52,14 +56,17 @@ function Choices(props: Props) {
       <PillButton look="soft" label={t('shell.recovery.exportRaw')} onPress={exportRaw} />
       {fault !== 'newer' && (
         <>
-          {spare && (
+          {lastGoodCopy && (
             <PillButton
               look="soft"
-              label={t('shell.recovery.useSpare')}
-              onPress={() => replace('useSpare', spare)}
+              label={t('shell.recovery.useLastGoodCopy')}
+              onPress={() => replace('useLastGoodCopy', lastGoodCopy)}
             />
           )}
-          <RestoreBackupButton onRestore={(data) => restartWith(props, data)} />
+          <RestoreBackupButton
+            current={EMPTY_STATE}
+            onRestore={(data) => restartWith(props, data)}
+          />
           <PillButton
             look="plain"
             label={t('shell.recovery.erase')}

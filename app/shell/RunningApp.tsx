@@ -2,13 +2,13 @@ import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { SaveFailureBar } from '@/components/shell/SaveFailureBar';
 import { useDialogs } from '@/hooks/useDialogs';
-import { useEntitlementSync } from '@/hooks/useEntitlementSync';
-import { useReminderSync } from '@/hooks/useReminderSync';
+import { useEntitlementSync } from '@/hooks/premium/useEntitlementSync';
+import { useReminderSync } from '@/hooks/dates/useReminderSync';
 import { useTexts } from '@/hooks/useTexts';
 import { sweepPhotos } from '@/store/commands/photos';
 import { eraseAll, saveBeforeBackground } from '@/store/commands/wholeState';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import type { Loaded } from '@/store/persistence/vault';
+import type { Loaded } from '@/store/persistence/stateStorage';
 import { RootNavigator } from '../RootNavigator';
 import { Shell } from './Shell';
 
@@ -23,7 +23,7 @@ function Upkeep({ origin }: Props) {
   useReminderSync();
 
   const onLaunch = useEffectEvent(() => {
-    if (origin === 'spare') notify(t('shell.recovery.usedSpare'), { isError: true });
+    if (origin === 'lastGoodCopy') notify(t('shell.recovery.usedLastGoodCopy'), { isError: true });
     void dispatch(sweepPhotos());
   });
   useEffect(() => onLaunch(), []);

@@ -1,32 +1,43 @@
 import { useCallback, useEffect, useState } from 'react';
+import { asRestored } from '@/domain/backup/asRestored';
 import { deviceStorage } from '@/services/storage/deviceStorage';
 import { openStore, type AppStore } from '@/store';
-import { asRestored } from '@/store/persistence/format';
-import { Vault, type Loaded, type LoadFault } from '@/store/persistence/vault';
+import { saveNow } from '@/store/commands/wholeState';
+import { EMPTY_STATE } from '@/store/persistence/format';
+import { StateStorage, type Loaded, type LoadFault } from '@/store/persistence/stateStorage';
 
 export type Boot =
   | { phase: 'running'; store: AppStore; origin: Loaded['origin'] }
-  | { phase: 'failed'; vault: Vault; fault: LoadFault }
+  | { phase: 'failed'; stateStorage: StateStorage; fault: LoadFault }
   | { phase: 'takenOver' };
 
-async function start(): Promise<Boot> {
-  const vault = new Vault(deviceStorage);
-  deviceStorage.takeOver();
-  deviceStorage.onTakenOver(() => vault.close());
-  const loaded = await vault.load();
-  if (!loaded.ok) return { phase: 'failed', vault, fault: loaded.reason };
+async function load(stateStorage: StateStorage): Promise<Boot> {
+  const loaded = await stateStorage.load();
+  if (!loaded.ok) return { phase: 'failed', stateStorage, fault: loaded.reason };
   const { state, origin } = loaded.value;
-  const store = await openStore(vault, origin === 'spare' ? asRestored(state) : state);
-  return { phase: 'running', store, origin };
+  const current = origin === 'lastGoodCopy' ? asRestored(state, EMPTY_STATE, new Date()) : state;
+  return { phase: 'running', store: await openStore(stateStorage, current), origin };
+}
+
+async function start(show: (boot: Boot) => void) {
+  const stateStorage = new StateStorage(deviceStorage);
+  async function handOver() {
+    const boot = await starting;
+    show({ phase: 'takenOver' });
+    if (boot.phase === 'running') await boot.store.dispatch(saveNow());
+    await stateStorage.close();
+  }
+  const starting = deviceStorage.takeOver(handOver).then(
+    () => load(stateStorage),
+    (): Boot => ({ phase: 'failed', stateStorage, fault: 'unreadable' }),
+  );
+  show(await starting);
 }
 
 /** Loads the saved data, for as long as that takes. */
 export function useBoot() {
   const [boot, setBoot] = useState<Boot>();
-  const restart = useCallback(() => start().then(setBoot), []);
-  useEffect(() => {
-    deviceStorage.onTakenOver(() => setBoot({ phase: 'takenOver' }));
-    void restart();
-  }, [restart]);
+  const restart = useCallback(() => start(setBoot), []);
+  useEffect(() => void restart(), [restart]);
   return { boot, restart };
 }

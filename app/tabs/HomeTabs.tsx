@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar, type TabName } from '@/components/shell/TabBar';
-import { useReopenedGiftDraft } from '@/hooks/useGiftDraft';
-import { useIncomingLinks } from '@/hooks/useIncomingLinks';
+import { useReopenedGiftDraft } from '@/hooks/gifts/useGiftDraft';
+import { useIncomingLinks } from '@/hooks/saved/useIncomingLinks';
 import { layering } from '../shell/layering';
 import { ListsTab } from './ListsTab';
 import { MoreTab } from './MoreTab';

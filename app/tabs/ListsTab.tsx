@@ -10,7 +10,7 @@ import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useToday } from '@/hooks/useToday';
 import { useAppSelector } from '@/store/hooks';
-import { sortedLists } from '@/store/selectors';
+import { sortedLists } from '@/store/selectors/lists';
 
 export function ListsTab() {
   const stack = useStack();

@@ -6,7 +6,7 @@ import { Page } from '@/components/ui/Page';
 import { Scroll } from '@/components/ui/Scroll';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { Txt } from '@/components/ui/Txt';
-import { useLock } from '@/hooks/useLock';
+import { useLock } from '@/hooks/lock/useLock';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { updatePreferences } from '@/store/commands/settings';

@@ -8,7 +8,7 @@ import { useCommand } from '@/hooks/useCommand';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
-import { sortedPeople } from '@/store/plannerSelectors';
+import { sortedPeople } from '@/store/selectors/planner';
 
 export function PlannerTab() {
   const stack = useStack();

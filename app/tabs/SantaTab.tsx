@@ -7,7 +7,7 @@ import { useCommand } from '@/hooks/useCommand';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
-import { sortedSantas } from '@/store/santaSelectors';
+import { sortedSantas } from '@/store/selectors/santa';
 
 export function SantaTab() {
   const stack = useStack();

@@ -9,7 +9,7 @@ import { TabHeader } from '@/components/ui/TabHeader';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
-import { sortedSavedLists } from '@/store/selectors';
+import { sortedSavedLists } from '@/store/selectors/saved';
 
 export function SavedTab() {
   const stack = useStack();

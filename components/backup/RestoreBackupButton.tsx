@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { MAX_FILE_BYTES, type Backup } from '@/domain/backup/format';
+import type { Backup } from '@/domain/backup/format';
 import { toCalendarDate } from '@/domain/calendar';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useTexts } from '@/hooks/useTexts';
@@ -10,23 +10,26 @@ import { fail } from '@/types/result';
 import { Notice } from '../ui/Notice';
 import { PillButton } from '../ui/PillButton';
 import { BackupProgress } from './BackupProgress';
-import { describeBackup } from './describeBackup';
+import { describeBackup, describeFault, sideEffectsOf, SIZE_LIMITS } from './describeBackup';
 
-type Props = { onRestore(data: Omit<SavedState, 'device'>): Promise<boolean> };
+type Props = {
+  current: Omit<SavedState, 'records'>;
+  onRestore(data: Omit<SavedState, 'device'>): Promise<boolean>;
+};
 type Outcome = { ok: true } | StagingFailure;
 
 function OutcomeNotice({ outcome }: { outcome: Outcome }) {
   const { t } = useTexts();
   if (outcome.ok) return <Notice kind="success" text={t('backup.restore.done')} />;
   const cause =
-    'place' in outcome && outcome.place
-      ? t('backup.refused.damagedAt', { place: outcome.place })
-      : t(`backup.refused.${outcome.reason}`, { max: MAX_FILE_BYTES / 1e9 });
+    outcome.reason === 'badRecord'
+      ? `${t('backup.refused.badRecord')} ${describeFault(outcome.fault, t)}`
+      : t(`backup.refused.${outcome.reason}`, SIZE_LIMITS);
   return <Notice kind="error" text={`${cause} ${t('backup.restore.unchanged')}`} />;
 }
 
 /** Picks a file, checks all of it, says what it holds, and asks before replacing anything. */
-export function RestoreBackupButton({ onRestore }: Props) {
+export function RestoreBackupButton({ current, onRestore }: Props) {
   const { confirm } = useDialogs();
   const { t, date } = useTexts();
   const [progress, setProgress] = useState<{ step: 'checking' | 'replacing'; share: number }>();
@@ -37,13 +40,19 @@ export function RestoreBackupButton({ onRestore }: Props) {
     return () => void (isShown.current = false);
   }, []);
 
-  const ask = ({ exportedAt, records }: Backup) =>
+  const ask = (backup: Backup) =>
     confirm({
       title: t('backup.restore.question'),
-      body: t('backup.restore.holds', {
-        date: date(toCalendarDate(new Date(exportedAt))),
-        contents: describeBackup(records, t),
-      }),
+      body: [
+        t('backup.restore.holds', {
+          date: date(toCalendarDate(new Date(backup.exportedAt))),
+          contents: describeBackup(backup.records, t),
+        }),
+        sideEffectsOf(backup, current, t),
+        t('backup.restore.final'),
+      ]
+        .filter(Boolean)
+        .join('\n\n'),
       confirm: t('backup.restore.replace'),
       destructive: true,
     });

@@ -1,8 +1,8 @@
 import { toCalendarDate } from '@/domain/calendar';
-import { nextReminder } from '@/domain/reminders';
-import type { DateWithNext } from '@/domain/specialDates';
+import { nextReminder } from '@/domain/dates/reminders';
+import type { DateWithNext } from '@/domain/dates/specialDates';
 import { useCountdown } from '@/hooks/useCountdown';
-import { useReminders } from '@/hooks/useReminders';
+import { useReminders } from '@/hooks/dates/useReminders';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';

@@ -3,7 +3,7 @@ import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useToday } from '@/hooks/useToday';
 import { useAppSelector } from '@/store/hooks';
-import { sortedDates } from '@/store/plannerSelectors';
+import { sortedDates } from '@/store/selectors/dates';
 import { MenuGroup, MenuRow } from '../ui/Menu';
 
 /** The way to the special dates, showing the next one. */

@@ -1,6 +1,6 @@
 import * as Linking from 'expo-linking';
 import { useHandOff } from '@/hooks/useHandOff';
-import { useReminders } from '@/hooks/useReminders';
+import { useReminders } from '@/hooks/dates/useReminders';
 import { useTexts } from '@/hooks/useTexts';
 import { Notice } from '../ui/Notice';
 

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { categoriesOf } from '@/domain/categories';
-import type { GiftForm } from '@/hooks/useGiftForm';
+import { categoriesOf } from '@/domain/lists/categories';
+import type { GiftForm } from '@/hooks/gifts/useGiftForm';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppStore } from '@/store/hooks';
-import { giftsOf } from '@/store/selectors';
+import { giftsOf } from '@/store/selectors/gifts';
 import { TextField } from '../form/fields';
 import { Chips } from '../ui/Chips';
 import { Column } from '../ui/Flex';

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { useGroupTally } from '@/hooks/useGroupTally';
+import { useGroupTally } from '@/hooks/payments/useGroupTally';
 import { useReadOnly } from '@/hooks/useReadOnly';
 import type { Gift } from '@/types/gift';
 import { Card } from '../ui/Card';

@@ -1,4 +1,4 @@
-import { barcodeSearchUrl } from '@/domain/barcodeSearch';
+import { barcodeSearchUrl } from '@/domain/barcode/search';
 import { hostOf } from '@/domain/storeLink';
 import { useHandOff } from '@/hooks/useHandOff';
 import { useTexts } from '@/hooks/useTexts';

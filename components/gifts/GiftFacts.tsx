@@ -1,4 +1,5 @@
-import { progressOf } from '@/domain/groupGift';
+import { costOf } from '@/domain/guest/gift';
+import { progressOf } from '@/domain/payments/groupGift';
 import { useTexts } from '@/hooks/useTexts';
 import type { SharedGift } from '@/types/sharedList';
 import { Column, Row } from '../ui/Flex';
@@ -13,12 +14,13 @@ const PRIORITY_TONES = { high: 'brand', medium: 'inkSoft', low: 'inkSoft' } as c
 export function GiftFacts({ gift, group, isReadOnly }: Props) {
   const { t, money } = useTexts();
   const progress = group && progressOf(group);
+  const cost = costOf({ price: gift.price, group });
   const place = [gift.store, gift.category].filter(Boolean).join(' · ');
   return (
     <Column gap="hair">
-      {gift.price !== undefined && (
+      {cost !== undefined && (
         <Txt kind="strong" tone="brand">
-          {money(gift.price)}
+          {money(cost)}
         </Txt>
       )}
       {place !== '' && (

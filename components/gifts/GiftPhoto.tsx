@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { themedStyles } from '@/hooks/usePalette';
-import { usePhotoUri } from '@/hooks/usePhotoUri';
+import { usePhotoUri } from '@/hooks/gifts/usePhotoUri';
 import { useTexts } from '@/hooks/useTexts';
 import { radius, size as sizes } from '@/theme/metrics';
 import { Icon } from '../ui/Icon';

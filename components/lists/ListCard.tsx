@@ -4,7 +4,7 @@ import { useReadOnly } from '@/hooks/useReadOnly';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
-import { giftsOf } from '@/store/selectors';
+import { giftsOf } from '@/store/selectors/gifts';
 import { hasChangedSinceShared, type WishList } from '@/types/wishList';
 import { Row } from '../ui/Flex';
 import { Hero } from '../ui/Hero';

@@ -1,6 +1,6 @@
 import { Fragment, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { AppState, Platform, StyleSheet, View } from 'react-native';
-import { useLock } from '@/hooks/useLock';
+import { useLock } from '@/hooks/lock/useLock';
 import { themedStyles } from '@/hooks/usePalette';
 import { appLock } from '@/services/appLock';
 import { clearSharedFiles } from '@/services/files';

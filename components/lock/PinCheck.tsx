@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { secondsBlocked, triesLeft } from '@/domain/pin';
-import { useLock } from '@/hooks/useLock';
+import { useLock } from '@/hooks/lock/useLock';
 import { useTexts } from '@/hooks/useTexts';
 import { appLock } from '@/services/appLock';
 import { PinPad } from './PinPad';

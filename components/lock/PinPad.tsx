@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import { isAppPin, PIN_LENGTH } from '@/domain/lock';
+import { isAppPin, PIN_LENGTH } from '@/domain/lock/rules';
 import { themedStyles } from '@/hooks/usePalette';
 import { useTexts } from '@/hooks/useTexts';
-import { useTypedKeys } from '@/hooks/useTypedKeys';
+import { useTypedKeys } from '@/hooks/lock/useTypedKeys';
 import { radius, size, space } from '@/theme/metrics';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';

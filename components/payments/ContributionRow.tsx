@@ -4,7 +4,7 @@ import type { Entry } from '@/domain/payments/ledger';
 import { useCommand } from '@/hooks/useCommand';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
-import { markPaid } from '@/store/commands/contributions';
+import { markPaid } from '@/store/commands/payments';
 import { useAppStore } from '@/store/hooks';
 import { size } from '@/theme/metrics';
 import { Row } from '../ui/Flex';

@@ -1,4 +1,4 @@
-import { progressOf } from '@/domain/groupGift';
+import { progressOf } from '@/domain/payments/groupGift';
 import { useTexts } from '@/hooks/useTexts';
 import { Column, Row } from '../ui/Flex';
 import { Meter } from '../ui/Meter';

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { progressOf } from '@/domain/groupGift';
+import { progressOf } from '@/domain/payments/groupGift';
 import type { Group } from '@/domain/payments/ledger';
 import { useReadOnly } from '@/hooks/useReadOnly';
 import { useStack } from '@/hooks/useStack';

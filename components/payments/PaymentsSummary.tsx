@@ -1,7 +1,7 @@
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
-import { totalsOfList } from '@/store/selectors';
+import { totalsOfList } from '@/store/selectors/payments';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';

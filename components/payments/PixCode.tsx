@@ -1,4 +1,5 @@
-import { buildPixCode, formatPixKey, toBankName } from '@/domain/pix';
+import { payeeOf } from '@/domain/guest/payee';
+import { buildPixCode } from '@/domain/pix';
 import { useHandOff } from '@/hooks/useHandOff';
 import { useTexts } from '@/hooks/useTexts';
 import type { PixAccount } from '@/types/wishList';
@@ -16,6 +17,7 @@ export function PixCode({ account, amount }: Props) {
   const { copy } = useHandOff();
   const code = buildPixCode({ ...account, amount });
   if (!code.ok) return <Notice kind="error" text={t('payments.code.unusable')} />;
+  const payee = payeeOf(account);
   return (
     <>
       <PillButton
@@ -25,8 +27,8 @@ export function PixCode({ account, amount }: Props) {
       />
       <Txt kind="note" tone="inkSoft" center>
         {t('payments.code.check')}
-        <Txt kind="strong">{`\n${toBankName(account.name)}\n`}</Txt>
-        {formatPixKey(account.key)}
+        <Txt kind="strong">{`\n${payee.name}\n`}</Txt>
+        {`${t(`payments.kinds.${payee.kind}`)}: ${payee.key}`}
       </Txt>
       <QrCode text={code.value} label={t('payments.code.qr')} maxWidth={220} />
       <Quote kind="caption">{code.value}</Quote>

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { formatPixKey, parsePixCode, parsePixKey, toBankCity, toBankName } from '@/domain/pix';
-import type { ListForm } from '@/hooks/useListForm';
+import type { ListForm } from '@/hooks/lists/useListForm';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
 import type { PixAccount } from '@/types/wishList';

@@ -3,7 +3,7 @@ import type { Reply } from '@/domain/share';
 import { useCommand } from '@/hooks/useCommand';
 import { useLeave, useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
-import { recordPledge } from '@/store/commands/contributions';
+import { recordPledge } from '@/store/commands/payments';
 import { setTaken } from '@/store/commands/gifts';
 import { useAppSelector } from '@/store/hooks';
 import { EmptyCard } from '../ui/EmptyCard';

@@ -1,7 +1,7 @@
-import { totalsOf } from '@/domain/planner';
+import { totalsOf } from '@/domain/planner/budget';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
-import { plannedGiftsOf } from '@/store/plannerSelectors';
+import { plannedGiftsOf } from '@/store/selectors/planner';
 import type { Person } from '@/types/planner';
 import { Column, Row } from '../ui/Flex';
 import { Tag } from '../ui/Tag';

@@ -1,10 +1,10 @@
 import { useEffect, useRef } from 'react';
 import { useCommand } from '@/hooks/useCommand';
-import type { PlannedGiftForm } from '@/hooks/usePlannedGiftForm';
+import type { PlannedGiftForm } from '@/hooks/planner/usePlannedGiftForm';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
-import { sortedPeople } from '@/store/plannerSelectors';
+import { sortedPeople } from '@/store/selectors/planner';
 import { ChoiceField } from '../form/fields';
 import { PillButton } from '../ui/PillButton';
 

@@ -1,4 +1,4 @@
-import { savedGiftRef } from '@/domain/planner';
+import { savedGiftRef } from '@/domain/planner/budget';
 import { where } from '@/domain/records/tables';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';

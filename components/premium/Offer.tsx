@@ -1,19 +1,19 @@
 import { useEffect, useState } from 'react';
-import { useStoreCall, type StoreCall } from '@/hooks/useStoreCall';
+import { useBillingCall, type BillingCall } from '@/hooks/premium/useBillingCall';
 import { useTexts } from '@/hooks/useTexts';
 import { billing } from '@/services/billing';
 import type { Answer, Plan, PlanId } from '@/services/billing/types';
-import { buyPlan, type StoreReply } from '@/store/commands/premium';
+import { buyPlan, type BillingReply } from '@/store/commands/premium';
 import { useAppDispatch } from '@/store/hooks';
 import { PillButton } from '../ui/PillButton';
 import { PlanPicker } from './PlanPicker';
 import { StoreStatus } from './StoreStatus';
 
 /** The store's plans and the button that buys one, as a call of `order`. */
-export function Offer({ order }: { order: StoreCall<StoreReply> }) {
+export function Offer({ order }: { order: BillingCall<BillingReply> }) {
   const dispatch = useAppDispatch();
   const { t } = useTexts();
-  const { call, start, retry } = useStoreCall<Answer<Plan[]>>();
+  const { call, start, retry } = useBillingCall<Answer<Plan[]>>();
   const [chosen, choose] = useState<PlanId>();
   useEffect(() => void start(billing.getPlans), [start]);
 

@@ -1,6 +1,6 @@
-import { useStoreCall } from '@/hooks/useStoreCall';
+import { useBillingCall } from '@/hooks/premium/useBillingCall';
 import { useTexts } from '@/hooks/useTexts';
-import { restorePurchases, type StoreReply } from '@/store/commands/premium';
+import { restorePurchases, type BillingReply } from '@/store/commands/premium';
 import { useAppDispatch } from '@/store/hooks';
 import { MenuRow } from '../ui/Menu';
 import { StoreStatus } from './StoreStatus';
@@ -8,7 +8,7 @@ import { StoreStatus } from './StoreStatus';
 export function RestorePurchasesRow() {
   const dispatch = useAppDispatch();
   const { t } = useTexts();
-  const restoring = useStoreCall<StoreReply>();
+  const restoring = useBillingCall<BillingReply>();
   return (
     <>
       <MenuRow

@@ -1,14 +1,14 @@
 import { ActivityIndicator } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
-import type { StoreCall } from '@/hooks/useStoreCall';
+import type { BillingCall } from '@/hooks/premium/useBillingCall';
 import { useTexts } from '@/hooks/useTexts';
 import type { Answer, Plan } from '@/services/billing/types';
-import type { StoreReply } from '@/store/commands/premium';
+import type { BillingReply } from '@/store/commands/premium';
 import { Row } from '../ui/Flex';
 import { Notice } from '../ui/Notice';
 import { Txt } from '../ui/Txt';
 
-type Props = Pick<StoreCall<StoreReply | Answer<Plan[]>>, 'call' | 'retry'>;
+type Props = Pick<BillingCall<BillingReply | Answer<Plan[]>>, 'call' | 'retry'>;
 
 /** How a call to the app store is going, or what came of it if that needs saying. */
 export function StoreStatus({ call, retry }: Props) {

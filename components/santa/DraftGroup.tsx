@@ -4,7 +4,7 @@ import { useCommand } from '@/hooks/useCommand';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
-import { exclusionsOf, participantsOf } from '@/store/santaSelectors';
+import { exclusionsOf, participantsOf } from '@/store/selectors/santa';
 import { Chips } from '../ui/Chips';
 import { EmptyCard } from '../ui/EmptyCard';
 import { MenuGroup, MenuRow } from '../ui/Menu';

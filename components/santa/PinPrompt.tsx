@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { triesLeft } from '@/domain/pin';
 import { isParticipantPin } from '@/domain/santa/group';
-import { usePinBlock } from '@/hooks/usePinBlock';
+import { usePinBlock } from '@/hooks/santa/usePinBlock';
 import { useTexts } from '@/hooks/useTexts';
 import type { Participant } from '@/types/santa';
 import { TextBox } from '../form/TextBox';

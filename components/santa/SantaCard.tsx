@@ -2,7 +2,7 @@ import { useReadOnly } from '@/hooks/useReadOnly';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
-import { participantsOf } from '@/store/santaSelectors';
+import { participantsOf } from '@/store/selectors/santa';
 import type { Santa } from '@/types/santa';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';

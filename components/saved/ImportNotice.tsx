@@ -1,6 +1,6 @@
 import { CHANGE_KINDS } from '@/domain/saved/changes';
 import { useTexts } from '@/hooks/useTexts';
-import type { ImportNews } from '@/store/commands/savedLists';
+import type { ImportNews } from '@/store/commands/saved';
 import { Notice } from '../ui/Notice';
 
 const NAMES_SHOWN = 5;

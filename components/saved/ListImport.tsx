@@ -4,7 +4,7 @@ import { formatPixKey } from '@/domain/pix';
 import { useCommand } from '@/hooks/useCommand';
 import { useLeave, useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
-import { importList, type Imported } from '@/store/commands/savedLists';
+import { importList, type Imported } from '@/store/commands/saved';
 import { useAppDispatch } from '@/store/hooks';
 import type { SharedList } from '@/types/sharedList';
 import { Card } from '../ui/Card';

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { progressOf } from '@/domain/groupGift';
+import { progressOf } from '@/domain/payments/groupGift';
 import { useTexts } from '@/hooks/useTexts';
 import type { SharedGift } from '@/types/sharedList';
 import { GiftFacts } from '../gifts/GiftFacts';

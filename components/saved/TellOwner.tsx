@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { replyText } from '@/domain/guest/replyText';
 import { encodeReplyLink } from '@/domain/share';
 import { useFieldRules } from '@/hooks/useFieldRules';
 import { useHandOff } from '@/hooks/useHandOff';
@@ -18,7 +19,10 @@ type Props = { shareId: string; gift: SharedGift; amount?: number };
 export function TellOwner({ shareId, gift, amount }: Props) {
   const dispatch = useAppDispatch();
   const rules = useFieldRules();
-  const { t, money } = useTexts();
+  const {
+    guest: { tell: words },
+    money,
+  } = useTexts();
   const { send } = useHandOff();
   const knownName = useAppSelector(
     ({ preferences }) => preferences.guestName ?? preferences.ownerName,
@@ -29,14 +33,8 @@ export function TellOwner({ shareId, gift, amount }: Props) {
 
   const tell = form.handleSubmit(({ guest }) => {
     dispatch(updatePreferences({ guestName: guest }));
-    const link = encodeReplyLink(
-      { shareId, giftNumber: gift.number, giftName: gift.name, guest, amount },
-      viewerUrl(),
-    );
-    const greeting = amount
-      ? t('saved.tell.pledging', { guest, gift: gift.name, amount: money(amount) })
-      : t('saved.tell.giving', { guest, gift: gift.name });
-    return send(`${greeting}\n${t('saved.tell.open')} ${link}`);
+    const reply = { shareId, giftNumber: gift.number, giftName: gift.name, guest, amount };
+    return send(replyText(reply, encodeReplyLink(reply, viewerUrl()), words, money));
   });
 
   return (
@@ -44,11 +42,11 @@ export function TellOwner({ shareId, gift, amount }: Props) {
       <TextField
         control={form.control}
         name="guest"
-        label={t('saved.tell.name')}
-        hint={t('saved.tell.hint')}
+        label={words.name}
+        hint={words.unsent}
         autoCapitalize="words"
       />
-      <PillButton icon="chatbubble-outline" label={t('saved.tell.send')} onPress={tell} />
+      <PillButton icon="chatbubble-outline" label={words.title} onPress={tell} />
     </>
   );
 }

@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { parseBarcode, printedDigits } from '@/domain/barcode';
-import { lookUpBarcode } from '@/domain/barcode/catalogue';
-import { canBeShopCode } from '@/domain/barcode/identify';
-import { formRequest, type Finding } from '@/hooks/scanner/formRequest';
-import type { GiftForm } from '@/hooks/useGiftForm';
+import { lookUpBarcode } from '@/domain/scanner/catalogue';
+import { canBeShopCode } from '@/domain/scanner/identify';
+import type { Finding } from '@/domain/scanner/finding';
+import type { GiftForm } from '@/hooks/gifts/useGiftForm';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
@@ -15,10 +15,17 @@ import { Notice } from '../ui/Notice';
 import { PillButton } from '../ui/PillButton';
 import { CodeNotes } from './CodeNotes';
 
-type Props = { form: GiftForm; listId: string; giftId: string; beforePick(): void };
+type Props = {
+  form: GiftForm;
+  listId: string;
+  giftId: string;
+  /** The scanner's latest answer, from the route. */
+  scanned: Finding | undefined;
+  beforePick(): void;
+};
 
 /** The gift form's barcode: typed or scanned, with what the phone already knows about it. */
-export function BarcodeField({ form, listId, giftId, beforePick }: Props) {
+export function BarcodeField({ form, listId, giftId, scanned, beforePick }: Props) {
   const stack = useStack();
   const { t, amount } = useTexts();
   const records = useAppSelector((state) => state.records);
@@ -55,6 +62,13 @@ export function BarcodeField({ form, listId, giftId, beforePick }: Props) {
     fillFromCatalogue(barcode);
   }
 
+  const takeScanned = useEffectEvent(() => {
+    if (!scanned) return;
+    stack.setParams({ scanned: undefined });
+    onFound(scanned);
+  });
+  useEffect(() => stack.addListener('focus', () => takeScanned()), [stack]);
+
   function onTyped(text: string) {
     const parsed = parseBarcode(text, 'typed');
     if (parsed.ok) fillFromCatalogue(printedDigits(parsed.value.gtin14));
@@ -62,7 +76,8 @@ export function BarcodeField({ form, listId, giftId, beforePick }: Props) {
 
   function scan() {
     Keyboard.dismiss();
-    formRequest.current = { onFound, beforePick };
+    // The scanner may open the gallery.
+    beforePick();
     stack.navigate('Scanner', { listId, giftId });
   }
 

@@ -1,7 +1,7 @@
 import { CameraView } from 'expo-camera';
 import { useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import type { Read } from '@/domain/barcode/identify';
+import type { Read } from '@/domain/scanner/identify';
 import type { CameraFault } from '@/services/scanner/cameraAccess';
 import { SYMBOLS, toRead } from '@/services/scanner/nativeRead';
 

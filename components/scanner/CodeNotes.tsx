@@ -1,5 +1,5 @@
 import { parseBarcode } from '@/domain/barcode';
-import type { Knowledge } from '@/domain/barcode/catalogue';
+import type { Knowledge } from '@/domain/scanner/catalogue';
 import { useTexts } from '@/hooks/useTexts';
 import { Notice } from '../ui/Notice';
 

@@ -1,5 +1,5 @@
-import { lookUpBarcode } from '@/domain/barcode/catalogue';
-import type { Code } from '@/domain/barcode/identify';
+import { lookUpBarcode } from '@/domain/scanner/catalogue';
+import type { Code } from '@/domain/scanner/identify';
 import { hostOf } from '@/domain/storeLink';
 import type { ScanStatus } from '@/hooks/scanner/useScanFlow';
 import { useCommand } from '@/hooks/useCommand';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { parseBarcode } from '@/domain/barcode';
-import { canBeShopCode, identify, type Code } from '@/domain/barcode/identify';
+import { canBeShopCode, identify, type Code } from '@/domain/scanner/identify';
 import { tidy } from '@/domain/text';
 import { useTexts } from '@/hooks/useTexts';
 import { TextBox } from '../form/TextBox';

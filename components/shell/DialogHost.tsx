@@ -4,7 +4,7 @@ import { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { DialogsContext, type Dialogs, type Question } from '@/hooks/useDialogs';
-import { ConfirmSheet } from '../sheets/ConfirmSheet';
+import { ConfirmSheet } from './ConfirmSheet';
 import { showToast } from './Toast';
 
 /** Below the header, so that a toast never covers Back or Save. */

@@ -1,13 +1,14 @@
 import { COLLECTIONS } from '../../types/records';
+import { DATA_VERSION } from '../records/upgrades';
 import {
   FORMAT,
   MAX_FILE_BYTES,
   MAX_PART_BYTES,
   photoNamesIn,
-  SCHEMA_VERSION,
   withPhotoNames,
   type Backup,
   type Progress,
+  type SizeRefusal,
 } from './format';
 
 type Outlet = {
@@ -19,15 +20,20 @@ type Outlet = {
 };
 
 /** Thrown instead of finishing a file that could not be restored. */
-export class BackupTooLarge extends Error {}
+export class BackupTooLarge extends Error {
+  constructor(readonly reason: SizeRefusal) {
+    super(reason);
+  }
+}
 
 /** Writes valid JSON with one photo or record to a line, holding one photo at a time. */
 export async function writeBackup({ exportedAt, preferences, records }: Backup, outlet: Outlet) {
-  const header = { format: FORMAT, schemaVersion: SCHEMA_VERSION, exportedAt, preferences };
+  const header = { format: FORMAT, schemaVersion: DATA_VERSION, exportedAt, preferences };
   let size = 0;
   function append(piece: string, bytes = piece.length) {
     size += bytes;
-    if (bytes > MAX_PART_BYTES || size > MAX_FILE_BYTES) throw new BackupTooLarge();
+    if (bytes > MAX_PART_BYTES) throw new BackupTooLarge('partTooLarge');
+    if (size > MAX_FILE_BYTES) throw new BackupTooLarge('tooLarge');
     return outlet.append(piece);
   }
   const appendUnicode = (piece: string) => append(piece, new TextEncoder().encode(piece).length);

@@ -1,7 +1,7 @@
 import type { Contribution } from '../../types/contribution';
 import type { Language } from '../../types/fields';
 import type { Gift } from '../../types/gift';
-import { progressOf, tally } from '../groupGift';
+import { progressOf, tally } from './groupGift';
 import { parseMoney } from '../money';
 import { inWishOrder, compareText } from '../order';
 import { where } from '../records/tables';

@@ -35,7 +35,7 @@ export function buildPixCode(payment: Payment): Result<string, Refusal> {
   if (!city) return fail('cityRequired');
   if (!Number.isInteger(amount) || amount < 0 || amount > MAX_CENTAVOS) return fail('badAmount');
 
-  const unsealed =
+  const unchecked =
     FORMAT +
     field('26', SCHEME + field('01', payment.key)) +
     NO_CATEGORY_IN_REAIS +
@@ -45,5 +45,5 @@ export function buildPixCode(payment: Payment): Result<string, Refusal> {
     field('60', city) +
     NO_TRANSACTION_ID +
     CHECKSUM_HEADER;
-  return ok(unsealed + checksum(unsealed));
+  return ok(unchecked + checksum(unchecked));
 }

@@ -1,12 +1,11 @@
 import { fail, ok, type Result } from '../../types/result';
+import type { PixAccount } from '../../types/wishList';
 import { stripInvisible } from '../text';
 import { checksum, PIX_GUI, readFields } from './emv';
 import { isCanonicalKey } from './key';
 import { parsePixKey } from './parseKey';
 
 export type PixCodeRefusal = 'notAPixCode' | 'damaged' | 'dynamic' | 'badKey';
-
-type Holder = { key: string; name: string; city: string };
 
 const MAX_PASTED_LENGTH = 4000;
 
@@ -26,7 +25,7 @@ function canonicalKey(key: string): string | undefined {
 }
 
 /** The holder's details in a pasted static Pix code. Words and line breaks around it are fine. */
-export function parsePixCode(text: string): Result<Holder, PixCodeRefusal> {
+export function parsePixCode(text: string): Result<PixAccount, PixCodeRefusal> {
   const pasted = stripInvisible(text.slice(0, MAX_PASTED_LENGTH))
     .replace(/[\r\n]/g, '')
     .replace(/\u00a0/g, ' ');

@@ -1,14 +1,6 @@
 import { COLLECTIONS, type Change, type Records } from '../../types/records';
 import { referencesOf } from './references';
-import {
-  perCollection,
-  rowsOf,
-  where,
-  withWrites,
-  writesBetween,
-  writesOf,
-  type RowChange,
-} from './tables';
+import { perCollection, rowsOf, where, withWrites, writesBetween, type RowChange } from './tables';
 
 export const applyChange = (records: Records, change: Change) =>
   perCollection((name) => {
@@ -33,15 +25,6 @@ export function withCascade(records: Records, change: Change): Change {
     if (Object.keys(writes).length > 0) whole[name] = writes;
   }
   return whole as Change;
-}
-
-/** The change that takes `change` back. */
-export function inverseOf(records: Records, change: Change): Change {
-  const inverse: RowChange = {};
-  for (const { collection, id } of writesOf(change)) {
-    (inverse[collection] ??= {})[id] = rowsOf(records, collection)[id] ?? null;
-  }
-  return inverse as Change;
 }
 
 /** What turns `before` into `after`. */

@@ -1,25 +1,26 @@
-import type { Change, Collection, Records } from '../../types/records';
+import type { Change, Collection, FieldSets, Records } from '../../types/records';
+import { PRIVATE_GIFT_FIELDS } from '../../types/sharedList';
 import type { WishList } from '../../types/wishList';
-import { byId, changedFields, rowsOf, writesOf, type Row } from './tables';
+import { byId, changedBeyond, rowsOf, writesOf, type Row } from './tables';
 
 const EPOCH = Date.UTC(2027, 0, 1);
 
 /** Versions follow the clock, so a list restored from an old backup still outranks sent links. */
-const raised = (list: WishList, now: Date): WishList => ({
+export const raised = (list: WishList, now: Date): WishList => ({
   ...list,
   version: Math.max(list.version + 1, Math.floor((now.getTime() - EPOCH) / 1000)),
   updatedAt: now.toISOString(),
 });
 
-/** For what every link carries from outside its list: the owner's name, Premium, a restore. */
+/** For what every link carries from outside its list: the owner's name, and Premium. */
 export const raiseVersions = (lists: readonly WishList[], now: Date): Change => ({
   lists: byId(lists.map((list) => raised(list, now))),
 });
 
 /** The fields that no link shows. */
-const PRIVATE_FIELDS: Partial<Record<Collection, string[]>> = {
+const PRIVATE_FIELDS: FieldSets = {
   lists: ['archived', 'sharedVersion', 'lastGiftNumber', 'version', 'updatedAt'],
-  gifts: ['photoPath'],
+  gifts: PRIVATE_GIFT_FIELDS,
   contributions: ['date'],
 };
 
@@ -32,10 +33,9 @@ function listIdOf(records: Records, collection: Collection, row: Row) {
 export function withVersions(records: Records, change: Change, now: Date): Change {
   const touched = new Set<string | undefined>();
   for (const { collection, id, row } of writesOf(change)) {
-    const hidden = PRIVATE_FIELDS[collection];
-    if (!hidden) continue;
+    if (!PRIVATE_FIELDS[collection]) continue;
     const old = rowsOf(records, collection)[id];
-    if (old && row && changedFields(old, row).every((field) => hidden.includes(field))) continue;
+    if (old && row && changedBeyond(PRIVATE_FIELDS, collection, old, row).length === 0) continue;
     for (const side of [old, row]) if (side) touched.add(listIdOf(records, collection, side));
   }
   const lists = Object.values(records.lists).flatMap((stored) => {

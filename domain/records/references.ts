@@ -1,14 +1,14 @@
-import type { Collection, Records } from '../../types/records';
+import type { Collection, FieldOf, Records } from '../../types/records';
 import { rowsOf, type Row } from './tables';
 
-type Reference = {
-  field: string;
+type Reference<Field = string> = {
+  field: Field;
   target: Collection;
   /** An owned record goes with its target. Any other just loses the reference. */
   owned: boolean;
 };
 
-const REFERENCES: Partial<Record<Collection, Reference[]>> = {
+const REFERENCES: { [C in Collection]?: Reference<FieldOf<C>>[] } = {
   gifts: [{ field: 'listId', target: 'lists', owned: true }],
   contributions: [{ field: 'giftId', target: 'gifts', owned: true }],
   participants: [{ field: 'santaId', target: 'santas', owned: true }],
@@ -24,7 +24,7 @@ const REFERENCES: Partial<Record<Collection, Reference[]>> = {
   ],
 };
 
-export const referencesOf = (collection: Collection) => REFERENCES[collection] ?? [];
+export const referencesOf = (collection: Collection): Reference[] => REFERENCES[collection] ?? [];
 
 export const dangles = (records: Records, collection: Collection, row: Row) =>
   referencesOf(collection).some(

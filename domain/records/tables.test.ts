@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { where, withWrites, writesBetween } from './tables';
 
-test('the groups and writes that a table remembers equal those worked out afresh', () => {
+test('the groups that a table inherits, and the writes between two tables, equal those worked out afresh', () => {
   const write = fc.tuple(fc.constantFrom(...'abcdef'), fc.option(fc.constantFrom('x', 'y', 'z')));
   const ids = (rows) => rows.map(({ id }) => id).sort();
   fc.assert(

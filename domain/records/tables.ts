@@ -1,4 +1,10 @@
-import { COLLECTIONS, type Change, type Collection, type Records } from '../../types/records';
+import {
+  COLLECTIONS,
+  type Change,
+  type Collection,
+  type FieldSets,
+  type Records,
+} from '../../types/records';
 
 /** A record of any kind, for the rules that treat all collections alike. */
 export type Row = { id: string } & Record<string, unknown>;
@@ -28,8 +34,14 @@ export const writesOf = (change: Change) =>
   );
 
 /** The fields whose values differ between two versions of a record. */
-export const changedFields = (before: Row, after: Row) =>
+const changedFields = (before: Row, after: Row) =>
   Object.keys({ ...before, ...after }).filter((key) => before[key] !== after[key]);
+
+/** As `changedFields`, apart from those in `ignored`. */
+export function changedBeyond(ignored: FieldSets, collection: Collection, before: Row, after: Row) {
+  const fields: readonly string[] = ignored[collection] ?? [];
+  return changedFields(before, after).filter((field) => !fields.includes(field));
+}
 
 const groupings = new WeakMap<object, Map<PropertyKey, Map<unknown, unknown[]>>>();
 const NONE: readonly never[] = [];
@@ -55,13 +67,8 @@ export function where<T, K extends keyof T>(
   return (groups.get(value) as T[] | undefined) ?? NONE;
 }
 
-/** A table is known here by its groups, so that a new table does not keep the old one alive. */
-const lastWrites = new WeakMap<Rows, { from: object | undefined; writes: Writes }>();
-
 /** The writes that turn one table into another. Rows are immutable, so identity tells. */
 export function writesBetween(old: Rows, now: Rows): Writes {
-  const last = lastWrites.get(now);
-  if (last?.from && last.from === groupings.get(old)) return last.writes;
   const writes: Writes = {};
   for (const id in now) if (now[id] !== old[id]) writes[id] = now[id] ?? null;
   for (const id in old) if (!now[id]) writes[id] = null;
@@ -89,6 +96,5 @@ export function withWrites(table: Rows, writes: Writes): Rows {
     byField.set(field, groups);
   }
   groupings.set(next, byField);
-  lastWrites.set(next, { from: groupings.get(table), writes });
   return next;
 }

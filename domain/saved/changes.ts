@@ -1,4 +1,5 @@
 import type { SharedGift, SharedList } from '../../types/sharedList';
+import { editedFields } from '../share/giftColumns';
 
 export const CHANGE_KINDS = ['added', 'removed', 'taken', 'freed', 'edited', 'progressed'] as const;
 type Kind = (typeof CHANGE_KINDS)[number];
@@ -12,21 +13,13 @@ const differ = <T>(a: T, b: T, fields: (keyof T)[]) =>
 /** What an update changed. What a lighter link left out is not a change. */
 export function changesBetween(before: SharedList, after: SharedList): ListChanges {
   const bothHave = (part: 'notes' | 'links') => !before.omitted[part] && !after.omitted[part];
-  const compared: (keyof SharedGift)[] = [
-    'name',
-    'price',
-    'store',
-    'priority',
-    'category',
-    'barcode',
-  ];
-  if (bothHave('notes')) compared.push('notes');
-  if (bothHave('links')) compared.push('link');
+  const isCarried = (field: keyof SharedGift) =>
+    field === 'notes' ? bothHave('notes') : field !== 'link' || bothHave('links');
 
   function kindOf(old: SharedGift | undefined, gift: SharedGift): Kind | undefined {
     if (!old) return 'added';
     if (old.taken !== gift.taken) return gift.taken ? 'taken' : 'freed';
-    if (differ(old, gift, compared) || old.group?.goal !== gift.group?.goal) return 'edited';
+    if (editedFields(old, gift).some(isCarried)) return 'edited';
     if (old.group?.paid !== gift.group?.paid) return 'progressed';
   }
 

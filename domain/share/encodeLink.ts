@@ -1,6 +1,6 @@
 import type { SharedList } from '../../types/sharedList';
 import { inWishOrder } from '../order';
-import { seal, withFragment } from './envelope';
+import { pack, withFragment } from './envelope';
 import { writeList } from './listMessage';
 import { toSharedList, type ShareInput } from './toSharedList';
 
@@ -10,7 +10,7 @@ const MAX_QR_LENGTH = 2000;
 const GREETING_LENGTH = 200;
 const FIRST_PROBE = 64;
 
-const fragmentOf = (list: SharedList) => seal(writeList(list));
+const fragmentOf = (list: SharedList) => pack(writeList(list));
 
 /** The list's fragment, if it fits. A long list is ruled out by a part, without deflating it all. */
 function fragmentWithin(list: SharedList, room: number): string | undefined {

@@ -14,6 +14,10 @@ import { hash } from './hash';
 /** Rises only with a change that older readers would misread. See docs/link-format.md. */
 const FORMAT = 1;
 
+/** Every format that a release has written. Each keeps its readers, in readLink.ts. */
+const FORMATS = [FORMAT] as const satisfies [1, ...number[]];
+export type Format = (typeof FORMATS)[number];
+
 const MAX_JSON_BYTES = 4_000_000;
 const DEFLATE_BEST_RATIO = 1032;
 const ZLIB_OVERHEAD = 16;
@@ -62,7 +66,7 @@ function inflateCapped(bytes: Uint8Array): Result<Uint8Array, EnvelopeRefusal> {
 }
 
 /** The fragment that carries `message`. */
-export function seal(message: readonly unknown[]): string {
+export function pack(message: readonly unknown[]): string {
   const body = JSON.stringify(message);
   for (let json = `[${FORMAT},${hash(body)},${body}]`; ; json += ' ') {
     const fragment = toBase64Url(deflate(json));
@@ -71,19 +75,21 @@ export function seal(message: readonly unknown[]): string {
   }
 }
 
-/** The message in a fragment. Whatever follows the end of the zlib stream is ignored. */
-export function unseal(fragment: string): Result<unknown[], EnvelopeRefusal> {
+/** The message in a fragment, and its format. Whatever follows the end of the zlib stream is ignored. */
+export function unpack(
+  fragment: string,
+): Result<{ format: Format; message: unknown[] }, EnvelopeRefusal> {
   const inflated = inflateCapped(fromBase64Url(fragment));
   if (!inflated.ok) return inflated;
   try {
-    const [format, check, message]: unknown[] = JSON.parse(
+    const [written, check, message]: unknown[] = JSON.parse(
       new TextDecoder().decode(inflated.value),
     );
-    if (typeof format === 'number' && format > FORMAT) return fail('newer');
+    if (typeof written === 'number' && written > FORMAT) return fail('newer');
+    const format = FORMATS.find((known) => known === written);
     // zlib's own Adler-32 is too weak on rows of digits: to it, 121 and 202 are the same.
-    const isIntact =
-      format === FORMAT && Array.isArray(message) && check === hash(JSON.stringify(message));
-    return isIntact ? ok(message) : fail('damaged');
+    const isIntact = format && Array.isArray(message) && check === hash(JSON.stringify(message));
+    return isIntact ? ok({ format, message }) : fail('damaged');
   } catch {
     return fail('damaged');
   }

@@ -52,58 +52,91 @@ function readGroup(value: unknown, price: number | undefined): SharedGift['group
   };
 }
 
+type Column<Value> = {
+  write(gift: SharedGift, previous: SharedGift | undefined): unknown;
+  /** `gift` has the columns before this one. `value` is undefined in a link from before the column. */
+  read(value: unknown, gift: SharedGift, previous: SharedGift | undefined): Value;
+  /** What an update's notice compares, to tell a friend that the gift was edited. */
+  wish?(gift: SharedGift): unknown;
+};
+
+const text = (
+  field: 'store' | 'category' | 'notes' | 'barcode',
+  maxLength: number,
+): Column<string | undefined> => ({
+  write: (gift) => gift[field] ?? '',
+  read: (value) => readOptionalText(value, maxLength),
+  wish: (gift) => gift[field],
+});
+
+/** Every shared field of a gift. The order is part of the format, so a new one goes last. */
+const COLUMNS: { [Field in keyof Required<SharedGift>]: Column<SharedGift[Field]> } = {
+  name: {
+    write: ({ name }) => name,
+    read: (value) => readText(value, MAX_LENGTH.name),
+    wish: ({ name }) => name,
+  },
+  link: {
+    write: writeLink,
+    read: (value, { name }) => readLink(value, name),
+    wish: ({ link }) => link,
+  },
+  store: text('store', MAX_LENGTH.label),
+  category: text('category', MAX_LENGTH.label),
+  notes: text('notes', MAX_LENGTH.notes),
+  barcode: text('barcode', MAX_LENGTH.label),
+  price: {
+    write: ({ price }) => price ?? '',
+    read: (value) => (value === '' ? undefined : readCentavos(value, 0)),
+    wish: ({ price }) => price,
+  },
+  group: {
+    write: writeGroup,
+    read: (value, { price }) => readGroup(value, price),
+    wish: ({ group }) => group?.goal,
+  },
+  priority: {
+    write: ({ priority }) => PRIORITIES.indexOf(priority),
+    read: (value) => readChoice(value, PRIORITIES),
+    wish: ({ priority }) => priority,
+  },
+  taken: {
+    write: ({ taken }) => Number(taken),
+    read: (value) => readInteger(value, 0, 1) === 1,
+  },
+  number: {
+    write: ({ number }, previous) => number - (previous?.number ?? 0),
+    // No two gifts share a number.
+    read: (step, _, previous) =>
+      readInteger((previous?.number ?? 0) + readInteger(step, previous ? 1 : 0)),
+  },
+};
+
+const SHARED_GIFT_FIELDS = Object.keys(COLUMNS) as (keyof SharedGift)[];
+
 /** One array for each field, since like values side by side deflate best. Sorted by number. */
-export function writeGifts(gifts: readonly SharedGift[]): unknown[][] {
-  return [
-    gifts.map((gift) => gift.name),
-    gifts.map(writeLink),
-    gifts.map((gift) => gift.store ?? ''),
-    gifts.map((gift) => gift.category ?? ''),
-    gifts.map((gift) => gift.notes ?? ''),
-    gifts.map((gift) => gift.barcode ?? ''),
-    gifts.map((gift) => gift.price ?? ''),
-    gifts.map(writeGroup),
-    gifts.map((gift) => PRIORITIES.indexOf(gift.priority)),
-    gifts.map((gift) => Number(gift.taken)),
-    gifts.map((gift, index) => gift.number - (gifts[index - 1]?.number ?? 0)),
-  ];
-}
+export const writeGifts = (gifts: readonly SharedGift[]): unknown[][] =>
+  SHARED_GIFT_FIELDS.map((field) =>
+    gifts.map((gift, row) => COLUMNS[field].write(gift, gifts[row - 1])),
+  );
 
 export function readGifts(value: unknown): SharedGift[] {
-  const [
-    names,
-    links,
-    stores,
-    categories,
-    notes,
-    barcodes,
-    prices,
-    groups,
-    priorities,
-    taken,
-    steps,
-  ] = readArray(value).map(readArray);
-  ensure(names && names.length <= MAX_GIFTS);
-  let number = 0;
-  return names.map((written, row) => {
-    const name = readText(written, MAX_LENGTH.name);
-    const price = prices?.[row] === '' ? undefined : readCentavos(prices?.[row], 0);
-    const step = readInteger(steps?.[row]);
-    // No two gifts share a number.
-    ensure(step > 0 || row === 0);
-    number = readInteger(number + step);
-    return {
-      number,
-      name,
-      priority: readChoice(priorities?.[row], PRIORITIES),
-      price,
-      store: readOptionalText(stores?.[row], MAX_LENGTH.label),
-      link: readLink(links?.[row], name),
-      category: readOptionalText(categories?.[row], MAX_LENGTH.label),
-      barcode: readOptionalText(barcodes?.[row], MAX_LENGTH.label),
-      notes: readOptionalText(notes?.[row], MAX_LENGTH.notes),
-      taken: readInteger(taken?.[row], 0, 1) === 1,
-      group: readGroup(groups?.[row], price),
-    };
-  });
+  const columns = readArray(value).map(readArray);
+  const count = columns[0]?.length;
+  ensure(count !== undefined && count <= MAX_GIFTS);
+  const gifts: SharedGift[] = [];
+  for (let row = 0; row < count; row++) {
+    const gift: Record<string, unknown> = {};
+    SHARED_GIFT_FIELDS.forEach((field, index) => {
+      gift[field] = COLUMNS[field].read(columns[index]?.[row], gift as SharedGift, gifts[row - 1]);
+    });
+    gifts.push(gift as SharedGift);
+  }
+  return gifts;
 }
+
+/** The fields in which the owner changed what they wish for. */
+export const editedFields = (before: SharedGift, after: SharedGift) =>
+  SHARED_GIFT_FIELDS.filter(
+    (field) => COLUMNS[field].wish?.(before) !== COLUMNS[field].wish?.(after),
+  );

@@ -1,3 +1,4 @@
+import type { Complete } from '../../types/complete';
 import { MAX_LENGTH, OCCASIONS } from '../../types/fields';
 import type { SharedList } from '../../types/sharedList';
 import { readGifts, writeGifts } from './giftColumns';
@@ -43,7 +44,7 @@ function readPix(value: unknown): SharedList['pix'] {
   return { key: part(0), name: part(1), city: part(2) };
 }
 
-export function readList(message: unknown[]): SharedList {
+export function readList(message: unknown[]): Complete<SharedList> {
   const [
     ,
     shareId,

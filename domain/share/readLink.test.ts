@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { sampleList } from '../../bench/sampleList';
 import { sharedListSchema } from '../../types/sharedList';
 import { decodeShareLink, encodeShareLink, readLink, toAppLink, toSharedList } from '.';
-import { seal } from './envelope';
+import { pack } from './envelope';
 import { writeList } from './listMessage';
 
 const input = sampleList(8);
@@ -40,7 +40,7 @@ test.each([
   [deflated('{}'), 'damaged'],
   [deflated('[1,0,[]]'), 'damaged'],
   [deflated('[2,"anything"]'), 'newer'],
-  [`#${seal([7])}`, 'newer'],
+  [`#${pack([7])}`, 'newer'],
 ])('refuses %s as %s', (text, reason) => {
   expect(readLink(text)).toEqual({ ok: false, reason });
 });
@@ -69,7 +69,7 @@ test('an altered link never reads as another list', () => {
 
 test('notices a change that Adler-32 misses', () => {
   const message = writeList({ ...list, version: 121 });
-  const json = inflateSync(Buffer.from(seal(message), 'base64url')).toString();
+  const json = inflateSync(Buffer.from(pack(message), 'base64url')).toString();
   expect(readLink(deflated(json)).ok).toBe(true);
   expect(readLink(deflated(json.replace(',121,', ',202,'))).reason).toBe('damaged');
 });
@@ -93,7 +93,7 @@ test('a well-sealed message with any value in any place is refused or is a valid
   fc.assert(
     fc.property(fc.boolean(), path, value, (inGifts, path, value) => {
       const message = replaced(writeList(list), inGifts ? [12, ...path] : path, value);
-      const read = decodeShareLink(seal(message));
+      const read = decodeShareLink(pack(message));
       if (read.ok) expect(sharedListSchema.safeParse(read.value).error).toBeUndefined();
     }),
     { numRuns: 3000 },
@@ -101,11 +101,11 @@ test('a well-sealed message with any value in any place is refused or is a valid
 });
 
 test('values added to the end of a message are ignored', () => {
-  expect(decodeShareLink(seal([...writeList(list), 'later'])).value).toEqual(list);
+  expect(decodeShareLink(pack([...writeList(list), 'later'])).value).toEqual(list);
 });
 
 test('a link in which two gifts share a number is damaged', () => {
   const list = toSharedList(sampleList(2));
   const gifts = list.gifts.map((gift) => ({ ...gift, number: 1 }));
-  expect(readLink(seal(writeList({ ...list, gifts })))).toEqual({ ok: false, reason: 'damaged' });
+  expect(readLink(pack(writeList({ ...list, gifts })))).toEqual({ ok: false, reason: 'damaged' });
 });

@@ -1,7 +1,7 @@
 import { fail, ok, type Result } from '../../types/result';
 import type { SharedList } from '../../types/sharedList';
 import { stripInvisible } from '../text';
-import { unseal, withFragment, type EnvelopeRefusal } from './envelope';
+import { unpack, withFragment, type EnvelopeRefusal, type Format } from './envelope';
 import { LIST_KIND, readList } from './listMessage';
 import { readReply, REPLY_KIND, type Reply } from './reply';
 
@@ -19,14 +19,23 @@ const MAX_CANDIDATES = 5;
 /** Every fragment of ours starts with zlib's header. E-mail may have wrapped it over lines. */
 const FRAGMENT = /(?:^|#)(eN[o-r][\w\r\n-]*)/g;
 
+/** By format, and then by the kind of message. */
+const READERS: Record<Format, Record<number, (message: unknown[]) => Content>> = {
+  1: {
+    [LIST_KIND]: (message) => ({ kind: 'list', list: readList(message) }),
+    [REPLY_KIND]: (message) => ({ kind: 'reply', reply: readReply(message) }),
+  },
+};
+
 function readFragment(fragment: string): Result<Content, LinkRefusal> {
-  const message = unseal(fragment.replace(/[\r\n]/g, ''));
-  if (!message.ok) return message;
-  const [kind] = message.value;
+  const unpacked = unpack(fragment.replace(/[\r\n]/g, ''));
+  if (!unpacked.ok) return unpacked;
+  const { format, message } = unpacked.value;
+  const [kind] = message;
+  if (typeof kind !== 'number') return fail('damaged');
+  const read = READERS[format][kind];
   try {
-    if (kind === LIST_KIND) return ok({ kind: 'list', list: readList(message.value) });
-    if (kind === REPLY_KIND) return ok({ kind: 'reply', reply: readReply(message.value) });
-    return fail(typeof kind === 'number' ? 'newer' : 'damaged');
+    return read ? ok(read(message)) : fail('newer');
   } catch {
     return fail('damaged');
   }

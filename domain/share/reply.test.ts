@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { id } from '../../types/fields';
 import { decodeShareLink, encodeReplyLink, readLink, replyMatchesGift } from '.';
-import { seal } from './envelope';
+import { pack } from './envelope';
 
 const VIEWER = 'https://listas.example/';
 const pledge = {
@@ -43,7 +43,7 @@ test.each([
   [100, 'C'.repeat(81)],
 ])('refuses an amount of %d from "%s"', (amount, guest) => {
   const message = [1, pledge.shareId.replace(/-/g, ''), 7, amount, guest, 'Fogão'];
-  expect(readLink(seal(message)).reason).toBe('damaged');
+  expect(readLink(pack(message)).reason).toBe('damaged');
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import { MAX_LENGTH } from '../../types/fields';
 import { fold, tidy } from '../text';
-import { seal, withFragment } from './envelope';
+import { pack, withFragment } from './envelope';
 import { hash } from './hash';
 import { readCentavos, readId, readInteger, readText, writeId } from './wire';
 
@@ -37,7 +37,7 @@ export function encodeReplyLink(reply: Omit<Reply, 'id'>, viewerUrl: string): st
     tidy(guest),
     abridge(giftName),
   ];
-  return withFragment(viewerUrl, seal(message));
+  return withFragment(viewerUrl, pack(message));
 }
 
 function idOf({ shareId, giftNumber, guest, amount }: Omit<Reply, 'id'>): string {

@@ -1,9 +1,10 @@
+import type { Complete } from '../../types/complete';
 import type { Contribution } from '../../types/contribution';
 import type { Gift } from '../../types/gift';
 import type { SharedGift, SharedList } from '../../types/sharedList';
-import type { WishList } from '../../types/wishList';
+import { pixOf, type WishList } from '../../types/wishList';
 import { toCalendarDate } from '../calendar';
-import { tally } from '../groupGift';
+import { tally } from '../payments/groupGift';
 import { shortenStoreLink } from './shortenStoreLink';
 
 /** A gift without a number is numbered by its place. */
@@ -34,11 +35,10 @@ function totalsOf(goal: number, contributions: Contribution[] = []): SharedGift[
 }
 
 /** All that leaves the phone, field by field: no photos, record ids or contributors' names. */
-export function toSharedList(input: ShareInput): SharedList {
+export function toSharedList(input: ShareInput): Complete<SharedList> {
   const { list } = input;
-  const { pixKey: key, pixName: name, pixCity: city } = list;
   const contributions = byGift(input.contributions);
-  const gifts = input.gifts.map((gift, index) => ({
+  const gifts = input.gifts.map((gift, index): Complete<SharedGift> => ({
     number: gift.number ?? index + 1,
     name: gift.name,
     priority: gift.priority,
@@ -60,7 +60,7 @@ export function toSharedList(input: ShareInput): SharedList {
     eventDate: list.eventDate,
     description: list.description,
     asOf: toCalendarDate(new Date(list.updatedAt)),
-    pix: key && name && city ? { key, name, city } : undefined,
+    pix: pixOf(list),
     premium: input.premium ?? false,
     omitted: { notes: false, links: false, gifts: 0 },
     gifts: gifts.sort((a, b) => a.number - b.number),

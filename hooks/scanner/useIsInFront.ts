@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { useIsLocked } from '../useLock';
+import { useIsLocked } from '../lock/useLock';
 
 function onAppStateChange(listener: () => void) {
   const subscription = AppState.addEventListener('change', listener);

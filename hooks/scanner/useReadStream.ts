@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import type { Read } from '@/domain/barcode/identify';
-import { createReadStream, type Verdict } from '@/domain/barcode/stream';
+import type { Read } from '@/domain/scanner/identify';
+import { createReadStream, type Verdict } from '@/domain/scanner/stream';
 
 const HINT_AFTER_MS = 5000;
 

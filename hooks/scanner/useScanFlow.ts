@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { lookUpBarcode } from '@/domain/barcode/catalogue';
-import type { Code } from '@/domain/barcode/identify';
+import { lookUpBarcode } from '@/domain/scanner/catalogue';
+import type { Finding } from '@/domain/scanner/finding';
+import type { Code } from '@/domain/scanner/identify';
 import { haptics } from '@/services/haptics';
 import { newId } from '@/services/ids';
 import { pickAndReadPicture, type PictureProblem } from '@/services/scanner/gallery';
@@ -10,7 +11,6 @@ import { useCommand } from '../useCommand';
 import { useDialogs } from '../useDialogs';
 import { useStack } from '../useStack';
 import { useTexts } from '../useTexts';
-import { formRequest, type Finding } from './formRequest';
 
 /** With both ids the scanner fills that gift's form; with a list alone it adds gifts in a row. */
 export type ScanTarget = { listId?: string; giftId?: string };
@@ -48,8 +48,7 @@ export function useScanFlow({ listId, giftId }: ScanTarget) {
       notify(t('scanner.duplicate', { name: duplicate.name }), { isError: true });
       stack[giftId ? 'replace' : 'push']('GiftEditor', { listId, giftId: duplicate.id });
     } else if (giftId) {
-      formRequest.current?.onFound(finding);
-      stack.goBack();
+      stack.popTo('GiftEditor', { listId, scanned: finding }, { merge: true });
     } else if (ensureRoom('gifts', listId)) {
       setDraft((open) => open ?? { id: newId(), code, finding });
     }
@@ -69,7 +68,6 @@ export function useScanFlow({ listId, giftId }: ScanTarget) {
   async function readFromGallery() {
     setStatus(undefined);
     setIsReadingPicture(true);
-    if (giftId) formRequest.current?.beforePick();
     await store.dispatch(saveNow());
     const found = await pickAndReadPicture();
     setIsReadingPicture(false);

@@ -1,7 +1,9 @@
+import { guest } from '../guest/en';
+
 export const common = {
   appName: 'Gift Wish List',
   back: 'Back',
-  close: 'Close',
+  close: guest.close,
   cancel: 'Cancel',
   save: 'Save',
   edit: 'Edit',
@@ -24,6 +26,7 @@ export const common = {
     readOnly: 'This is over the free limit, so it is read-only.',
     invalid: 'This could not be saved. Nothing was changed.',
     missing: 'This was deleted.',
+    changedSince: 'This has changed since, so it was not undone.',
     maximum: 'The maximum is {{max}}.',
   },
   readOnly: {

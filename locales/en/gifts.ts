@@ -1,3 +1,5 @@
+import { guest } from '../guest/en';
+
 export const gifts = {
   add: 'Add gift',
   createTitle: 'New gift',
@@ -13,7 +15,7 @@ export const gifts = {
   link: 'Link',
   linkPlaceholder: 'Paste the product’s link',
   priority: 'Priority',
-  category: 'Category',
+  category: guest.gifts.category,
   usedCategories: 'Categories in this list',
   notes: 'Notes',
   notesPlaceholder: 'Size, colour, voltage…',
@@ -26,12 +28,8 @@ export const gifts = {
     medium: 'Medium',
     low: 'Low',
   },
-  priorityTags: {
-    high: 'High priority',
-    medium: 'Medium priority',
-    low: 'Low priority',
-  },
-  taken: 'Taken',
+  priorityTags: guest.gift.priorities,
+  taken: guest.gift.taken,
   markTaken: 'Mark as taken',
   takenHint: 'Guests see it, so that two people don’t buy it.',
   groupGift: 'Group gift · {{percent}}%',

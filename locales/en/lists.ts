@@ -1,3 +1,5 @@
+import { guest } from '../guest/en';
+
 export const lists = {
   title: 'My lists',
   subtitle: 'Wishes to share with anyone',
@@ -19,11 +21,11 @@ export const lists = {
   changedNotice:
     'This list changed since you last shared it. Send it again so that everyone sees the changes.',
   occasions: {
-    birthday: 'Birthday',
-    christmas: 'Christmas',
-    wedding: 'Wedding',
-    babyShower: 'Baby shower',
-    housewarming: 'Housewarming',
+    birthday: guest.occasions.birthday,
+    christmas: guest.occasions.christmas,
+    wedding: guest.occasions.wedding,
+    babyShower: guest.occasions.babyShower,
+    housewarming: guest.occasions.housewarming,
     other: 'Other',
   },
   name: 'List name',
@@ -42,5 +44,5 @@ export const lists = {
   deleteTitle: 'Delete “{{name}}”?',
   deleteBody: 'Its gifts, photos and contributions go with it. This cannot be undone.',
   categories: 'Categories',
-  allCategories: 'All',
+  allCategories: guest.gifts.all,
 } as const;

@@ -1,3 +1,5 @@
+import { guest } from '../guest/en';
+
 export const payments = {
   title: 'Group payments',
   contributions: 'Contributions',
@@ -14,13 +16,7 @@ export const payments = {
     pixNameRequired: 'A Pix code needs the holder’s name, in letters.',
     pixCityRequired: 'A Pix code needs the city, in letters.',
   },
-  kinds: {
-    cpf: 'CPF',
-    cnpj: 'CNPJ',
-    phone: 'Mobile',
-    email: 'E-mail',
-    evp: 'Random key',
-  },
+  kinds: guest.pix.kinds,
   keyErrors: {
     empty: 'Type the key, or clear the field.',
     unrecognized: 'This is not a CPF, CNPJ, mobile number, e-mail or random key.',
@@ -34,10 +30,10 @@ export const payments = {
     emailTooLong: 'An e-mail key has at most 77 characters.',
     ambiguous: 'Choose below: CPF or mobile.',
   },
-  progress: 'Paid so far',
-  paidOf: '{{paid}} of {{goal}}',
+  progress: guest.gift.progress,
+  paidOf: guest.gift.paidOf('{{paid}}', '{{goal}}'),
   toGo: '{{amount}} to go',
-  funded: 'Goal reached',
+  funded: guest.gift.funded,
   over: 'Goal reached, with {{amount}} extra',
   totals: {
     goal: 'Goal',
@@ -61,7 +57,7 @@ export const payments = {
   editTitle: 'Edit contribution',
   editOf: 'Edit the contribution of {{name}}',
   contributor: 'Contributor',
-  amount: 'Amount',
+  amount: guest.amount.label,
   status: 'Status',
   date: 'Date',
   statuses: {
@@ -78,14 +74,14 @@ export const payments = {
   anyAmount: 'Leave it blank to type the amount at the bank.',
   code: {
     title: 'Pix code',
-    copy: 'Copy Pix code',
+    copy: guest.pix.copy,
     copied: 'Pix code copied',
-    qr: 'Pix QR code',
-    check: 'Before paying, check that the bank shows',
+    qr: guest.pix.qr,
+    check: guest.pix.check,
     unusable: 'This list’s Pix details are not valid, so there is no code.',
   },
   panel: {
-    title: 'Give with Pix',
+    title: guest.pix.title,
     body: 'Any amount, for the whole list.',
     action: 'Get the code',
   },

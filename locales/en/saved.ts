@@ -1,3 +1,5 @@
+import { guest } from '../guest/en';
+
 export const saved = {
   title: 'Saved lists',
   subtitle: 'What your friends wish for',
@@ -15,7 +17,7 @@ export const saved = {
     paste: 'Paste',
     open: 'Import',
   },
-  listOf: '{{name}}’s list',
+  listOf: guest.listOf('{{name}}'),
   unsigned: 'A friend’s list',
   importedOn: 'Imported on {{date}}',
   asOf: 'As of {{date}}. Changes arrive in a new link.',
@@ -58,15 +60,7 @@ export const saved = {
     keep: 'Keep my saved copy',
     accept: 'Accept the update',
   },
-  give: 'I’ll give this',
-  chipIn: 'Chip in',
-  noPix: 'This list has no Pix key. Ask the owner how to pay.',
-  tell: {
-    name: 'Your name',
-    hint: 'The owner only finds out when you send the message.',
-    send: 'Tell the owner',
-    giving: 'Hi, it’s {{guest}}! I’ll give “{{gift}}” 🎁',
-    pledging: 'Hi, it’s {{guest}}! I’ll chip in {{amount}} for “{{gift}}” 🎁',
-    open: 'Open this to note it on your list:',
-  },
+  give: guest.gift.give,
+  chipIn: guest.gift.chipIn,
+  noPix: guest.pix.none,
 } as const;

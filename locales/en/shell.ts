@@ -23,13 +23,13 @@ export const shell = {
     newer:
       'It was saved by a newer version of the app. Update the app to open it. Nothing was changed.',
     exportRaw: 'Export the raw data',
-    useSpare: 'Use the last good copy',
-    useSpareWarning:
+    useLastGoodCopy: 'Use the last good copy',
+    useLastGoodCopyWarning:
       'Changes made after that copy will be lost. Export the raw data first if you may need them.',
     erase: 'Erase and start over',
     eraseWarning: 'All lists, photos and other records on this phone will be erased.',
     failed: 'That did not work. Check the free space and try again.',
-    usedSpare:
+    usedLastGoodCopy:
       'The phone lost its data, so the last good copy was restored. Check your latest changes.',
   },
 } as const;

@@ -1,10 +1,11 @@
+import { guest } from '../guest/ptBR';
 import type { common as english } from '../en/common';
 import type { Translated } from '../translated';
 
 export const common: Translated<typeof english> = {
   appName: 'Lista de Presentes',
   back: 'Voltar',
-  close: 'Fechar',
+  close: guest.close,
   cancel: 'Cancelar',
   save: 'Salvar',
   edit: 'Editar',
@@ -27,6 +28,7 @@ export const common: Translated<typeof english> = {
     readOnly: 'Isto está acima do limite gratuito e não pode ser alterado.',
     invalid: 'Não foi possível salvar. Nada foi alterado.',
     missing: 'Isto foi excluído.',
+    changedSince: 'Isto mudou depois, então não foi desfeito.',
     maximum: 'O máximo é {{max}}.',
   },
   readOnly: {

@@ -1,3 +1,4 @@
+import { guest } from '../guest/ptBR';
 import type { gifts as english } from '../en/gifts';
 import type { Translated } from '../translated';
 
@@ -16,7 +17,7 @@ export const gifts: Translated<typeof english> = {
   link: 'Link',
   linkPlaceholder: 'Cole o link do produto',
   priority: 'Prioridade',
-  category: 'Categoria',
+  category: guest.gifts.category,
   usedCategories: 'Categorias desta lista',
   notes: 'Observações',
   notesPlaceholder: 'Tamanho, cor, voltagem…',
@@ -29,12 +30,8 @@ export const gifts: Translated<typeof english> = {
     medium: 'Média',
     low: 'Baixa',
   },
-  priorityTags: {
-    high: 'Prioridade alta',
-    medium: 'Prioridade média',
-    low: 'Prioridade baixa',
-  },
-  taken: 'Já escolhido',
+  priorityTags: guest.gift.priorities,
+  taken: guest.gift.taken,
   markTaken: 'Marcar como já escolhido',
   takenHint: 'Os convidados veem, para ninguém comprar repetido.',
   groupGift: 'Vaquinha · {{percent}}%',

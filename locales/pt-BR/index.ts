@@ -3,7 +3,7 @@ import { fields } from './fields';
 import { shell } from './shell';
 import { lists } from './lists';
 import { gifts } from './gifts';
-import { sharing } from './sharing';
+import { share } from './share';
 import { saved } from './saved';
 import { payments } from './payments';
 import { scanner } from './scanner';
@@ -21,7 +21,7 @@ export const ptBR = {
   shell,
   lists,
   gifts,
-  sharing,
+  share,
   saved,
   payments,
   scanner,

@@ -1,3 +1,4 @@
+import { guest } from '../guest/ptBR';
 import type { lists as english } from '../en/lists';
 import type { Translated } from '../translated';
 
@@ -22,11 +23,11 @@ export const lists: Translated<typeof english> = {
   changedNotice:
     'A lista mudou desde o último envio. Mande de novo para todo mundo ver as mudanças.',
   occasions: {
-    birthday: 'Aniversário',
-    christmas: 'Natal',
-    wedding: 'Casamento',
-    babyShower: 'Chá de bebê',
-    housewarming: 'Chá de casa nova',
+    birthday: guest.occasions.birthday,
+    christmas: guest.occasions.christmas,
+    wedding: guest.occasions.wedding,
+    babyShower: guest.occasions.babyShower,
+    housewarming: guest.occasions.housewarming,
     other: 'Outra ocasião',
   },
   name: 'Nome da lista',
@@ -45,5 +46,5 @@ export const lists: Translated<typeof english> = {
   deleteTitle: 'Excluir “{{name}}”?',
   deleteBody: 'Os presentes, as fotos e as contribuições vão junto. Não dá para desfazer.',
   categories: 'Categorias',
-  allCategories: 'Todos',
+  allCategories: guest.gifts.all,
 };

@@ -1,3 +1,4 @@
+import { guest } from '../guest/ptBR';
 import type { payments as english } from '../en/payments';
 import type { Translated } from '../translated';
 
@@ -17,13 +18,7 @@ export const payments: Translated<typeof english> = {
     pixNameRequired: 'O código Pix precisa do nome do titular, em letras.',
     pixCityRequired: 'O código Pix precisa da cidade, em letras.',
   },
-  kinds: {
-    cpf: 'CPF',
-    cnpj: 'CNPJ',
-    phone: 'Celular',
-    email: 'E-mail',
-    evp: 'Chave aleatória',
-  },
+  kinds: guest.pix.kinds,
   keyErrors: {
     empty: 'Digite a chave ou limpe o campo.',
     unrecognized: 'Isto não é um CPF, CNPJ, celular, e-mail nem chave aleatória.',
@@ -37,10 +32,10 @@ export const payments: Translated<typeof english> = {
     emailTooLong: 'A chave de e-mail tem no máximo 77 caracteres.',
     ambiguous: 'Escolha abaixo: CPF ou celular.',
   },
-  progress: 'Pago até agora',
-  paidOf: '{{paid}} de {{goal}}',
+  progress: guest.gift.progress,
+  paidOf: guest.gift.paidOf('{{paid}}', '{{goal}}'),
   toGo: 'Faltam {{amount}}',
-  funded: 'Meta atingida',
+  funded: guest.gift.funded,
   over: 'Meta atingida, com {{amount}} a mais',
   totals: {
     goal: 'Meta',
@@ -64,7 +59,7 @@ export const payments: Translated<typeof english> = {
   editTitle: 'Editar contribuição',
   editOf: 'Editar a contribuição de {{name}}',
   contributor: 'Quem contribui',
-  amount: 'Valor',
+  amount: guest.amount.label,
   status: 'Situação',
   date: 'Data',
   statuses: {
@@ -81,14 +76,14 @@ export const payments: Translated<typeof english> = {
   anyAmount: 'Deixe em branco para digitar o valor no banco.',
   code: {
     title: 'Código Pix',
-    copy: 'Copiar código Pix',
+    copy: guest.pix.copy,
     copied: 'Código Pix copiado',
-    qr: 'QR code do Pix',
-    check: 'Antes de pagar, confira se o banco mostra',
+    qr: guest.pix.qr,
+    check: guest.pix.check,
     unusable: 'Os dados Pix desta lista não são válidos, então não há código.',
   },
   panel: {
-    title: 'Presentear com Pix',
+    title: guest.pix.title,
     body: 'Qualquer valor, para a lista toda.',
     action: 'Gerar código',
   },

@@ -1,3 +1,4 @@
+import { guest } from '../guest/ptBR';
 import type { saved as english } from '../en/saved';
 import type { Translated } from '../translated';
 
@@ -18,7 +19,7 @@ export const saved: Translated<typeof english> = {
     paste: 'Colar',
     open: 'Importar',
   },
-  listOf: 'Lista de {{name}}',
+  listOf: guest.listOf('{{name}}'),
   unsigned: 'Lista recebida',
   importedOn: 'Importada em {{date}}',
   asOf: 'Situação em {{date}}. Novidades chegam em um novo link.',
@@ -61,15 +62,7 @@ export const saved: Translated<typeof english> = {
     keep: 'Manter a cópia salva',
     accept: 'Aceitar a atualização',
   },
-  give: 'Vou dar este',
-  chipIn: 'Contribuir',
-  noPix: 'Esta lista não tem chave Pix. Pergunte a quem fez a lista como pagar.',
-  tell: {
-    name: 'Seu nome',
-    hint: 'Quem fez a lista só fica sabendo quando você enviar a mensagem.',
-    send: 'Avisar quem fez a lista',
-    giving: 'Oi, aqui é {{guest}}! Vou dar “{{gift}}” 🎁',
-    pledging: 'Oi, aqui é {{guest}}! Vou contribuir com {{amount}} para “{{gift}}” 🎁',
-    open: 'Abra para anotar na sua lista:',
-  },
+  give: guest.gift.give,
+  chipIn: guest.gift.chipIn,
+  noPix: guest.pix.none,
 };

@@ -27,13 +27,13 @@ export const shell: Translated<typeof english> = {
     newer:
       'Eles foram salvos por uma versão mais nova do app. Atualize o app para abrir. Nada foi alterado.',
     exportRaw: 'Exportar os dados brutos',
-    useSpare: 'Usar a última cópia boa',
-    useSpareWarning:
+    useLastGoodCopy: 'Usar a última cópia boa',
+    useLastGoodCopyWarning:
       'O que mudou depois dessa cópia será perdido. Exporte os dados brutos antes, se puder precisar deles.',
     erase: 'Apagar e recomeçar',
     eraseWarning: 'Todas as listas, fotos e outros registros deste celular serão apagados.',
     failed: 'Não deu certo. Confira o espaço livre e tente de novo.',
-    usedSpare:
+    usedLastGoodCopy:
       'O celular perdeu os dados e a última cópia boa foi restaurada. Confira suas alterações mais recentes.',
   },
 };

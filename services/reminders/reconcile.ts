@@ -1,4 +1,4 @@
-import { firedReminders, remindersToSchedule } from '@/domain/reminders';
+import { firedReminders, remindersToSchedule } from '@/domain/dates/reminders';
 import type { ReminderLog, SpecialDate } from '@/types/specialDate';
 import type { Reminders } from './types';
 

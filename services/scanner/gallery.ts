@@ -1,5 +1,5 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import type { Code } from '@/domain/barcode/identify';
+import type { Code } from '@/domain/scanner/identify';
 import { fail, ok, type Result } from '@/types/result';
 import { picturesReadBars, readPicture } from './picture';
 

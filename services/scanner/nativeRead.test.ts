@@ -1,4 +1,4 @@
-import { identify } from '@/domain/barcode/identify';
+import { identify } from '@/domain/scanner/identify';
 import { toRead } from './nativeRead';
 
 const UPC = '036000291452';

@@ -1,5 +1,5 @@
 import type { BarcodeType } from 'expo-camera';
-import type { Read } from '@/domain/barcode/identify';
+import type { Read } from '@/domain/scanner/identify';
 
 /** The symbols that we read, with the numbers that Android's gallery decoder reports for them. */
 const ML_KIT_FORMATS = {

@@ -2,8 +2,8 @@ import { scanFromURLAsync } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
-import type { Code } from '@/domain/barcode/identify';
-import { readCopies } from '@/domain/barcode/picture';
+import type { Code } from '@/domain/scanner/identify';
+import { readCopies } from '@/domain/scanner/picture';
 import { SYMBOLS, toRead } from './nativeRead';
 
 /** The iOS decoder for pictures finds nothing but QR codes. */

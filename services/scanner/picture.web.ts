@@ -1,5 +1,5 @@
-import { findBars } from '@/domain/barcode/findBars';
-import { readCopies } from '@/domain/barcode/picture';
+import { findBars } from '@/domain/scanner/findBars';
+import { readCopies } from '@/domain/scanner/picture';
 import type * as Native from './picture';
 import { loadDecoder, redraw, type Copy } from './webDecoder';
 

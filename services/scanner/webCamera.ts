@@ -1,4 +1,4 @@
-import type { Read } from '@/domain/barcode/identify';
+import type { Read } from '@/domain/scanner/identify';
 import type { CameraFault } from './cameraAccess';
 import { loadDecoder, redraw, type Copy } from './webDecoder';
 

@@ -1,8 +1,8 @@
 import type { ReadInputBarcodeFormat } from 'zxing-wasm/reader';
 import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm';
-import type { Bars } from '@/domain/barcode/findBars';
-import type { Read } from '@/domain/barcode/identify';
-import { sharpen } from '@/domain/barcode/sharpen';
+import type { Bars } from '@/domain/scanner/findBars';
+import type { Read } from '@/domain/scanner/identify';
+import { sharpen } from '@/domain/scanner/sharpen';
 
 /** How to redraw a picture: its longer side in pixels, a sharpening radius, a turn and a zoom. */
 export type Copy = { side: number; sharpen?: number; zoom?: number } & Partial<Bars>;

@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File, Paths } from 'expo-file-system';
 import type { DeviceStorage } from './types';
 
-const spareFile = () => new File(Paths.document, 'last-good.json');
+const lastGoodFile = () => new File(Paths.document, 'last-good.json');
+const stagedFile = () => new File(Paths.document, 'last-good.next');
 
 export const deviceStorage: DeviceStorage = {
   rows: {
@@ -11,16 +12,17 @@ export const deviceStorage: DeviceStorage = {
     set: (key, value) => AsyncStorage.setItem(key, value),
     removeMany: (keys) => AsyncStorage.multiRemove(keys),
   },
-  spare: {
-    read: async () => (spareFile().exists ? spareFile().text() : undefined),
+  lastGoodCopy: {
+    read: async () => (lastGoodFile().exists ? lastGoodFile().text() : undefined),
     async write(text) {
       // Written aside and then moved, so that a kill half-way leaves the old copy whole.
-      const staged = new File(Paths.document, 'last-good.next');
+      const staged = stagedFile();
       await staged.write(text);
-      await staged.move(spareFile(), { overwrite: true });
+      await staged.move(lastGoodFile(), { overwrite: true });
     },
-    remove: async () => void (spareFile().exists && spareFile().delete()),
+    async remove() {
+      for (const file of [stagedFile(), lastGoodFile()]) if (file.exists) file.delete();
+    },
   },
-  takeOver: () => undefined,
-  onTakenOver: () => undefined,
+  takeOver: async () => undefined,
 };

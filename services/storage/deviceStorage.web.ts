@@ -1,12 +1,10 @@
 import { createStore, del, delMany, get, getMany, keys, set } from 'idb-keyval';
+import { takeOver } from './tabTurn';
 import type { DeviceStorage } from './types';
 
 // AsyncStorage in a browser is a 5 MB localStorage, too small for large lists.
 const rows = createStore('gift-records', 'rows');
-const spare = createStore('gift-spare', 'rows');
-
-// Two tabs would write over each other, so the newest one tells the others to stop.
-const tabs = new BroadcastChannel('gift-tabs');
+const lastGoodCopy = createStore('gift-spare', 'rows');
 
 export const deviceStorage: DeviceStorage = {
   rows: {
@@ -15,11 +13,10 @@ export const deviceStorage: DeviceStorage = {
     set: (key, value) => set(key, value, rows),
     removeMany: (unwanted) => delMany([...unwanted], rows),
   },
-  spare: {
-    read: () => get<string>('copy', spare),
-    write: (text) => set('copy', text, spare),
-    remove: () => del('copy', spare),
+  lastGoodCopy: {
+    read: () => get<string>('copy', lastGoodCopy),
+    write: (text) => set('copy', text, lastGoodCopy),
+    remove: () => del('copy', lastGoodCopy),
   },
-  takeOver: () => tabs.postMessage('opened'),
-  onTakenOver: (listener) => tabs.addEventListener('message', listener),
+  takeOver,
 };

@@ -7,7 +7,7 @@ export interface RowStore {
 }
 
 /** A whole copy of the data, kept apart from the rows. */
-interface SpareCopy {
+interface LastGoodCopy {
   read(): Promise<string | undefined>;
   write(text: string): Promise<void>;
   remove(): Promise<void>;
@@ -15,8 +15,10 @@ interface SpareCopy {
 
 export interface DeviceStorage {
   rows: RowStore;
-  spare: SpareCopy;
-  /** Tells the app's other windows to stop writing. Only browsers have several. */
-  takeOver(): void;
-  onTakenOver(listener: () => void): void;
+  lastGoodCopy: LastGoodCopy;
+  /**
+   * Resolves once no other window of the app writes. Only browsers have several. When another
+   * takes over in turn, it waits for `handOver`.
+   */
+  takeOver(handOver: () => Promise<void>): Promise<void>;
 }

@@ -5,7 +5,7 @@ import { aContribution, aGift, aList, PIX, stateOf, times } from '@/testing/reco
 import { storeWith } from '@/testing/store';
 import { hasChangedSinceShared } from '@/types/wishList';
 import { commit, patch, remove } from './commit';
-import { markPaid } from './contributions';
+import { markPaid, splitAmong } from './payments';
 import { saveGift, setTaken } from './gifts';
 import { deleteList, markShared, saveList, setArchived } from './lists';
 import { sweepPhotos } from './photos';
@@ -139,7 +139,6 @@ describe('a list’s version', () => {
     [true, 'a payment', markPaid(pledge.id)],
     [true, 'the owner’s name', updatePreferences({ ownerName: 'Ana' })],
     [true, 'Premium', setPremium(true)],
-    [true, 'a restore', replaceAll(stateOf(contents))],
     [false, 'archiving', setArchived(list.id, true)],
     [false, 'a photo', patch('gifts', gift.id, { photoPath: `${randomUUID()}.jpg` })],
     [false, 'saving a gift unchanged', saveGift(list.id, gift.id, { ...gift, store: undefined })],
@@ -149,6 +148,27 @@ describe('a list’s version', () => {
     expect(hasChangedSinceShared(records(store).lists[list.id])).toBe(rises);
   });
 
+  const restored = async (store) => {
+    await store.dispatch(replaceAll(stateOf(contents)));
+    return records(store).lists[list.id];
+  };
+
+  test('rises with a restore, which changes nothing for guests, however often', async () => {
+    const store = await storeWith(contents);
+    for (const after of [await restored(store), await restored(store)]) {
+      expect(after.version).toBeGreaterThan(list.version);
+      expect(hasChangedSinceShared(after)).toBe(false);
+    }
+  });
+
+  test('passes a link that was sent with the clock at 2040, which the restore outdates', async () => {
+    const version = (Date.UTC(2040, 0, 1) - Date.UTC(2027, 0, 1)) / 1000;
+    const later = { ...list, name: 'Outro', version, sharedVersion: version, lastGiftNumber: 9 };
+    const after = await restored(await storeWith({ lists: [later] }));
+    expect(after).toMatchObject({ name: list.name, version: version + 1, lastGiftNumber: 9 });
+    expect(hasChangedSinceShared(after)).toBe(true);
+  });
+
   test('rises with an undo too', async () => {
     const store = await storeWith(contents);
     const { undo } = store.dispatch(patch('lists', list.id, { name: 'Outro' }));
@@ -156,5 +176,61 @@ describe('a list’s version', () => {
     store.dispatch(undo);
     expect(records(store).lists[list.id].name).toBe(list.name);
     expect(records(store).lists[list.id].version).toBeGreaterThan(version);
+  });
+});
+
+describe('undo', () => {
+  const list = aList();
+  const gift = aGift(list, { price: 100, groupGoal: 100 });
+  const pledge = aContribution(gift);
+  const newId = randomUUID();
+  const onFirstShare = (command) => (dispatch, getState) =>
+    dispatch(command(Object.keys(getState().records.contributions).at(-1)));
+  const start = () => storeWith({ lists: [list], gifts: [gift], contributions: [pledge] });
+
+  test('keeps a later edit of another field', async () => {
+    const store = await start();
+    const { undo } = store.dispatch(patch('gifts', gift.id, { priority: 'high' }));
+    store.dispatch(patch('gifts', gift.id, { price: 999 }));
+    expect(store.dispatch(undo).ok).toBe(true);
+    expect(records(store).gifts[gift.id]).toEqual({ ...gift, price: 999 });
+  });
+
+  test('of a new gift does not free its number', async () => {
+    const store = await start();
+    store.dispatch(store.dispatch(addGift(list)).undo);
+    store.dispatch(addGift(list));
+    expect(Object.values(records(store).gifts)).toMatchObject([{ number: 1 }, { number: 3 }]);
+  });
+
+  test.each([
+    [
+      'the field was edited',
+      patch('gifts', gift.id, { price: 5 }),
+      patch('gifts', gift.id, { price: 6 }),
+    ],
+    [
+      'a share of the split was paid',
+      splitAmong(gift.id, ['Ana', 'Edu'], 100),
+      onFirstShare(markPaid),
+    ],
+    ['the archived list was deleted', setArchived(list.id, true), deleteList(list.id)],
+    [
+      'the new gift holds money',
+      saveGift(list.id, newId, { name: 'TV', priority: 'low', groupGoal: 9 }),
+      splitAmong(newId, ['Ana'], 9),
+    ],
+    [
+      'the goal of the deleted money is gone',
+      remove('contributions', pledge.id),
+      patch('gifts', gift.id, { groupGoal: undefined }),
+    ],
+  ])('is refused once %s', async (_, first, later) => {
+    const store = await start();
+    const { undo } = store.dispatch(first);
+    expect(store.dispatch(later).ok).toBe(true);
+    const before = records(store);
+    expect(store.dispatch(undo)).toEqual({ ok: false, reason: 'changedSince' });
+    expect(records(store)).toBe(before);
   });
 });

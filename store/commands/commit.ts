@@ -1,8 +1,10 @@
 import { blockingLimit, exceededLimit, type Limit } from '@/domain/limits';
-import { applyChange, inverseOf, withCascade } from '@/domain/records/change';
+import { applyChange, withCascade } from '@/domain/records/change';
 import { withVersions } from '@/domain/records/listVersions';
 import { dangles } from '@/domain/records/references';
-import { writesOf } from '@/domain/records/tables';
+import { nonsenseIn } from '@/domain/records/sense';
+import { rowsOf, writesOf } from '@/domain/records/tables';
+import { traceOf, undoOf, type Trace } from '@/domain/records/undo';
 import {
   recordSchemas,
   type Change,
@@ -15,11 +17,21 @@ import { recordsWritten } from '../slices/records';
 
 export type Refusal =
   | { ok: false; reason: 'limit' | 'readOnly'; limit: Limit }
-  | { ok: false; reason: 'invalid' | 'missing' };
+  | { ok: false; reason: 'invalid' | 'missing' | 'changedSince' };
 
 export type Outcome = { ok: true; undo: Command<Outcome> } | Refusal;
 
 export const MISSING: Refusal = { ok: false, reason: 'missing' };
+export const INVALID: Refusal = { ok: false, reason: 'invalid' };
+const CHANGED_SINCE: Refusal = { ok: false, reason: 'changedSince' };
+
+/** A record that made no sense already, as release 1 could store, stays editable. */
+const spoils = (records: Records, next: Records, change: Change) =>
+  writesOf(change).some(({ collection, id, row }) => {
+    if (!row || !nonsenseIn(next, collection, row)) return false;
+    const old = rowsOf(records, collection)[id];
+    return !old || !nonsenseIn(records, collection, old);
+  });
 
 /** `undoingTo` holds the records before the undone change: an undo may return to their counts. */
 const write =
@@ -33,19 +45,27 @@ const write =
       if (!row) continue;
       // What is stored must load again, so the load's own checks run first.
       const isValid = id === row.id && recordSchemas[collection].safeParse(row).success;
-      if (!isValid) return { ok: false, reason: 'invalid' };
+      if (!isValid) return INVALID;
       if (dangles(next, collection, row)) return MISSING;
     }
     const exceeded = exceededLimit(undoingTo ?? records, next, asked, device.isPremium);
     if (exceeded) return { ok: false, reason: 'limit', limit: exceeded };
     const blocking = !undoingTo && blockingLimit(records, asked, device.isPremium);
     if (blocking) return { ok: false, reason: 'readOnly', limit: blocking };
+    if (spoils(records, next, asked)) return undoingTo ? CHANGED_SINCE : INVALID;
 
     dispatch(recordsWritten(next));
-    return { ok: true, undo: write(inverseOf(records, change), records) };
+    return { ok: true, undo: undo(traceOf(records, change), records) };
   };
 
-/** The one way to change records: all of the change lands, or none of it. */
+const undo =
+  (trace: Trace, before: Records): Command<Outcome> =>
+  (dispatch, getState) => {
+    const change = undoOf(trace, getState().records);
+    return change ? dispatch(write(change, before)) : CHANGED_SINCE;
+  };
+
+/** The gate for every edit: all of the change lands, or none of it. */
 export const commit = (change: Change) => write(change);
 
 /** Changes some fields of a stored record. */

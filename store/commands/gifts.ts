@@ -1,6 +1,5 @@
 import type { Gift } from '@/types/gift';
 import type { Command } from '..';
-import { giftsOf } from '../selectors';
 import { commit, MISSING, patch, type Outcome } from './commit';
 
 export type GiftFields = Omit<
@@ -15,9 +14,7 @@ export const saveGift =
     if (gifts[id]) return dispatch(patch('gifts', id, fields));
     const list = lists[listId];
     if (!list) return MISSING;
-    // Undoing an edit of the list brings back its older count.
-    const numbers = giftsOf(getState(), listId).map((gift) => gift.number);
-    const number = Math.max(list.lastGiftNumber, ...numbers) + 1;
+    const number = list.lastGiftNumber + 1;
     const createdAt = new Date().toISOString();
     return dispatch(
       commit({

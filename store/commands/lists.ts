@@ -1,7 +1,7 @@
 import { newId } from '@/services/ids';
 import { pixOf, type WishList } from '@/types/wishList';
 import type { Command } from '..';
-import { giftsOf } from '../selectors';
+import { giftsOf } from '../selectors/gifts';
 import { commit, patch, remove, type Outcome } from './commit';
 import { releasePhotos } from './photos';
 import { updatePreferences } from './settings';

@@ -3,7 +3,7 @@ import type { BillingFailure, PlanId } from '@/services/billing/types';
 import type { Command } from '..';
 import { setPremium } from './settings';
 
-export type StoreReply = 'active' | 'pending' | 'cancelled' | 'none' | BillingFailure;
+export type BillingReply = 'active' | 'pending' | 'cancelled' | 'none' | BillingFailure;
 
 /** Lets a slow "no subscription" be dropped if Premium was granted while it was on its way. */
 let grants = 0;
@@ -25,14 +25,14 @@ export const refreshEntitlement = (): Command<Promise<boolean>> => async (dispat
 
 /** The purchase counts whenever it completes, even if the paywall has stopped waiting. */
 export const buyPlan =
-  (planId: PlanId): Command<Promise<StoreReply>> =>
+  (planId: PlanId): Command<Promise<BillingReply>> =>
   async (dispatch) => {
     const outcome = await billing.purchase(planId);
     if (outcome.status === 'active') dispatch(grant());
     return outcome.status === 'failed' ? outcome.failure : outcome.status;
   };
 
-export const restorePurchases = (): Command<Promise<StoreReply>> => async (dispatch) => {
+export const restorePurchases = (): Command<Promise<BillingReply>> => async (dispatch) => {
   const answer = await billing.restore();
   if (!answer.ok) return answer.reason === 'cancelled' ? 'cancelled' : answer;
   if (!answer.value) return 'none';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { times } from '@/testing/records';
 import { aSecretSanta, pinOf } from '@/testing/santaRecords';
 import { deviceWith, launch } from '@/testing/store';
-import { exclusionsOf, participantsOf } from '../santaSelectors';
+import { exclusionsOf, participantsOf } from '../selectors/santa';
 import {
   discardDraw,
   drawSanta,

@@ -10,10 +10,9 @@ import type { Change } from '@/types/records';
 import { fail, ok, type Failure, type Result } from '@/types/result';
 import type { Santa } from '@/types/santa';
 import type { Command, RootState } from '..';
-import { exclusionsOf, participantsOf } from '../santaSelectors';
-import { commit, MISSING, patch, remove, type Outcome, type Refusal } from './commit';
+import { exclusionsOf, participantsOf } from '../selectors/santa';
+import { commit, INVALID, MISSING, patch, remove, type Outcome } from './commit';
 
-const INVALID: Refusal = { ok: false, reason: 'invalid' };
 const NOT_VIEWED = { viewed: false, ...NO_WRONG_PINS };
 
 const isDrawn = (state: RootState, santaId: string) =>
@@ -114,7 +113,12 @@ export const drawSanta =
     }
     const santa = santas[santaId];
     if (!santa) return MISSING;
-    const drawn: Santa = { ...santa, state: 'drawn', drawSeedAt: new Date().toISOString() };
+    const drawn: Santa = {
+      ...santa,
+      state: 'drawn',
+      drawSeedAt: new Date().toISOString(),
+      drawnAmong: group.length,
+    };
     return dispatch(commit({ santas: byId([drawn]), participants: byId(sealed) }));
   };
 
@@ -123,7 +127,7 @@ export const discardDraw =
   (dispatch, getState) => {
     const santa = getState().records.santas[santaId];
     if (!santa) return MISSING;
-    const draft: Santa = { ...santa, state: 'draft', drawSeedAt: undefined };
+    const draft: Santa = { ...santa, state: 'draft', drawSeedAt: undefined, drawnAmong: undefined };
     const group = participantsOf(getState(), santaId).map((participant) => ({
       ...participant,
       ...NOT_VIEWED,

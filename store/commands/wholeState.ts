@@ -1,5 +1,6 @@
+import { asRestored } from '@/domain/backup/asRestored';
 import type { Command } from '..';
-import { EMPTY_STATE, asRestored, type SavedState } from '../persistence/format';
+import { EMPTY_STATE, type SavedState } from '../persistence/format';
 import { deviceSlice } from '../slices/device';
 import { preferencesSlice } from '../slices/preferences';
 import { recordsWritten } from '../slices/records';
@@ -13,18 +14,18 @@ export const saveNow =
 
 export const saveBeforeBackground =
   (): Command<Promise<void>> =>
-  async (_dispatch, _getState, { flush, vault }) => {
-    if (await flush()) await vault.refreshSpare();
+  async (_dispatch, _getState, { flush, stateStorage }) => {
+    if (await flush()) await stateStorage.refreshLastGoodCopy();
   };
 
 /** Writes the new data to the device first and switches last. False means that nothing changed. */
 export const replaceAll =
   (data: Omit<SavedState, 'device'>): Command<Promise<boolean>> =>
-  async (dispatch, getState, { flush, vault }) => {
+  async (dispatch, getState, { flush, stateStorage }) => {
     await flush();
     const device = { ...getState().device, giftDraft: undefined };
-    const next = asRestored({ ...data, device });
-    if (!(await vault.replace(next))) {
+    const next = asRestored({ ...data, device }, getState(), new Date());
+    if (!(await stateStorage.replace(next))) {
       await flush();
       return false;
     }

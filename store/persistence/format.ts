@@ -1,13 +1,13 @@
 import * as z from 'zod/mini';
-import { applyChange, changeBetween } from '@/domain/records/change';
-import { raiseVersions } from '@/domain/records/listVersions';
-import { NO_RECORDS, perCollection } from '@/domain/records/tables';
+import { changeBetween } from '@/domain/records/change';
+import { mendRelease1 } from '@/domain/records/mend';
+import { NO_RECORDS } from '@/domain/records/tables';
+import { DATA_VERSION, rawRowsSchema, upgrade, versionSchema } from '@/domain/records/upgrades';
+import type { RawRow } from '@/domain/records/upgrades/data';
 import { parseRecords } from '@/domain/records/validate';
-import { COLLECTIONS, type Records } from '@/types/records';
+import { recordSchemas, type Records } from '@/types/records';
 import { fail, ok, type Result } from '@/types/result';
 import { deviceSchema, preferencesSchema, type Device, type Preferences } from '@/types/settings';
-
-export const FORMAT_VERSION = 1;
 
 export type SavedState = { records: Records; preferences: Preferences; device: Device };
 
@@ -19,11 +19,8 @@ export const EMPTY_STATE: SavedState = {
 
 /** One step from a state to the next. A snapshot is the step from nothing. */
 const stepSchema = z.object({
-  format: z.int(),
-  records: z.partialRecord(
-    z.enum(COLLECTIONS),
-    z.object({ put: z.array(z.unknown()), remove: z.array(z.string()) }),
-  ),
+  format: versionSchema,
+  records: z.record(z.string(), z.object({ put: rawRowsSchema, remove: z.array(z.string()) })),
   preferences: z.optional(z.unknown()),
   device: z.optional(z.unknown()),
 });
@@ -36,7 +33,7 @@ export function writeStep(before: SavedState, after: SavedState): string {
     },
   );
   return JSON.stringify({
-    format: FORMAT_VERSION,
+    format: DATA_VERSION,
     records: Object.fromEntries(tables),
     preferences: after.preferences === before.preferences ? undefined : after.preferences,
     device: after.device === before.device ? undefined : after.device,
@@ -46,41 +43,45 @@ export function writeStep(before: SavedState, after: SavedState): string {
 export const writeSnapshot = (state: SavedState) => writeStep(EMPTY_STATE, state);
 
 export const isNewerFormat = (json: unknown) =>
-  z.object({ format: z.int().check(z.gt(FORMAT_VERSION)) }).safeParse(json).success;
+  z.object({ format: z.int().check(z.gt(DATA_VERSION)) }).safeParse(json).success;
 
-/** Replays a snapshot and the steps after it, then validates the whole. */
+type Step = z.infer<typeof stepSchema>;
+
+function tablesAfter(steps: Step[]) {
+  const tables = new Map<string, Map<unknown, RawRow>>();
+  for (const [name, { put, remove }] of steps.flatMap((step) => Object.entries(step.records))) {
+    const table = tables.get(name) ?? new Map<unknown, RawRow>();
+    tables.set(name, table);
+    put.forEach((row) => table.set(row.id, row));
+    remove.forEach((id) => table.delete(id));
+  }
+  return Object.fromEntries([...tables].map(([name, table]) => [name, [...table.values()]]));
+}
+
+/** Replays a snapshot and the steps after it, upgrades the result, then validates the whole. */
 export function replay(texts: readonly string[]): Result<SavedState, 'corrupt' | 'newer'> {
-  const tables = perCollection(() => new Map<unknown, unknown>());
-  let preferences: unknown = {};
-  let device: unknown = {};
   try {
-    for (const text of texts) {
-      const json: unknown = JSON.parse(text);
-      if (isNewerFormat(json)) return fail('newer');
-      const step = stepSchema.parse(json);
-      preferences = step.preferences ?? preferences;
-      device = step.device ?? device;
-      for (const name of COLLECTIONS) {
-        step.records[name]?.put.forEach((row) =>
-          tables[name].set((row as { id?: unknown }).id, row),
-        );
-        step.records[name]?.remove.forEach((id) => tables[name].delete(id));
-      }
-    }
-    const records = parseRecords(perCollection((name) => [...tables[name].values()]));
-    if (!records.ok) return fail('corrupt');
+    const written = texts.map((text): unknown => JSON.parse(text));
+    if (written.some(isNewerFormat)) return fail('newer');
+    const steps = written.map((json) => stepSchema.parse(json));
+    const version = steps[0]?.format ?? DATA_VERSION;
+    if (steps.some(({ format }) => format !== version)) return fail('corrupt');
+    const latest = (part: 'preferences' | 'device') =>
+      steps.reduce<unknown>((last, step) => step[part] ?? last, {});
+
+    const { tables, preferences } = upgrade(
+      { tables: tablesAfter(steps), preferences: latest('preferences') },
+      version,
+    );
+    const records = parseRecords(tables);
+    if (!records.ok || Object.keys(tables).some((name) => !(name in recordSchemas)))
+      return fail('corrupt');
     return ok({
-      records: records.value,
+      records: version === 1 ? mendRelease1(records.value) : records.value,
       preferences: preferencesSchema.parse(preferences),
-      device: deviceSchema.parse(device),
+      device: deviceSchema.parse(latest('device')),
     });
   } catch {
     return fail('corrupt');
   }
-}
-
-/** Data from an older copy gets new list versions, so that friends take its next links as newer. */
-export function asRestored(state: SavedState): SavedState {
-  const lists = Object.values(state.records.lists);
-  return { ...state, records: applyChange(state.records, raiseVersions(lists, new Date())) };
 }

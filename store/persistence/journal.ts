@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
+import { DATA_VERSION } from '@/domain/records/upgrades';
 import type { RowStore } from '@/services/storage/types';
 import { fail, ok, type Result } from '@/types/result';
-import { FORMAT_VERSION, isNewerFormat } from './format';
+import { isNewerFormat } from './format';
 
 /** At most 0.75 MB of UTF-8: Android cannot read back a row over about 2 MB. */
 export const ROW_LENGTH = 250_000;
@@ -42,7 +43,8 @@ export class Journal {
   private steps = 0;
   private stepsLength = 0;
   private snapshotLength = 0;
-  /** False until `head` is known to point at this generation, as steps require. */
+  private leftovers: string[] = [];
+  /** False until `head` is known to point at this generation, in today's format, as steps require. */
   isOpen = false;
 
   constructor(private readonly rows: RowStore) {}
@@ -57,7 +59,7 @@ export class Journal {
     const [headText] = await this.rows.getMany([HEAD]);
     const head = parseHead(headText ?? '');
     if (!head.ok) return head;
-    const { generation, parts } = head.value;
+    const { format, generation, parts } = head.value;
     if (parts < 1 || parts > keys.length) return fail('corrupt');
     const steps = keys.filter((key) => key.startsWith(`${generation}/step/`)).length;
     const found = await this.rows.getMany([
@@ -70,6 +72,8 @@ export class Journal {
     const [snapshot, later] = [texts.slice(0, parts).join(''), texts.slice(parts)];
     this.begin(generation, snapshot.length);
     later.forEach((step) => this.count(step));
+    this.isOpen = format === DATA_VERSION;
+    this.leftovers = keys.filter((key) => isOurs(key) && parseInt(key) < generation);
     return ok([snapshot, ...later]);
   }
 
@@ -93,15 +97,26 @@ export class Journal {
         await this.rows.set(partKey(generation, index), part);
       }
     } catch (error) {
-      await this.discard(parts.map((_, index) => partKey(generation, index)));
+      const staged = parts.map((_, index) => partKey(generation, index));
+      // Parts that stay behind go with the next snapshot.
+      await this.rows.removeMany(staged).catch(() => undefined);
       throw error;
     }
     // A failed write may still have landed, so nothing is appended until a head is confirmed.
     this.isOpen = false;
-    const head = { format: FORMAT_VERSION, generation, parts: parts.length };
+    const head = { format: DATA_VERSION, generation, parts: parts.length };
     await this.rows.set(HEAD, JSON.stringify(head));
     this.begin(generation, snapshot.length);
-    await this.discard(older);
+    this.leftovers = older;
+  }
+
+  /** Removes the rows of earlier generations, or leaves them for the next call. */
+  async sweep() {
+    if (this.leftovers.length === 0) return;
+    await this.rows.removeMany(this.leftovers).then(
+      () => (this.leftovers = []),
+      () => undefined,
+    );
   }
 
   private begin(generation: number, snapshotLength: number) {
@@ -114,10 +129,5 @@ export class Journal {
   private count(step: string) {
     this.steps++;
     this.stepsLength += step.length;
-  }
-
-  /** Rows that stay behind are harmless, and go with the next snapshot. */
-  private async discard(keys: string[]) {
-    if (keys.length > 0) await this.rows.removeMany(keys).catch(() => undefined);
   }
 }

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'preact/hooks';
-import { categoriesOf } from '../../domain/categories';
+import { categoriesOf } from '../../domain/lists/categories';
 import type { SharedGift } from '../../types/sharedList';
 import { afterPaint } from '../afterPaint';
 import { arrangeGifts, ORDERS, type Arrangement } from '../arrangeGifts';

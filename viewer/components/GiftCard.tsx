@@ -1,7 +1,7 @@
-import { barcodeSearchUrl } from '../../domain/barcodeSearch';
+import { barcodeSearchUrl } from '../../domain/barcode/search';
 import { hostOf } from '../../domain/storeLink';
 import type { SharedGift } from '../../types/sharedList';
-import { costOf, isSettled } from '../arrangeGifts';
+import { costOf, isSettled } from '../../domain/guest/gift';
 import { useTexts } from '../texts';
 import { Progress } from './Progress';
 

@@ -1,16 +1,17 @@
 import { useLayoutEffect, useRef } from 'preact/hooks';
-import { progressOf } from '../../domain/groupGift';
+import { progressOf } from '../../domain/payments/groupGift';
 import type { SharedGift, SharedList } from '../../types/sharedList';
+import type { PixAccount } from '../../types/wishList';
 import { useTexts } from '../texts';
 import { AmountField, useAmount } from './AmountField';
 import { Icon } from './Icon';
-import { PixCode, type Holder } from './PixCode';
+import { PixCode } from './PixCode';
 import { Progress, type Group } from './Progress';
 import { TellOwner, type Guest } from './TellOwner';
 
-type Choice = { list: SharedList; gift: SharedGift; holder: Holder | undefined; guest: Guest };
+type Choice = { list: SharedList; gift: SharedGift; account: PixAccount | undefined; guest: Guest };
 
-function ChipIn({ list, gift, holder, guest, group }: Choice & { group: Group }) {
+function ChipIn({ list, gift, account, guest, group }: Choice & { group: Group }) {
   const { t, money, date } = useTexts();
   const { suggested, remaining } = progressOf(group);
   const amount = useAmount(suggested);
@@ -28,9 +29,9 @@ function ChipIn({ list, gift, holder, guest, group }: Choice & { group: Group })
       </div>
       <AmountField amount={amount} offers={suggested < remaining ? offers : offers.slice(1)} />
       {centavos > remaining && <p className="notice">{t.amount.over}</p>}
-      {!holder && <p className="notice">{t.pix.none}</p>}
-      {holder && parsed.ok && (
-        <PixCode holder={holder} amount={parsed.value} afterPaying={t.tell.reminder} />
+      {!account && <p className="notice">{t.pix.none}</p>}
+      {account && parsed.ok && (
+        <PixCode account={account} amount={parsed.value} afterPaying={t.tell.reminder} />
       )}
       <TellOwner shareId={list.shareId} gift={gift} guest={guest} amount={centavos} />
     </>

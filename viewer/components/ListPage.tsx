@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'preact/hooks';
-import { buildPixCode } from '../../domain/pix';
+import { payableAccount } from '../../domain/guest/payee';
 import type { SharedGift, SharedList } from '../../types/sharedList';
 import { afterPaint } from '../afterPaint';
+import type { PixAccount } from '../../types/wishList';
 import { useTexts } from '../texts';
 import { useTitle } from '../useTitle';
 import { GiftBrowser } from './GiftBrowser';
@@ -9,7 +10,6 @@ import { GiftSheet } from './GiftSheet';
 import { Hero } from './Hero';
 import { Icon } from './Icon';
 import { OpenInApp } from './OpenInApp';
-import type { Holder } from './PixCode';
 import { PixPanel, PixShortcut } from './PixPanel';
 
 function OmittedNotice({ omitted }: Pick<SharedList, 'omitted'>) {
@@ -28,14 +28,14 @@ function OmittedNotice({ omitted }: Pick<SharedList, 'omitted'>) {
 }
 
 /** Beside or below the gifts, and drawn a frame after them. */
-function Sidebar({ holder, premium }: { holder: Holder | undefined; premium: boolean }) {
+function Sidebar({ account, premium }: { account: PixAccount | undefined; premium: boolean }) {
   const { t } = useTexts();
   const [isDue, setIsDue] = useState(false);
   useEffect(() => afterPaint(() => setIsDue(true)), []);
   if (!isDue) return null;
   return (
     <div className="stack">
-      {holder && <PixPanel holder={holder} premium={premium} />}
+      {account && <PixPanel account={account} premium={premium} />}
       <section className="card stack screen-only">
         <h2>{t.app.keep}</h2>
         <OpenInApp />
@@ -52,25 +52,24 @@ export function ListPage({ list }: { list: SharedList }) {
   const [chosen, setChosen] = useState<SharedGift>();
   const [guest, setGuest] = useState('');
   useTitle(list.name);
-  // Anyone can make a link, so details that give no valid code count as no key at all.
-  const holder = list.pix && buildPixCode(list.pix).ok ? list.pix : undefined;
+  const account = payableAccount(list);
 
   return (
     <>
-      <Hero list={list}>{holder && <PixShortcut />}</Hero>
+      <Hero list={list}>{account && <PixShortcut />}</Hero>
       <main className="page columns">
         <div className="stack">
           <p className="hint">{t.asOf(date(list.asOf))}</p>
           <OmittedNotice omitted={list.omitted} />
           <GiftBrowser gifts={list.gifts} onChoose={setChosen} />
         </div>
-        <Sidebar holder={holder} premium={list.premium} />
+        <Sidebar account={account} premium={list.premium} />
       </main>
       {chosen && (
         <GiftSheet
           list={list}
           gift={chosen}
-          holder={holder}
+          account={account}
           guest={{ name: guest, setName: setGuest }}
           onClose={() => setChosen(undefined)}
         />

@@ -1,25 +1,25 @@
-import { buildPixCode, formatPixKey, kindOfPixKey } from '../../domain/pix';
-import type { SharedList } from '../../types/sharedList';
+import { payeeOf } from '../../domain/guest/payee';
+import { buildPixCode } from '../../domain/pix';
+import type { PixAccount } from '../../types/wishList';
 import { useTexts } from '../texts';
 import { Copyable } from './Copyable';
 import { QrCode } from './QrCode';
 
-export type Holder = NonNullable<SharedList['pix']>;
-
-type Props = { holder: Holder; amount: number | null; afterPaying?: string };
+type Props = { account: PixAccount; amount: number | null; afterPaying?: string };
 
 /** Whom the money goes to, then copying, then the QR code: nobody can scan their own screen. */
-export function PixCode({ holder, amount, afterPaying }: Props) {
+export function PixCode({ account, amount, afterPaying }: Props) {
   const { t } = useTexts();
-  const code = buildPixCode({ ...holder, amount });
+  const code = buildPixCode({ ...account, amount });
   if (!code.ok) return null;
+  const payee = payeeOf(account);
   return (
     <div className="pix-code">
       <p className="holder">
         <span className="hint">{t.pix.check}</span>
-        <b translate={false}>{holder.name}</b>
+        <b translate={false}>{payee.name}</b>
         <span className="hint">
-          {t.pix.kinds[kindOfPixKey(holder.key)]}: {formatPixKey(holder.key)}
+          {t.pix.kinds[payee.kind]}: {payee.key}
         </span>
       </p>
       <Copyable

@@ -1,7 +1,8 @@
+import type { PixAccount } from '../../types/wishList';
 import { useTexts } from '../texts';
 import { AmountField, useAmount } from './AmountField';
 import { Icon } from './Icon';
-import { PixCode, type Holder } from './PixCode';
+import { PixCode } from './PixCode';
 
 const PANEL_ID = 'pix';
 const ROUND_AMOUNTS = [5000, 10000, 20000].map((centavos) => ({ centavos }));
@@ -23,7 +24,7 @@ export function PixShortcut() {
 }
 
 /** The list's own Pix code. On a Premium list it has a backdrop, and takes any amount. */
-export function PixPanel({ holder, premium }: { holder: Holder; premium: boolean }) {
+export function PixPanel({ account, premium }: { account: PixAccount; premium: boolean }) {
   const { t, money } = useTexts();
   const amount = useAmount();
   const { parsed } = amount;
@@ -44,7 +45,7 @@ export function PixPanel({ holder, premium }: { holder: Holder; premium: boolean
         {parsed.ok && Boolean(parsed.value) && (
           <b className="print-only">{money(parsed.value ?? 0)}</b>
         )}
-        {parsed.ok && <PixCode holder={holder} amount={parsed.value} />}
+        {parsed.ok && <PixCode account={account} amount={parsed.value} />}
       </div>
     </section>
   );

@@ -1,4 +1,4 @@
-import { progressOf } from '../../domain/groupGift';
+import { progressOf } from '../../domain/payments/groupGift';
 import type { SharedGift } from '../../types/sharedList';
 import { useTexts } from '../texts';
 

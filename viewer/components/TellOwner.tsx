@@ -1,5 +1,6 @@
 import { useState } from 'preact/hooks';
 import { encodeReplyLink } from '../links';
+import { replyText } from '../../domain/guest/replyText';
 import { tidy } from '../../domain/text';
 import { MAX_LENGTH } from '../../types/fields';
 import type { SharedGift } from '../../types/sharedList';
@@ -26,10 +27,7 @@ function Message({ shareId, gift, guest, amount }: Props) {
   const name = tidy(guest.name);
   const reply = { shareId, giftNumber: gift.number, giftName: gift.name, guest: name, amount };
   const link = encodeReplyLink(reply, location.href.replace(/[?#].*/, ''));
-  const greeting = amount
-    ? t.tell.pledging(name, gift.name, money(amount))
-    : t.tell.giving(name, gift.name);
-  const text = `${greeting}\n${t.tell.tap}\n${link}`;
+  const text = replyText(reply, link, t.tell, money);
   const canShare = 'share' in navigator;
   // Cancelling rejects too, and either way the message is still there to copy.
   const share = () => navigator.share({ text }).catch(() => {});

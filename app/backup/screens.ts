@@ -1,0 +1,3 @@
+import { Backup } from './Backup';
+
+export const backupScreens = { Backup };

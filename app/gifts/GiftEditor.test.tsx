@@ -1,0 +1,63 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import * as ImagePicker from 'expo-image-picker';
+import { photos } from '@/services/photos';
+import { aList } from '@/testing/records';
+import { relaunchApp, renderApp, storedState, tap, typeInto } from '@/testing/renderApp';
+import { deviceStorage } from '@/services/storage/deviceStorage';
+import { StateStorage } from '@/store/persistence/stateStorage';
+
+jest.mock('expo-image-picker');
+jest.mock('expo-image-manipulator', () => {
+  const image = {
+    width: 800,
+    height: 600,
+    saveAsync: async () => ({ base64: 'anBlZw==' }),
+    release() {},
+  };
+  const drawing = { renderAsync: async () => image, release() {} };
+  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: () => drawing } };
+});
+
+async function startGift() {
+  await renderApp({ lists: [aList()] });
+  await tap(/Aniversário/);
+  await tap('Add gift');
+  await typeInto('Gift name', 'Patins');
+  await tap('Add photo');
+}
+
+test('a form and its photo survive Android killing the app during the pick', async () => {
+  ImagePicker.launchImageLibraryAsync.mockReturnValue(new Promise(() => undefined));
+  await startGift();
+  await tap('Choose from the gallery');
+  await waitFor(() => expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalled());
+
+  // A kill runs no clean-up, so the storage goes back to how it was at that moment.
+  const atTheKill = await storedState();
+  screen.unmount();
+  await waitFor(async () => expect((await storedState()).device.giftDraft).toBeUndefined());
+  await new StateStorage(deviceStorage).replace(atTheKill);
+  ImagePicker.getPendingResultAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///cache/a.heic' }],
+  });
+  await relaunchApp();
+
+  expect(await screen.findByDisplayValue('Patins')).toBeOnTheScreen();
+  await screen.findByRole('button', { name: 'Change photo' });
+  await tap('Save');
+  await waitFor(async () => {
+    const { records, device } = await storedState();
+    expect(Object.values(records.gifts)).toMatchObject([
+      { name: 'Patins', photoPath: (await photos.names())[0] },
+    ]);
+    expect(device.giftDraft).toBeUndefined();
+  });
+});
+
+test('a refused camera is explained, and the form stays', async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  await startGift();
+  await tap('Take a photo');
+  expect(await screen.findByText(/The camera is off for this app/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Patins')).toBeOnTheScreen();
+});

@@ -1,0 +1,3 @@
+import { GiftEditor } from './GiftEditor';
+
+export const giftScreens = { GiftEditor };

@@ -1,0 +1,3 @@
+import { PinLock } from './PinLock';
+
+export const lockScreens = { PinLock };

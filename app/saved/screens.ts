@@ -1,0 +1,4 @@
+import { OpenLink } from './OpenLink';
+import { SavedList } from './SavedList';
+
+export const savedScreens = { OpenLink, SavedList };

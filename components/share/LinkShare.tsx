@@ -1,0 +1,52 @@
+import { useMemo } from 'react';
+import { encodeShareLink } from '@/domain/share';
+import { useHandOff } from '@/hooks/useHandOff';
+import type { ListShare } from '@/hooks/share/useListShare';
+import { useTexts } from '@/hooks/useTexts';
+import { viewerUrl } from '@/services/viewerUrl';
+import { Row } from '../ui/Flex';
+import { Notice } from '../ui/Notice';
+import { PillButton } from '../ui/PillButton';
+import { Quote } from '../ui/Quote';
+import { Txt } from '../ui/Txt';
+import { OmittedNotice } from './OmittedNotice';
+
+/** Where WhatsApp is reported to start cutting links. */
+const CHAT_SAFE_LENGTH = 2250;
+
+export function LinkShare({ input, afterHandOff }: ListShare) {
+  const { t } = useTexts();
+  const { copy, send } = useHandOff();
+  const { url, omitted, oversize } = useMemo(() => encodeShareLink(input, viewerUrl()), [input]);
+  const message = `${t('share.link.message', { name: input.list.name })}\n${url}`;
+  return (
+    <>
+      <Txt kind="note" tone="inkSoft">
+        {t('share.link.about')}
+      </Txt>
+      <Quote numberOfLines={4}>{message}</Quote>
+      <OmittedNotice omitted={omitted} about="link" />
+      {url.length > CHAT_SAFE_LENGTH && (
+        <Notice
+          kind={oversize ? 'warning' : 'info'}
+          text={t(oversize ? 'share.link.oversize' : 'share.link.long')}
+        />
+      )}
+      <Row wrap>
+        <PillButton
+          grow
+          look="soft"
+          icon="copy-outline"
+          label={t('share.link.copy')}
+          onPress={() => afterHandOff(copy(url, t('share.link.copied')))}
+        />
+        <PillButton
+          grow
+          icon="paper-plane-outline"
+          label={t('share.send')}
+          onPress={() => afterHandOff(send(message))}
+        />
+      </Row>
+    </>
+  );
+}

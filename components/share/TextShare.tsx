@@ -1,0 +1,50 @@
+import { useMemo } from 'react';
+import { listAsText } from '@/domain/share/export/listText';
+import { toSharedList } from '@/domain/share';
+import { useHandOff } from '@/hooks/useHandOff';
+import type { ListShare } from '@/hooks/share/useListShare';
+import { useListWords } from '@/hooks/share/useListWords';
+import { useTexts } from '@/hooks/useTexts';
+import { Row } from '../ui/Flex';
+import { Notice } from '../ui/Notice';
+import { PillButton } from '../ui/PillButton';
+import { Quote } from '../ui/Quote';
+
+const PREVIEW_LINES = 40;
+/** One WhatsApp message; Android's share sheet itself fails somewhere above this. */
+const MAX_MESSAGE_LENGTH = 65_000;
+
+export function TextShare({ input, afterHandOff }: ListShare) {
+  const { t } = useTexts();
+  const { copy, send, sendAsFile } = useHandOff();
+  const list = useMemo(() => toSharedList(input), [input]);
+  const words = useListWords(list);
+  const text = useMemo(() => listAsText(list, words), [list, words]);
+  const lines = text.split('\n', PREVIEW_LINES + 1);
+  const fitsMessage = text.length <= MAX_MESSAGE_LENGTH;
+  return (
+    <>
+      {!fitsMessage && <Notice text={t('share.text.asFile')} />}
+      <Row wrap>
+        {fitsMessage && (
+          <PillButton
+            grow
+            look="soft"
+            icon="copy-outline"
+            label={t('share.text.copy')}
+            onPress={() => afterHandOff(copy(text, t('share.text.copied')))}
+          />
+        )}
+        <PillButton
+          grow
+          icon="paper-plane-outline"
+          label={t('share.send')}
+          onPress={() =>
+            afterHandOff(fitsMessage ? send(text) : sendAsFile(text, `${t('share.fileName')}.txt`))
+          }
+        />
+      </Row>
+      <Quote>{lines.map((line, index) => (index < PREVIEW_LINES ? line : '…')).join('\n')}</Quote>
+    </>
+  );
+}

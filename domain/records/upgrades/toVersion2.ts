@@ -1,0 +1,26 @@
+import { groupedBy, type RawRow, type Upgrade } from './data';
+
+/** Release 1's undo could leave a list's counter behind its gifts' numbers. */
+function withCounter(list: RawRow, gifts: RawRow[] = []): RawRow {
+  const lastGiftNumber = gifts.reduce(
+    (top, { number }) =>
+      typeof number === 'number' && typeof top === 'number' && number > top ? number : top,
+    list.lastGiftNumber,
+  );
+  return { ...list, lastGiftNumber };
+}
+
+export const toVersion2: Upgrade = ({ tables, preferences }) => {
+  const giftsByList = groupedBy(tables.gifts, 'listId');
+  const groups = groupedBy(tables.participants, 'santaId');
+  return {
+    preferences,
+    tables: {
+      ...tables,
+      lists: tables.lists?.map((list) => withCounter(list, giftsByList.get(list.id))),
+      santas: tables.santas?.map((santa) =>
+        santa.state === 'drawn' ? { ...santa, drawnAmong: groups.get(santa.id)?.length } : santa,
+      ),
+    },
+  };
+};

@@ -1,0 +1,55 @@
+import { renderSVG } from 'uqr';
+import { palettes } from '../../../theme/colors';
+import { faces } from '../../../theme/type';
+import type { SharedGift, SharedList } from '../../../types/sharedList';
+import { inWishOrder } from '../../order';
+import type { ListWords } from './listText';
+
+type Extras = {
+  /** Base64 JPEGs by gift number. */
+  thumbnails: ReadonlyMap<number, string>;
+  qr?: { url: string; caption: string } | undefined;
+};
+
+const colors = palettes.light;
+const STYLE = `
+@page { margin: 14mm }
+body { margin: 0; font: 14px/1.4 ${faces.regular}, sans-serif; color: ${colors.ink};
+  overflow-wrap: anywhere; -webkit-print-color-adjust: exact; print-color-adjust: exact }
+header { padding: 20px; border-radius: 0 0 24px 24px; background: ${colors.brand}; color: ${colors.onBrand} }
+h1 { margin: 0; font: bold 28px/1.25 ${faces.heading}, Georgia, serif }
+p { margin: 4px 0 0; white-space: pre-line }
+li { display: flex; gap: 12px; align-items: center; padding: 8px 0; break-inside: avoid;
+  border-bottom: 1px solid ${colors.divider} }
+ul { padding: 0 }
+li div { flex: 1 }
+li p { color: ${colors.inkSoft}; font-size: 12px }
+img { width: 56px; height: 56px; border-radius: 12px; object-fit: cover }
+strong { color: ${colors.brand}; white-space: nowrap }
+figure { break-inside: avoid; text-align: center }
+svg { width: 110mm }`;
+
+const escape = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
+const tag = (name: string, text: string | undefined) =>
+  text ? `<${name}>${escape(text)}</${name}>` : '';
+
+function giftRow(gift: SharedGift, words: ListWords, thumbnail: string | undefined) {
+  const photo = thumbnail ? `<img alt="" src="data:image/jpeg;base64,${escape(thumbnail)}">` : '';
+  const about = tag('b', gift.name) + tag('p', words.facts(gift)) + tag('p', gift.notes);
+  return `<li>${photo}<div>${about}</div>${tag('strong', words.price(gift))}</li>`;
+}
+
+/** The list's card as a page to print. */
+export function listAsHtml(list: SharedList, words: ListWords, { thumbnails, qr }: Extras): string {
+  const rows = inWishOrder(list.gifts).map((gift) =>
+    giftRow(gift, words, thumbnails.get(gift.number)),
+  );
+  return [
+    `<!doctype html><meta charset="utf-8">${tag('title', list.name)}<style>${STYLE}</style>`,
+    `<header>${tag('h1', list.name)}${tag('p', words.subtitle)}${tag('p', list.description)}</header>`,
+    `<ul>${rows.join('')}</ul>${tag('p', words.pix)}`,
+    qr
+      ? `<figure>${renderSVG(qr.url, { ecc: 'L', border: 4 })}${tag('figcaption', qr.caption)}</figure>`
+      : '',
+  ].join('');
+}

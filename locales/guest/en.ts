@@ -1,0 +1,88 @@
+const plural = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** What a guest reads, in the viewer and on a saved list alike. */
+export const guest = {
+  occasions: {
+    birthday: 'Birthday',
+    christmas: 'Christmas',
+    wedding: 'Wedding',
+    babyShower: 'Baby shower',
+    housewarming: 'Housewarming',
+    other: 'Wish list',
+  },
+  listOf: (owner: string) => `${owner}’s list`,
+  omitted: {
+    intro: 'This link was shortened to fit. Ask for the full list to see:',
+    notes: 'notes',
+    links: 'store links',
+    gifts: (count: number) => plural(count, 'more gift'),
+  },
+  gifts: {
+    count: (count: number) => plural(count, 'gift'),
+    none: 'No gifts on this list yet. Ask for a new link later.',
+    noMatch: 'No gift matches.',
+    showAll: 'Show all gifts',
+    search: 'Search gifts',
+    category: 'Category',
+    all: 'All',
+    sort: 'Sort',
+    orders: { priority: 'Most wanted', cheapest: 'Lowest price', dearest: 'Highest price' },
+  },
+  gift: {
+    priorities: { high: 'High priority', medium: 'Medium priority', low: 'Low priority' },
+    taken: 'Taken',
+    funded: 'Goal reached',
+    searchBarcode: 'Search the web for',
+    store: 'See at',
+    give: 'I’ll give this',
+    chipIn: 'Chip in',
+    progress: 'Paid so far',
+    paidOf: (paid: string, goal: string) => `${paid} of ${goal}`,
+    missing: (amount: string, date: string) => `${amount} was missing on ${date}.`,
+  },
+  amount: {
+    label: 'Amount',
+    any: 'Any amount',
+    suggested: 'Suggested',
+    remaining: 'All that’s missing',
+    over: 'That is more than what was missing.',
+    refusals: {
+      notAnAmount: 'Type an amount, such as 50.00.',
+      negative: 'The amount can’t be negative.',
+      ambiguous: 'Use a point only before the centavos: 1,200.00 or 1.20.',
+      tooLarge: 'That amount is too large for Pix.',
+    },
+  },
+  pix: {
+    title: 'Give by Pix',
+    premiumIntro: 'Give any amount to the list as a whole.',
+    copy: 'Copy Pix code',
+    paste: 'In your bank’s app, choose “Pix Copia e Cola” and paste it.',
+    open: 'You type the amount at the bank.',
+    scan: 'Or scan it with another phone',
+    qr: 'Pix QR code',
+    check: 'Before you pay, check that your bank shows',
+    kinds: { cpf: 'CPF', cnpj: 'CNPJ', phone: 'Mobile', email: 'E-mail', evp: 'Random key' },
+    none: 'This list has no Pix key. Ask its owner how to pay.',
+  },
+  tell: {
+    title: 'Tell the owner',
+    giveIntro: 'Send a message, so that the gift is marked as taken and nobody buys it twice.',
+    pledgeIntro: 'Send a message, so that your share is written down.',
+    reminder: 'Then tell the owner, below.',
+    name: 'Your name',
+    nameNeeded: 'Type your name.',
+    amountNeeded: 'Type the amount above.',
+    send: 'Send message',
+    copy: 'Copy message',
+    unsent: 'The owner only knows once you send it.',
+    giving: (guest: string, gift: string) => `Hi, it’s ${guest}! I’ll give “${gift}” 🎁`,
+    pledging: (guest: string, gift: string, amount: string) =>
+      `Hi, it’s ${guest}! I’m chipping in ${amount} for “${gift}” 🎁`,
+    tap: 'Open this to add it to your list:',
+  },
+  close: 'Close',
+  print: 'Print',
+};
+
+export type GuestTexts = typeof guest;
