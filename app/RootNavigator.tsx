@@ -14,6 +14,9 @@ import { premiumScreens } from './premium/screens';
 import { santaScreens } from './santa/screens';
 import { scannerScreens } from './scanner/screens';
 import { savedScreens } from './saved/screens';
+import { giverScreens } from './givers/screens';
+import { pasteScreens } from './paste/screens';
+import { statementScreens } from './statement/screens';
 import { layering } from './shell/layering';
 import { HomeTabs } from './tabs/HomeTabs';
 
@@ -23,6 +26,9 @@ const screens = {
   ...giftScreens,
   ...savedScreens,
   ...paymentScreens,
+  ...giverScreens,
+  ...pasteScreens,
+  ...statementScreens,
   ...scannerScreens,
   ...santaScreens,
   ...plannerScreens,

@@ -19,7 +19,7 @@ const PARENT_FIELD: { [L in Limit]?: FieldOf<L> } = { gifts: 'listId', participa
 /** What may still change on a read-only record: archiving, sharing, and revealing or
  * discarding a match. */
 const ALWAYS_WRITABLE: FieldSets = {
-  lists: ['archived', 'sharedVersion'],
+  lists: ['archived', 'wrapUpAnswered', 'sharedVersion'],
   participants: ['sealedMatch', 'viewed', 'failedTries', 'lockedUntil'],
 };
 

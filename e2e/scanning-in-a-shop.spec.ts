@@ -1,5 +1,5 @@
 import { toSharedList } from '../domain/share';
-import { aGift, aList, aSavedList, times } from '../testing/records';
+import { aClaim, aGift, aList, aSavedList, times } from '../testing/records';
 import { button, doubleTap, expectAccessible, field, openApp, shown } from './support/app';
 import { handHeldCamera, photograph } from './support/camera';
 import { ean, openGiftForm, qr, scanFromList, test } from './support/scanning';
@@ -93,8 +93,14 @@ test('a code already on the list warns and opens that gift', async ({ page, aimA
 
 test('a product from another list fills in its name, price and photo', async ({ page, aimAt }) => {
   const wedding = aList({ name: 'Casamento' });
-  const gifts = [aGift(wedding, { barcode: DOLL, taken: true })];
-  const friend = toSharedList({ list: wedding, gifts, contributions: [], ownerName: 'Ana' });
+  const gifts = [aGift(wedding, { barcode: DOLL })];
+  const friend = toSharedList({
+    list: wedding,
+    gifts,
+    claims: [aClaim(gifts[0])],
+    contributions: [],
+    ownerName: 'Ana',
+  });
   await aimAt(ean(DOLL));
   await openApp(page, {
     lists: [aList(), aList({ name: 'Natal' })],

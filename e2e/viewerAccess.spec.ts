@@ -7,7 +7,8 @@ import { viewerLink } from './support/viewer';
 const input = sampleList(14, 3);
 const longWord = 'Inconstitucionalissimamente'.repeat(2);
 input.list.name = longWord;
-Object.assign(input.gifts[0], { name: longWord, category: longWord, notes: longWord, taken: true });
+Object.assign(input.gifts[0], { name: longWord, category: longWord, notes: longWord });
+input.claims = [{ id: 'c', giftId: input.gifts[0].id, quantity: 1 }];
 input.gifts[1].link = `https://${longWord}.example/`;
 
 async function expectAccessibleWithFonts(page) {

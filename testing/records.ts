@@ -29,7 +29,16 @@ export const aGift = (list, fields = {}) => ({
   name: `Presente ${list.lastGiftNumber}`,
   currency: 'BRL',
   priority: 'medium',
-  taken: false,
+  createdAt: nextInstant(),
+  ...fields,
+});
+
+export const aClaim = (gift, fields = {}) => ({
+  id: randomUUID(),
+  giftId: gift.id,
+  quantity: 1,
+  received: false,
+  thanked: false,
   createdAt: nextInstant(),
   ...fields,
 });

@@ -20,7 +20,10 @@ export const giftSchema = z.object({
   barcode: z.optional(field.label),
   notes: z.optional(field.notes),
   groupGoal: z.optional(field.positiveCentavos),
-  taken: z.boolean(),
+  /** How many are wanted. Absent means one. */
+  quantity: z.optional(field.quantity),
+  /** What one share of a group gift costs, if the owner set that. */
+  shareAmount: z.optional(field.positiveCentavos),
   createdAt: field.instant,
 });
 export type Gift = z.infer<typeof giftSchema>;

@@ -1,4 +1,5 @@
 import type * as z from 'zod/mini';
+import { claimSchema } from './claim';
 import { contributionSchema } from './contribution';
 import { giftSchema } from './gift';
 import { personSchema, plannedGiftSchema } from './planner';
@@ -11,6 +12,7 @@ import { wishListSchema } from './wishList';
 export const recordSchemas = {
   lists: wishListSchema,
   gifts: giftSchema,
+  claims: claimSchema,
   contributions: contributionSchema,
   savedLists: savedListSchema,
   santas: santaSchema,

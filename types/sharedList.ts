@@ -12,7 +12,15 @@ const NOT_SHARED = {
 } as const;
 export const PRIVATE_GIFT_FIELDS = Object.keys(NOT_SHARED) as (keyof typeof NOT_SHARED)[];
 
+/** By which guests know that their reply was recorded; see `receiptOf`. */
+const receipts = z.optional(z.array(field.label));
+
 const sharedGiftSchema = z.extend(z.omit(giftSchema, { ...NOT_SHARED, groupGoal: true }), {
+  /** Whether all that are wanted have a giver. */
+  taken: z.boolean(),
+  /** How many have a giver, while the gift is not yet taken. Absent means none. */
+  given: z.optional(field.quantity),
+  receipts,
   /** Totals only: `pending` counts the distinct people who pledged and have not paid. */
   group: z.optional(
     z.object({ goal: field.positiveCentavos, paid: field.count, pending: field.count }),
@@ -35,5 +43,7 @@ export const sharedListSchema = z.object({
   /** What was left out to make the link fit. */
   omitted: z.object({ notes: z.boolean(), links: z.boolean(), gifts: field.count }),
   gifts: z.array(sharedGiftSchema),
+  /** For money given to the list as a whole. */
+  receipts,
 });
 export type SharedList = z.infer<typeof sharedListSchema>;

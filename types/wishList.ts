@@ -11,6 +11,8 @@ export const wishListSchema = z.object({
   pixName: z.optional(field.label),
   pixCity: z.optional(field.label),
   archived: z.boolean(),
+  /** Whether the owner has answered the offer to archive the list after its date. */
+  wrapUpAnswered: z.optional(z.boolean()),
   shareId: field.id,
   version: field.count,
   /** The version that was last shared; absent until the first share. */

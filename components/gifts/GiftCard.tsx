@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useStanding } from '@/hooks/givers/useStanding';
 import { useGroupTally } from '@/hooks/payments/useGroupTally';
 import { useReadOnly } from '@/hooks/useReadOnly';
 import type { Gift } from '@/types/gift';
@@ -12,6 +13,7 @@ type Props = { gift: Gift; onOpen(giftId: string): void };
 
 export const GiftCard = memo(function GiftCard({ gift, onOpen }: Props) {
   const group = useGroupTally(gift);
+  const standing = useStanding(gift);
   const isReadOnly = useReadOnly('gifts', gift.id) !== undefined;
   return (
     <Card tight onPress={() => onOpen(gift.id)}>
@@ -21,7 +23,7 @@ export const GiftCard = memo(function GiftCard({ gift, onOpen }: Props) {
           <Txt kind="strong" numberOfLines={3}>
             {gift.name}
           </Txt>
-          <GiftFacts gift={gift} group={group} isReadOnly={isReadOnly} />
+          <GiftFacts gift={{ ...gift, ...standing }} group={group} isReadOnly={isReadOnly} />
         </Column>
       </Row>
     </Card>

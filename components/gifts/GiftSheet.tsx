@@ -1,10 +1,11 @@
 import { useCommand } from '@/hooks/useCommand';
+import { useStanding } from '@/hooks/givers/useStanding';
 import { useGroupTally } from '@/hooks/payments/useGroupTally';
 import { useReadOnly } from '@/hooks/useReadOnly';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { remove } from '@/store/commands/commit';
-import { setTaken } from '@/store/commands/gifts';
+import { setTaken } from '@/store/commands/givers';
 import { releasePhotos } from '@/store/commands/photos';
 import { useAppStore } from '@/store/hooks';
 import type { Gift } from '@/types/gift';
@@ -24,6 +25,7 @@ export function GiftSheet({ gift, onClose }: { gift: Gift; onClose(): void }) {
   const { run } = useCommand();
   const { t } = useTexts();
   const group = useGroupTally(gift);
+  const standing = useStanding(gift);
   const limit = useReadOnly('gifts', gift.id);
   const { id: giftId, listId } = gift;
 
@@ -42,7 +44,7 @@ export function GiftSheet({ gift, onClose }: { gift: Gift; onClose(): void }) {
       <Row gap="cardGap">
         {gift.photoPath && <GiftPhoto name={gift.photoPath} size={128} />}
         <Column fill>
-          <GiftFacts gift={gift} group={group} />
+          <GiftFacts gift={{ ...gift, ...standing }} group={group} />
         </Column>
       </Row>
       <GiftExtras gift={gift} />
@@ -58,7 +60,7 @@ export function GiftSheet({ gift, onClose }: { gift: Gift; onClose(): void }) {
         <SwitchRow
           label={t('gifts.markTaken')}
           hint={t('gifts.takenHint')}
-          value={gift.taken}
+          value={standing.taken}
           onChange={(taken) => run(setTaken(giftId, taken))}
         />
       )}

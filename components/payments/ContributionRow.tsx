@@ -23,7 +23,8 @@ export const ContributionRow = memo(function ContributionRow({
   const store = useAppStore();
   const { run } = useCommand();
   const { t, money, date } = useTexts();
-  const { id, giftId, contributor: name, amount, status } = entry.contribution;
+  const { id, contributor: name, amount, status } = entry.contribution;
+  const giftId = entry.gift.id;
   const isPaid = status === 'paid';
   const edit = () => stack.navigate('ContributionEditor', { giftId, contributionId: id });
 

@@ -4,7 +4,7 @@ import { useCommand } from '@/hooks/useCommand';
 import { useLeave, useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { recordPledge } from '@/store/commands/payments';
-import { setTaken } from '@/store/commands/gifts';
+import { setTaken } from '@/store/commands/givers';
 import { useAppSelector } from '@/store/hooks';
 import { EmptyCard } from '../ui/EmptyCard';
 import { Hero } from '../ui/Hero';

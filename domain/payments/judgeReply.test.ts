@@ -1,12 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { aContribution, aGift, aList, stateOf } from '../../testing/records';
+import { aClaim, aContribution, aGift, aList, stateOf } from '../../testing/records';
 import { judgeReply } from './judgeReply';
 
 const list = aList();
 const fridge = aGift(list, { name: 'Geladeira', groupGoal: 30_000 });
-const book = aGift(list, { name: 'Livro', taken: true });
+const book = aGift(list, { name: 'Livro' });
 const pledge = aContribution(fridge, { contributor: 'Lúcia' });
-const { records } = stateOf({ lists: [list], gifts: [fridge, book], contributions: [pledge] });
+const { records } = stateOf({
+  lists: [list],
+  gifts: [fridge, book],
+  claims: [aClaim(book)],
+  contributions: [pledge],
+});
 const reply = {
   id: randomUUID(),
   shareId: list.shareId,

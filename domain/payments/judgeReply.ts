@@ -3,6 +3,7 @@ import type { Gift } from '../../types/gift';
 import type { Records } from '../../types/records';
 import { fail, ok, type Result } from '../../types/result';
 import type { WishList } from '../../types/wishList';
+import { standingOf } from '../givers/quantity';
 import { where } from '../records/tables';
 import { replyMatchesGift, type Reply } from '../share';
 import { fold } from '../text';
@@ -20,7 +21,10 @@ export function judgeReply(records: Records, reply: Reply): Result<Target, Refus
     replyMatchesGift(reply, each),
   );
   if (!gift) return fail('unknownGift');
-  if (reply.amount === undefined) return gift.taken ? fail('alreadyTaken') : ok({ list, gift });
+  if (reply.amount === undefined)
+    return standingOf(gift, where(records.claims, 'giftId', gift.id)).taken
+      ? fail('alreadyTaken')
+      : ok({ list, gift });
   if (records.contributions[reply.id]) return fail('alreadyRecorded');
   if (!gift.groupGoal) return fail('notAGroupGift');
   const openPledge = where(records.contributions, 'giftId', gift.id).find(

@@ -23,8 +23,8 @@ export type Fault = Flaw & { collection: Collection; position: number; name: str
 const NAME_LENGTH = 40;
 
 function nameOf(row: unknown): string | undefined {
-  const { name, title, contributor, payload } = Object(row) as Record<string, unknown>;
-  const text = name ?? title ?? contributor;
+  const { name, title, contributor, giver, payload } = Object(row) as Record<string, unknown>;
+  const text = name ?? title ?? contributor ?? giver;
   if (typeof text !== 'string') return payload ? nameOf(payload) : undefined;
   const characters = [...text.slice(0, 4 * NAME_LENGTH).trim()];
   const cut = characters.length > NAME_LENGTH ? '…' : '';

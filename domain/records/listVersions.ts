@@ -19,14 +19,15 @@ export const raiseVersions = (lists: readonly WishList[], now: Date): Change => 
 
 /** The fields that no link shows. */
 const PRIVATE_FIELDS: FieldSets = {
-  lists: ['archived', 'sharedVersion', 'lastGiftNumber', 'version', 'updatedAt'],
+  lists: ['archived', 'wrapUpAnswered', 'sharedVersion', 'lastGiftNumber', 'version', 'updatedAt'],
   gifts: PRIVATE_GIFT_FIELDS,
-  contributions: ['date'],
+  claims: ['giver', 'received', 'thanked'],
+  contributions: ['date', 'thanked', 'creditKey'],
 };
 
 function listIdOf(records: Records, collection: Collection, row: Row) {
-  if (collection === 'contributions') return records.gifts[String(row.giftId)]?.listId;
-  return String(collection === 'gifts' ? row.listId : row.id);
+  if (collection === 'lists') return row.id;
+  return row.listId ? String(row.listId) : records.gifts[String(row.giftId)]?.listId;
 }
 
 /** Adds a new version of each list whose shared content the change touches. */

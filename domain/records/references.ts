@@ -10,7 +10,11 @@ type Reference<Field = string> = {
 
 const REFERENCES: { [C in Collection]?: Reference<FieldOf<C>>[] } = {
   gifts: [{ field: 'listId', target: 'lists', owned: true }],
-  contributions: [{ field: 'giftId', target: 'gifts', owned: true }],
+  claims: [{ field: 'giftId', target: 'gifts', owned: true }],
+  contributions: [
+    { field: 'giftId', target: 'gifts', owned: true },
+    { field: 'listId', target: 'lists', owned: true },
+  ],
   participants: [{ field: 'santaId', target: 'santas', owned: true }],
   exclusions: [
     { field: 'santaId', target: 'santas', owned: true },

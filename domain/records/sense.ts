@@ -43,8 +43,13 @@ const RULES: { [C in Collection]?: Rule<C> } = {
     );
   },
   gifts: ({ id, groupGoal }, { contributions }) =>
-    when(!groupGoal && where(contributions, 'giftId', id).length > 0, 'moneyWithoutGoal'),
-  contributions: ({ giftId }, { gifts }) => when(!gifts[giftId]?.groupGoal, 'moneyWithoutGoal'),
+    when(
+      !groupGoal && where(contributions, 'giftId', id).some((money) => !money.inPlaceOfGift),
+      'moneyWithoutGoal',
+    ),
+  contributions: ({ giftId, listId, inPlaceOfGift }, { gifts }) =>
+    when(!giftId === !listId, 'orphan') ??
+    when(giftId && !inPlaceOfGift && !gifts[giftId]?.groupGoal, 'moneyWithoutGoal'),
   savedLists: ({ id, payload }, { savedLists }) =>
     when(payload.gifts.length > LIMITS.gifts.premium, 'tooManyGifts') ??
     when(!haveDistinctNumbers(payload.gifts), 'giftNumbers') ??

@@ -90,7 +90,9 @@ test('any valid list comes back the same, from a link that ends in a letter or d
     barcode: maybe(text),
     notes: maybe(text),
     groupGoal: maybe(fc.integer({ min: 1, max: MAX_CENTAVOS })),
-    taken: fc.boolean(),
+    id: fc.constantFrom('a', 'b', 'c'),
+    quantity: maybe(fc.integer({ min: 1, max: 9 })),
+    shareAmount: maybe(fc.integer({ min: 1, max: MAX_CENTAVOS })),
   });
   const list = fc
     .record({
@@ -110,6 +112,14 @@ test('any valid list comes back the same, from a link that ends in a letter or d
         list,
         gifts: fc.uniqueArray(gift, { selector: ({ number }) => number }),
         contributions,
+        claims: fc.array(
+          fc.record({
+            id: fc.uuid(),
+            giftId: fc.constantFrom('a', 'b'),
+            quantity: fc.integer({ min: 1, max: 3 }),
+            reply: maybe(fc.record({ mark: text, revision: fc.nat() })),
+          }),
+        ),
         ownerName: maybe(text),
         premium: fc.boolean(),
       }),

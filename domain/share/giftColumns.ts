@@ -1,5 +1,6 @@
-import { MAX_LENGTH, PRIORITIES } from '../../types/fields';
+import { MAX_LENGTH, MAX_QUANTITY, PRIORITIES } from '../../types/fields';
 import type { SharedGift } from '../../types/sharedList';
+import { readReceipts, writeReceipts } from './receipt';
 import {
   ensure,
   readArray,
@@ -109,6 +110,24 @@ const COLUMNS: { [Field in keyof Required<SharedGift>]: Column<SharedGift[Field]
     // No two gifts share a number.
     read: (step, _, previous) =>
       readInteger((previous?.number ?? 0) + readInteger(step, previous ? 1 : 0)),
+  },
+  quantity: {
+    write: ({ quantity = 1 }) => quantity - 1,
+    read: (more = 0) => (more === 0 ? undefined : readInteger(more, 1, MAX_QUANTITY - 1) + 1),
+    wish: ({ quantity = 1 }) => quantity,
+  },
+  given: {
+    write: ({ given = 0 }) => given,
+    read: (value = 0, { quantity = 1 }) => readInteger(value, 0, quantity - 1) || undefined,
+  },
+  shareAmount: {
+    write: ({ shareAmount = 0 }) => shareAmount,
+    read: (value = 0) => readCentavos(value, 0) || undefined,
+    wish: ({ shareAmount }) => shareAmount,
+  },
+  receipts: {
+    write: ({ receipts }) => writeReceipts(receipts),
+    read: (value) => readReceipts(value),
   },
 };
 

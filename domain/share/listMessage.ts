@@ -2,6 +2,7 @@ import type { Complete } from '../../types/complete';
 import { MAX_LENGTH, OCCASIONS } from '../../types/fields';
 import type { SharedList } from '../../types/sharedList';
 import { readGifts, writeGifts } from './giftColumns';
+import { readReceipts, writeReceipts } from './receipt';
 import {
   readArray,
   readChoice,
@@ -35,6 +36,7 @@ export function writeList(list: SharedList): unknown[] {
     list.description ?? '',
     pix ? [pix.key, pix.name, pix.city] : 0,
     writeGifts(list.gifts),
+    writeReceipts(list.receipts),
   ];
 }
 
@@ -59,6 +61,7 @@ export function readList(message: unknown[]): Complete<SharedList> {
     description,
     pix,
     gifts,
+    receipts,
   ] = message;
   const has = (flag: number) => (readInteger(flags) & flag) !== 0;
   return {
@@ -78,5 +81,6 @@ export function readList(message: unknown[]): Complete<SharedList> {
       gifts: readInteger(omittedGifts),
     },
     gifts: readGifts(gifts),
+    receipts: readReceipts(receipts),
   };
 }

@@ -1,6 +1,7 @@
 import { fail, ok, type Result } from '../../types/result';
 import type { SharedList } from '../../types/sharedList';
 import { stripInvisible } from '../text';
+import { CHOICES_KIND, readChoices, type Choices } from './choices';
 import { unpack, withFragment, type EnvelopeRefusal, type Format } from './envelope';
 import { LIST_KIND, readList } from './listMessage';
 import { readReply, REPLY_KIND, type Reply } from './reply';
@@ -8,7 +9,10 @@ import { readReply, REPLY_KIND, type Reply } from './reply';
 /** `notALink` means not one of ours at all; the others, one of ours that cannot be read. */
 export type LinkRefusal = 'notALink' | EnvelopeRefusal;
 
-type Content = { kind: 'list'; list: SharedList } | { kind: 'reply'; reply: Reply };
+type Content =
+  | { kind: 'list'; list: SharedList }
+  | { kind: 'reply'; reply: Reply }
+  | { kind: 'choices'; choices: Choices };
 
 const APP_ADDRESS = 'giftwishlist://open';
 
@@ -24,6 +28,7 @@ const READERS: Record<Format, Record<number, (message: unknown[]) => Content>> =
   1: {
     [LIST_KIND]: (message) => ({ kind: 'list', list: readList(message) }),
     [REPLY_KIND]: (message) => ({ kind: 'reply', reply: readReply(message) }),
+    [CHOICES_KIND]: (message) => ({ kind: 'choices', choices: readChoices(message) }),
   },
 };
 

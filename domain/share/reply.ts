@@ -1,12 +1,11 @@
 import { MAX_LENGTH } from '../../types/fields';
 import { fold, tidy } from '../text';
+import { abridge } from './choices';
 import { pack, withFragment } from './envelope';
 import { hash } from './hash';
 import { readCentavos, readId, readInteger, readText, writeId } from './wire';
 
 export const REPLY_KIND = 1;
-
-const GIFT_NAME_LENGTH = 40;
 
 /** A guest's word to the owner. Without an amount it means "I'll give this". */
 export type Reply = {
@@ -19,12 +18,6 @@ export type Reply = {
   guest: string;
   amount?: number | undefined;
 };
-
-function abridge(name: string): string {
-  const characters = [...name];
-  if (characters.length <= GIFT_NAME_LENGTH) return name;
-  return `${characters.slice(0, GIFT_NAME_LENGTH - 1).join('')}…`;
-}
 
 /** `guest` must not be blank, and at most `MAX_LENGTH.label` long. */
 export function encodeReplyLink(reply: Omit<Reply, 'id'>, viewerUrl: string): string {

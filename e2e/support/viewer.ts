@@ -3,7 +3,7 @@ import { sampleList } from '../../bench/sampleList';
 import { encodeShareLink } from '../../domain/share';
 import { readQr } from './qr';
 
-/** A list with exactly these gifts. Each may have `contributions`; `list` overrides its fields. */
+/** A list with exactly these gifts. Each may be `taken` or have `contributions`; `list` overrides its fields. */
 export function listWith(gifts, { list = {}, ...rest } = {}) {
   const sample = sampleList(0);
   return {
@@ -11,8 +11,15 @@ export function listWith(gifts, { list = {}, ...rest } = {}) {
     ...rest,
     list: { ...sample.list, ...list },
     gifts: gifts.map((gift, index) => ({ id: `g${index}`, priority: 'medium', ...gift })),
+    claims: gifts.flatMap(({ taken }, index) =>
+      taken ? { id: `c${index}`, giftId: `g${index}`, quantity: 1 } : [],
+    ),
     contributions: gifts.flatMap(({ contributions = [] }, index) =>
-      contributions.map((contribution) => ({ ...contribution, giftId: `g${index}` })),
+      contributions.map((contribution, at) => ({
+        ...contribution,
+        id: `${index}.${at}`,
+        giftId: `g${index}`,
+      })),
     ),
   };
 }

@@ -9,6 +9,7 @@ import type { WishList } from '@/types/wishList';
 export function useListShare(current: WishList) {
   const dispatch = useAppDispatch();
   const gifts = useAppSelector((state) => state.records.gifts);
+  const claims = useAppSelector((state) => state.records.claims);
   const contributions = useAppSelector((state) => state.records.contributions);
   const ownerName = useAppSelector((state) => state.preferences.ownerName);
   const premium = useAppSelector((state) => state.device.isPremium);
@@ -18,8 +19,8 @@ export function useListShare(current: WishList) {
     (a, b) => a.version === b.version,
   );
   const input = useMemo(
-    () => ({ ...shareInputOf({ gifts, contributions }, list, ownerName), premium }),
-    [list, gifts, contributions, ownerName, premium],
+    () => ({ ...shareInputOf({ gifts, claims, contributions }, list, ownerName), premium }),
+    [list, gifts, claims, contributions, ownerName, premium],
   );
 
   async function afterHandOff(handOff: Promise<boolean>) {

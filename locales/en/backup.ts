@@ -81,6 +81,7 @@ export const backup = {
     records: {
       lists: 'List',
       gifts: 'Gift',
+      claims: 'Giver',
       contributions: 'Contribution',
       savedLists: 'Saved list',
       santas: 'Secret Santa',

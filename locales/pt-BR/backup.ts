@@ -84,6 +84,7 @@ export const backup: Translated<typeof english> = {
     records: {
       lists: 'Lista',
       gifts: 'Presente',
+      claims: 'Quem dá',
       contributions: 'Contribuição',
       savedLists: 'Lista salva',
       santas: 'Amigo secreto',

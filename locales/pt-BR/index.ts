@@ -6,6 +6,9 @@ import { gifts } from './gifts';
 import { share } from './share';
 import { saved } from './saved';
 import { payments } from './payments';
+import { givers } from './givers';
+import { paste } from './paste';
+import { statement } from './statement';
 import { scanner } from './scanner';
 import { santa } from './santa';
 import { planner } from './planner';
@@ -24,6 +27,9 @@ export const ptBR = {
   share,
   saved,
   payments,
+  givers,
+  paste,
+  statement,
   scanner,
   santa,
   planner,

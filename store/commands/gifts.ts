@@ -2,10 +2,7 @@ import type { Gift } from '@/types/gift';
 import type { Command } from '..';
 import { commit, MISSING, patch, type Outcome } from './commit';
 
-export type GiftFields = Omit<
-  Gift,
-  'id' | 'listId' | 'number' | 'currency' | 'taken' | 'createdAt'
->;
+export type GiftFields = Omit<Gift, 'id' | 'listId' | 'number' | 'currency' | 'createdAt'>;
 
 export const saveGift =
   (listId: string, id: string, fields: GiftFields): Command<Outcome> =>
@@ -20,10 +17,8 @@ export const saveGift =
       commit({
         lists: { [listId]: { ...list, lastGiftNumber: number } },
         gifts: {
-          [id]: { id, listId, number, currency: 'BRL', taken: false, createdAt, ...fields },
+          [id]: { id, listId, number, currency: 'BRL', createdAt, ...fields },
         },
       }),
     );
   };
-
-export const setTaken = (id: string, taken: boolean) => patch('gifts', id, { taken });

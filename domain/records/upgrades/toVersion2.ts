@@ -10,6 +10,16 @@ function withCounter(list: RawRow, gifts: RawRow[] = []): RawRow {
   return { ...list, lastGiftNumber };
 }
 
+/** A taken gift has one giver without a name. The claim borrows the gift's id, to stay pure. */
+const claimOf = ({ id, createdAt }: RawRow) => ({
+  id,
+  giftId: id,
+  quantity: 1,
+  received: false,
+  thanked: false,
+  createdAt,
+});
+
 export const toVersion2: Upgrade = ({ tables, preferences }) => {
   const giftsByList = groupedBy(tables.gifts, 'listId');
   const groups = groupedBy(tables.participants, 'santaId');
@@ -18,6 +28,8 @@ export const toVersion2: Upgrade = ({ tables, preferences }) => {
     tables: {
       ...tables,
       lists: tables.lists?.map((list) => withCounter(list, giftsByList.get(list.id))),
+      gifts: tables.gifts?.map(({ taken, ...gift }) => gift),
+      claims: tables.gifts?.filter(({ taken }) => taken).map(claimOf),
       santas: tables.santas?.map((santa) =>
         santa.state === 'drawn' ? { ...santa, drawnAmong: groups.get(santa.id)?.length } : santa,
       ),

@@ -1,0 +1,19 @@
+import type { Claim } from '../../types/claim';
+import type { SharedGift } from '../../types/sharedList';
+
+export type Standing = Pick<SharedGift, 'quantity' | 'taken' | 'given'>;
+
+export const quantityOf = ({ quantity = 1 }: Pick<Standing, 'quantity'>) => quantity;
+
+/** What a gift's claims add up to, as links and cards show it. A gift closes when it is full. */
+export function standingOf(
+  gift: Pick<Standing, 'quantity'>,
+  claims: readonly Pick<Claim, 'quantity'>[],
+) {
+  const given = claims.reduce((sum, { quantity }) => sum + quantity, 0);
+  const taken = given >= quantityOf(gift);
+  return { taken, given: taken || given === 0 ? undefined : given };
+}
+
+export const stillWanted = (gift: Standing) =>
+  gift.taken ? 0 : quantityOf(gift) - (gift.given ?? 0);

@@ -1,0 +1,3 @@
+export const givers = {
+  title: 'Who gives what',
+} as const;

@@ -1,0 +1,3 @@
+export const paste = {
+  title: 'Paste a list',
+} as const;

@@ -1,0 +1,3 @@
+export const statement = {
+  title: 'Bank statement',
+} as const;

@@ -1,0 +1,6 @@
+import type { statement as english } from '../en/statement';
+import type { Translated } from '../translated';
+
+export const statement: Translated<typeof english> = {
+  title: 'Extrato do banco',
+};
