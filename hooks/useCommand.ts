@@ -6,7 +6,13 @@ import { useDialogs, type NoticeOptions } from './useDialogs';
 import { useStack } from './useStack';
 import { useTexts } from './useTexts';
 
-type Undoable = { undoable: string; onSettled?(): void } & Pick<NoticeOptions, 'secondAction'>;
+type Options = Pick<NoticeOptions, 'secondAction'> & {
+  /** A message to show with an Undo button. */
+  undoable?: string;
+  onSettled?(): void;
+  /** How to go on if the command hits a free limit, and the user then buys Premium. */
+  onUnlocked?(): void;
+};
 
 /** Runs commands for a screen, and tells the user when the store refuses one. */
 export function useCommand() {
@@ -15,7 +21,17 @@ export function useCommand() {
   const { notify } = useDialogs();
   const { t } = useTexts();
 
-  function explain(refusal: Refusal) {
+  function offerPremium(limit: Limit, onUnlocked?: () => void) {
+    // A double tap opens one paywall, and goes on once.
+    if (!stack.isFocused()) return;
+    stack.navigate('Paywall', { limit });
+    const stopWaiting = stack.addListener('focus', () => {
+      stopWaiting();
+      if (store.getState().device.isPremium) onUnlocked?.();
+    });
+  }
+
+  function explain(refusal: Refusal, onUnlocked?: () => void) {
     if (refusal.reason !== 'limit') {
       notify(t(`common.refused.${refusal.reason}`), { isError: true });
     } else if (store.getState().device.isPremium) {
@@ -23,15 +39,15 @@ export function useCommand() {
         isError: true,
       });
     } else {
-      stack.navigate('Paywall', { limit: refusal.limit });
+      offerPremium(refusal.limit, onUnlocked);
     }
   }
 
-  /** Returns whether it was done. With `undoable`, shows that message with an Undo button. */
-  function run(command: Command<Outcome>, options?: Undoable): boolean {
+  /** Returns whether it was done. */
+  function run(command: Command<Outcome>, options?: Options): boolean {
     const outcome = store.dispatch(command);
-    if (!outcome.ok) explain(outcome);
-    else if (options) {
+    if (!outcome.ok) explain(outcome, options?.onUnlocked);
+    else if (options?.undoable) {
       notify(options.undoable, {
         action: { label: t('common.undo'), onPress: () => run(outcome.undo) },
         secondAction: options.secondAction,
@@ -42,12 +58,17 @@ export function useCommand() {
   }
 
   /** Call before opening a form, so that the paywall comes before the typing. */
-  function ensureRoom(limit: Limit, parentId?: string): boolean {
+  function ensureRoom(limit: Limit, parentId?: string, onUnlocked?: () => void): boolean {
     const { records, device } = store.getState();
     const fits = hasRoom(records, device.isPremium, limit, parentId);
-    if (!fits) explain({ ok: false, reason: 'limit', limit });
+    if (!fits) explain({ ok: false, reason: 'limit', limit }, onUnlocked);
     return fits;
   }
 
-  return { run, ensureRoom, explain };
+  /** Does `action` now, or once the user has bought the room for it. */
+  function withRoom(limit: Limit, action: () => void, parentId?: string) {
+    if (ensureRoom(limit, parentId, action)) action();
+  }
+
+  return { run, ensureRoom, withRoom, explain };
 }

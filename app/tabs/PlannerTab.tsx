@@ -12,10 +12,10 @@ import { sortedPeople } from '@/store/selectors/planner';
 
 export function PlannerTab() {
   const stack = useStack();
-  const { ensureRoom } = useCommand();
+  const { withRoom } = useCommand();
   const { t } = useTexts();
   const people = useAppSelector(sortedPeople);
-  const add = () => ensureRoom('people') && stack.navigate('PersonEditor', {});
+  const add = () => withRoom('people', () => stack.navigate('PersonEditor', {}));
 
   return (
     <Page fab={{ label: t('planner.person.add'), onPress: add }}>

@@ -11,10 +11,10 @@ import { sortedSantas } from '@/store/selectors/santa';
 
 export function SantaTab() {
   const stack = useStack();
-  const { ensureRoom } = useCommand();
+  const { withRoom } = useCommand();
   const { t } = useTexts();
   const santas = useAppSelector(sortedSantas);
-  const create = () => ensureRoom('santas') && stack.navigate('SantaEditor', {});
+  const create = () => withRoom('santas', () => stack.navigate('SantaEditor', {}));
 
   return (
     <Page fab={{ label: t('santa.create'), onPress: create }}>

@@ -11,7 +11,7 @@ import { PillButton } from '../ui/PillButton';
 /** Whom a friend's gift is for. Somebody added from here becomes the choice. */
 export function PersonChoice({ form, ownerName }: { form: PlannedGiftForm; ownerName?: string }) {
   const stack = useStack();
-  const { ensureRoom } = useCommand();
+  const { withRoom } = useCommand();
   const { t } = useTexts();
   const people = useAppSelector(sortedPeople);
   const known = useRef(people);
@@ -24,7 +24,7 @@ export function PersonChoice({ form, ownerName }: { form: PlannedGiftForm; owner
 
   function addPerson() {
     const name = form.formState.defaultValues?.personId ? '' : ownerName;
-    if (ensureRoom('people')) stack.navigate('PersonEditor', { forGift: { name } });
+    withRoom('people', () => stack.navigate('PersonEditor', { forGift: { name } }));
   }
 
   return (

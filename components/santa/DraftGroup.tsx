@@ -15,13 +15,13 @@ type Props = { santaId: string; canAdd: boolean };
 
 function Participants({ santaId, canAdd }: Props) {
   const stack = useStack();
-  const { ensureRoom } = useCommand();
+  const { withRoom } = useCommand();
   const { t } = useTexts();
   const group = useAppSelector((state) => participantsOf(state, santaId));
   const add = {
     label: t('santa.person.add'),
     onPress: () =>
-      ensureRoom('participants', santaId) && stack.navigate('ParticipantEditor', { santaId }),
+      withRoom('participants', () => stack.navigate('ParticipantEditor', { santaId }), santaId),
   };
 
   if (group.length === 0) {
