@@ -1,7 +1,7 @@
 import * as Clipboard from 'expo-clipboard';
 import * as Linking from 'expo-linking';
 import type { View } from 'react-native';
-import { capturePng } from '@/services/capture';
+import { withPngOf } from '@/services/capture';
 import { shareFile, shareTextFile } from '@/services/files';
 import { shareMessage } from '@/services/shareMessage';
 import { saveNow } from '@/store/commands/wholeState';
@@ -9,17 +9,20 @@ import { useAppDispatch } from '@/store/hooks';
 import { useDialogs } from './useDialogs';
 import { useTexts } from './useTexts';
 
-/** Hands things to other apps. Each resolves to whether it worked, and says so if it did not. */
+/**
+ * Hands things to other apps. Each resolves to false if it failed, which it says, or if the user is
+ * known to have backed out.
+ */
 export function useHandOff() {
   const dispatch = useAppDispatch();
   const { notify } = useDialogs();
   const { t } = useTexts();
 
+  /** `work` resolves to false if the user backed out. */
   async function attempt(work: () => Promise<unknown>, failure: string = t('common.shareFailed')) {
     try {
       await dispatch(saveNow());
-      await work();
-      return true;
+      return (await work()) !== false;
     } catch {
       notify(failure, { isError: true });
       return false;
@@ -45,7 +48,7 @@ export function useHandOff() {
     sendPicture: (view: View | null, name: string) =>
       attempt(async () => {
         if (!view) throw new Error('The picture is no longer on screen.');
-        await shareFile({ uri: await capturePng(view), name, mimeType: 'image/png' });
+        await withPngOf(view, (uri) => shareFile({ uri, name, mimeType: 'image/png' }));
       }),
     openLink: (url: string) => attempt(() => Linking.openURL(url), t('common.openFailed')),
   };

@@ -1,10 +1,20 @@
 import { printAsync } from 'expo-print';
 
-export async function printHtml(html: string): Promise<void> {
+const MARGIN = 40;
+/** In points. iOS ignores the page's own `@page` rule, and defaults to US Letter with no margins. */
+const A4 = {
+  width: 595,
+  height: 842,
+  margins: { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN },
+};
+
+/** Resolves to false if the user closed the dialog, which only iOS tells. */
+export async function printHtml(html: string): Promise<boolean> {
   try {
-    await printAsync({ html });
+    await printAsync({ html, ...A4 });
+    return true;
   } catch (error) {
-    // iOS reports a closed print dialog as an error.
-    if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
+    if ((error as { code?: string }).code === 'ERR_PRINT_INCOMPLETE') return false;
+    throw error;
   }
 }

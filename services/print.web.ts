@@ -12,4 +12,5 @@ export const printHtml: typeof onPhones = async (html) => {
     document.body.append(page);
   });
   page.contentWindow?.print();
+  return true;
 };

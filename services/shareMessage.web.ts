@@ -3,9 +3,10 @@ import type { shareMessage as onPhones } from './shareMessage';
 async function share(text: string) {
   try {
     await navigator.share({ text });
+    return true;
   } catch (error) {
-    const wasCancelled = error instanceof DOMException && error.name === 'AbortError';
-    if (!wasCancelled) throw error;
+    if (error instanceof DOMException && error.name === 'AbortError') return false;
+    throw error;
   }
 }
 

@@ -29,7 +29,7 @@ function layOut(input: ListShare['input']) {
   return { list, qr, pages, photos };
 }
 
-export function ImageShare({ input, afterHandOff }: ListShare) {
+export function ImageShare({ input, markGiven, afterHandOff }: ListShare) {
   const { t } = useTexts();
   const { attempt, sendPicture } = useHandOff();
   const { list, qr, pages, photos } = useMemo(() => layOut(input), [input]);
@@ -48,14 +48,15 @@ export function ImageShare({ input, afterHandOff }: ListShare) {
 
   async function sendPage() {
     const name = `${t('share.fileName')}${isPaged ? `-${index + 1}` : ''}.png`;
-    const wasSent = await afterHandOff(sendPicture(card.current, name));
+    const wasSent = await sendPicture(card.current, name);
+    if (wasSent) markGiven();
     if (wasSent && index < pages.length - 1) turn(1);
   }
 
   async function print() {
     const thumbnails = await thumbnailsOf(input.gifts);
     const code = qr && { url: qr.url, caption: t('share.qr.caption') };
-    await printHtml(listAsHtml(list, words, { thumbnails, qr: code }));
+    return printHtml(listAsHtml(list, words, { thumbnails, qr: code }));
   }
 
   return (

@@ -1,9 +1,8 @@
-import { useMemo } from 'react';
-import { encodeShareLink } from '@/domain/share';
 import { useHandOff } from '@/hooks/useHandOff';
 import type { ListShare } from '@/hooks/share/useListShare';
 import { useTexts } from '@/hooks/useTexts';
-import { viewerUrl } from '@/services/viewerUrl';
+import { useAppSelector } from '@/store/hooks';
+import { linkFor } from '@/store/selectors/share';
 import { Row } from '../ui/Flex';
 import { Notice } from '../ui/Notice';
 import { PillButton } from '../ui/PillButton';
@@ -17,7 +16,8 @@ const CHAT_SAFE_LENGTH = 2250;
 export function LinkShare({ input, afterHandOff }: ListShare) {
   const { t } = useTexts();
   const { copy, send } = useHandOff();
-  const { url, omitted, oversize } = useMemo(() => encodeShareLink(input, viewerUrl()), [input]);
+  const { url, omitted, oversize, opens } = useAppSelector((state) => linkFor(state, input.list));
+  if (!opens) return <Notice kind="warning" text={t('share.link.tooLarge')} />;
   const message = `${t('share.link.message', { name: input.list.name })}\n${url}`;
   return (
     <>

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import type { ListWords } from '@/domain/share/export/listText';
+import { factsLine, type ListWords } from '@/domain/share/export/listWords';
 import { usePhotoUri } from '@/hooks/gifts/usePhotoUri';
 import { palettes } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
@@ -24,7 +24,7 @@ export function PictureRow({ gift, photo, words, onSettled }: Props) {
     if (uri === null) settle();
   }, [uri]);
   const price = words.price(gift);
-  const facts = words.facts(gift);
+  const facts = factsLine(gift, words);
   return (
     <Row gap="cardGap" style={styles.row}>
       <View aria-hidden style={styles.thumbnail}>

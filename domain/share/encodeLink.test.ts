@@ -150,6 +150,15 @@ describe('over 6 KB', () => {
     expect(opened(link).gifts).toHaveLength(10_000);
   });
 
+  test('a link that no reader would open is known as such', () => {
+    const link = (length) => () => ({ link: `https://loja.example/${'a'.repeat(length)}` });
+    const [fits, tooLarge] = [3000, 3970].map((length) =>
+      encodeShareLink(withGifts(sampleList(1100), link(length)), VIEWER),
+    );
+    expect([fits.opens, decodeShareLink(fits.url).ok]).toEqual([true, true]);
+    expect([tooLarge.opens, decodeShareLink(tooLarge.url).reason]).toEqual([false, 'tooLarge']);
+  });
+
   test('does not claim to have dropped notes that never were', () => {
     const input = withGifts(sampleList(300), () => ({ notes: undefined }));
     expect(encodeShareLink(input, VIEWER)).toMatchObject({ omitted: NOTHING, oversize: true });

@@ -2,6 +2,7 @@ import type { SharedList } from '../../types/sharedList';
 import { inWishOrder } from '../order';
 import { pack, withFragment } from './envelope';
 import { writeList } from './listMessage';
+import { readLink } from './readLink';
 import { toSharedList, type ShareInput } from './toSharedList';
 
 const MAX_FRAGMENT_LENGTH = 6 * 1024;
@@ -59,11 +60,10 @@ export function encodeShareLink(input: ShareInput, viewerUrl: string) {
   const wholeFragment = fragmentWithin(whole, MAX_FRAGMENT_LENGTH);
   const sent = wholeFragment ? whole : without('notes', whole);
   const fragment = wholeFragment ?? fragmentOf(sent);
-  return {
-    url: withFragment(viewerUrl, fragment),
-    omitted: sent.omitted,
-    oversize: fragment.length > MAX_FRAGMENT_LENGTH,
-  };
+  const url = withFragment(viewerUrl, fragment);
+  const oversize = fragment.length > MAX_FRAGMENT_LENGTH;
+  // Only an oversize link can hold more than readers accept.
+  return { url, omitted: sent.omitted, oversize, opens: !oversize || readLink(url).ok };
 }
 
 /** A link that a camera can read: without notes, then store links, then the less wanted gifts. */

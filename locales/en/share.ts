@@ -26,6 +26,15 @@ export const share = {
     long: 'Some chat apps cut links this long. If a guest says it is incomplete, send it by e-mail or as text.',
     oversize:
       'This link is over 6 KB. It has every gift, but chat apps may cut it: send it by e-mail, or share the list as text.',
+    tooLarge:
+      'This list is too large for a link: no browser would open it. Share it as text, or split it into smaller lists.',
+  },
+  facts: {
+    wanted_one: '{{count}} of {{quantity}} still wanted',
+    wanted_other: '{{count}} of {{quantity}} still wanted',
+    units: '{{quantity}} units',
+    group: 'Group gift: {{paid}} of {{goal}}',
+    share: 'Share of {{amount}}',
   },
   text: {
     copy: 'Copy text',

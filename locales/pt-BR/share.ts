@@ -27,6 +27,15 @@ export const share: Translated<typeof english> = {
     long: 'Alguns apps de conversa cortam links longos como este. Se chegar incompleto, mande por e-mail ou como texto.',
     oversize:
       'Este link passa de 6 KB. Ele tem todos os presentes, mas apps de conversa podem cortá-lo: mande por e-mail ou compartilhe como texto.',
+    tooLarge:
+      'Esta lista é grande demais para um link: nenhum navegador conseguiria abrir. Compartilhe como texto ou divida em listas menores.',
+  },
+  facts: {
+    wanted_one: 'Falta {{count}} de {{quantity}}',
+    wanted_other: 'Faltam {{count}} de {{quantity}}',
+    units: '{{quantity}} unidades',
+    group: 'Vaquinha: {{paid}} de {{goal}}',
+    share: 'Cota de {{amount}}',
   },
   text: {
     copy: 'Copiar texto',
@@ -52,7 +61,7 @@ export const share: Translated<typeof english> = {
     gifts_one: '{{count}} presente de menor prioridade',
     gifts_other: '{{count}} presentes de menor prioridade',
     link: 'Para o link não passar de 6 KB, ficam de fora: {{parts}}.',
-    qr: 'Para dar leitura, este QR code deixa de fora: {{parts}}.',
+    qr: 'Para o QR code funcionar, ficam de fora: {{parts}}.',
     received: 'Esta cópia veio sem: {{parts}}. Peça a lista completa a quem a fez.',
   },
 };

@@ -1,16 +1,11 @@
 import fc from 'fast-check';
-import { aGift, aList } from '../../../testing/records';
+import { wordsFor } from '../../../testing/listWords';
+import { aClaim, aContribution, aGift, aList, PIX } from '../../../testing/records';
 import { toSharedList } from '..';
 import { imagePages } from './imagePages';
 import { listAsText } from './listText';
 import { listAsHtml } from './printCard';
 
-const words = {
-  subtitle: 'Lista de Ana',
-  pix: 'Pix: ana@example.com',
-  price: ({ price }) => price && `R$ ${price / 100}`,
-  facts: ({ store = '' }) => store,
-};
 function shared(listFields, ...giftFields) {
   const list = aList(listFields);
   return toSharedList({
@@ -21,9 +16,11 @@ function shared(listFields, ...giftFields) {
 }
 
 test('the text reads as a chat message, most wanted first', () => {
-  const list = shared(
-    { name: 'Chá 👶🏽' },
-    { name: 'Água' },
+  const stored = aList({ name: 'Chá 👶🏽', description: 'Venham!\n1. Sábado', ...PIX });
+  const [nappies, cot, bucket, tv] = [
+    { name: 'Fralda M', quantity: 20 },
+    { name: 'Berço', groupGoal: 90_000, shareAmount: 3000, priority: 'low' },
+    { name: 'Balde', quantity: 3 },
     {
       name: `TV 50" d'água`,
       priority: 'high',
@@ -32,19 +29,34 @@ test('the text reads as a chat message, most wanted first', () => {
       notes: '220 V\n2. preta',
       link: 'https://loja.example/tv?cor=azul&utm_source=x',
     },
-  );
-  expect(listAsText(list, words).split('\n')).toEqual([
+  ].map((fields) => aGift(stored, fields));
+  const list = toSharedList({
+    list: stored,
+    gifts: [nappies, cot, bucket, tv],
+    claims: [aClaim(nappies, { quantity: 6 }), aClaim(bucket, { quantity: 3 })],
+    contributions: [aContribution(cot, { status: 'paid' })],
+    ownerName: 'Ana',
+  });
+  expect(listAsText(list, wordsFor(list)).replaceAll('\u00a0', ' ').split('\n')).toEqual([
     '🎁 Chá 👶🏽',
-    'Lista de Ana',
+    'Lista de Ana · Aniversário',
+    '💬 Venham! 1. Sábado',
     '',
-    `1. TV 50" d'água – R$ 49`,
-    'Loja',
-    '220 V 2. preta',
+    `1. TV 50" d'água – R$ 49,00`,
+    '🛒 Loja · ⭐ Prioridade alta',
+    '📝 220 V 2. preta',
     'https://loja.example/tv?cor=azul',
     '',
-    '2. Água',
+    '2. Balde',
+    '✅ Já escolhido · 🔢 3 unidades',
     '',
-    'Pix: ana@example.com',
+    '3. Fralda M',
+    '🔢 Faltam 14 de 20',
+    '',
+    '4. Berço',
+    '🤝 Vaquinha: R$ 100,00 de R$ 900,00 · 🧩 Cota de R$ 30,00 · 🔹 Prioridade baixa',
+    '',
+    'Pix: ana@example.com (Ana Lima)',
   ]);
 });
 
@@ -56,7 +68,7 @@ test('users’ text stays text in the printed card', () => {
   );
   const html = listAsHtml(
     list,
-    { ...words, subtitle: hostile, pix: hostile },
+    { ...wordsFor(list), subtitle: hostile, pix: hostile },
     { thumbnails: new Map(), qr: { url: hostile, caption: hostile } },
   );
   expect(html).not.toContain('<img');

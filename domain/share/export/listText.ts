@@ -1,28 +1,24 @@
+import type { SharedGift, SharedList } from '../../../types/sharedList';
 import { inWishOrder } from '../../order';
 import { tidy } from '../../text';
-import type { SharedGift, SharedList } from '../../../types/sharedList';
+import type { ListWords } from './listWords';
+import { TEXT_MARKS } from './textMarks';
 
-/** The translated lines that the text, the image and the printed card share. */
-export type ListWords = {
-  /** Owner, occasion and date. */
-  subtitle: string;
-  pix: string | undefined;
-  price(gift: SharedGift): string | undefined;
-  /** Store, priority, taken state and group progress. */
-  facts(gift: SharedGift): string;
-};
+// A text on several lines would read as further gifts.
+const marked = (kind: keyof typeof TEXT_MARKS, text: string | undefined) =>
+  text && `${TEXT_MARKS[kind]} ${tidy(text)}`;
 
 function giftLines(gift: SharedGift, position: number, words: ListWords) {
   const title = [gift.name, words.price(gift)].filter(Boolean).join(' – ');
-  // A note on several lines would read as further gifts.
-  return [`${position}. ${title}`, words.facts(gift), gift.notes && tidy(gift.notes), gift.link];
+  const facts = words.facts(gift).map(({ kind, text }) => `${TEXT_MARKS[kind]} ${text}`);
+  return [`${position}. ${title}`, facts.join(' · '), marked('notes', gift.notes), gift.link];
 }
 
 /** The list as a chat message, with each link on a line of its own. */
 export function listAsText(list: SharedList, words: ListWords): string {
   const gifts = inWishOrder(list.gifts);
   const blocks = [
-    [`🎁 ${list.name}`, words.subtitle, list.description],
+    [marked('list', list.name), words.subtitle, marked('description', list.description)],
     ...gifts.map((gift, index) => giftLines(gift, index + 1, words)),
     [words.pix],
   ];

@@ -3,7 +3,7 @@ import { palettes } from '../../../theme/colors';
 import { faces } from '../../../theme/type';
 import type { SharedGift, SharedList } from '../../../types/sharedList';
 import { inWishOrder } from '../../order';
-import type { ListWords } from './listText';
+import { factsLine, type ListWords } from './listWords';
 
 type Extras = {
   /** Base64 JPEGs by gift number. */
@@ -35,7 +35,7 @@ const tag = (name: string, text: string | undefined) =>
 
 function giftRow(gift: SharedGift, words: ListWords, thumbnail: string | undefined) {
   const photo = thumbnail ? `<img alt="" src="data:image/jpeg;base64,${escape(thumbnail)}">` : '';
-  const about = tag('b', gift.name) + tag('p', words.facts(gift)) + tag('p', gift.notes);
+  const about = tag('b', gift.name) + tag('p', factsLine(gift, words)) + tag('p', gift.notes);
   return `<li>${photo}<div>${about}</div>${tag('strong', words.price(gift))}</li>`;
 }
 
