@@ -1,1 +1,3 @@
-export const statementScreens = {};
+import { Statement } from './Statement';
+
+export const statementScreens = { Statement };

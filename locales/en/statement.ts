@@ -1,3 +1,4 @@
 export const statement = {
   title: 'Bank statement',
+  open: 'Check against the bank statement',
 } as const;

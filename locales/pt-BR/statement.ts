@@ -3,4 +3,5 @@ import type { Translated } from '../translated';
 
 export const statement: Translated<typeof english> = {
   title: 'Extrato do banco',
+  open: 'Conferir pelo extrato do banco',
 };
