@@ -1,3 +1,4 @@
+import { NameGifts } from './NameGifts';
 import { Scanner } from './Scanner';
 
-export const scannerScreens = { Scanner };
+export const scannerScreens = { NameGifts, Scanner };

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { Linking, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { TextBox } from '@/components/form/TextBox';
+import { GiftPhoto } from '@/components/gifts/GiftPhoto';
+import { Column, Row } from '@/components/ui/Flex';
+import { Gone } from '@/components/ui/Gone';
+import { useBottomInset } from '@/components/ui/insets';
+import { Page } from '@/components/ui/Page';
+import { PillButton } from '@/components/ui/PillButton';
+import { Tag } from '@/components/ui/Tag';
+import { TopBar } from '@/components/ui/TopBar';
+import { barcodeSearchUrl } from '@/domain/barcode/search';
+import { useNaming } from '@/hooks/scanner/useNaming';
+import type { ScreenProps } from '@/hooks/useStack';
+import { useTexts } from '@/hooks/useTexts';
+import { space } from '@/theme/metrics';
+import { MAX_LENGTH } from '@/types/fields';
+
+/** Steps through a list's unnamed gifts. One box serves them all, so the keyboard stays open. */
+export function NameGifts({ route }: ScreenProps<{ listId: string }>) {
+  const { t, money } = useTexts();
+  const { gift, step, total, typed, setTyped, next, previous } = useNaming(route.params.listId);
+  const { width } = useWindowDimensions();
+  const [room, setRoom] = useState(0);
+  const paddingBottom = useBottomInset() + space.cardGap;
+  if (!gift) return <Gone />;
+
+  const { barcode, link, price, store } = gift;
+  const page = barcode ? barcodeSearchUrl(barcode) : link;
+  const facts = [barcode, price !== undefined && money(price), store].filter(Boolean).join(' · ');
+
+  return (
+    <Page>
+      <TopBar title={t('scanner.naming.title')}>
+        <Tag tone="brand" label={t('scanner.naming.step', { step: step + 1, total })} />
+      </TopBar>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Column fill gap="tight" style={[styles.body, { paddingBottom }]}>
+          <View
+            style={[styles.photo, { maxHeight: width - 2 * space.gutter }]}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setRoom(Math.min(layout.width, layout.height))
+            }
+          >
+            <GiftPhoto name={gift.photoPath} size={room} />
+          </View>
+          <TextBox
+            value={typed}
+            onChangeText={setTyped}
+            maxLength={MAX_LENGTH.name}
+            label={t('gifts.name')}
+            hint={facts || undefined}
+            autoFocus
+            enterKeyHint={step + 1 < total ? 'next' : 'done'}
+            submitBehavior="submit"
+            // The browser's twin of `submitBehavior`.
+            blurOnSubmit={false}
+            onSubmitEditing={next}
+            trailing={
+              page && (
+                <PillButton
+                  small
+                  look="plain"
+                  icon={barcode ? 'search' : 'open-outline'}
+                  label={t(barcode ? 'scanner.naming.search' : 'scanner.naming.open')}
+                  spokenLabel={barcode && t('scanner.naming.searchFor', { code: barcode })}
+                  onPress={() => void Linking.openURL(page)}
+                />
+              )
+            }
+          />
+          <Row>
+            {step > 0 && (
+              <PillButton
+                small
+                look="soft"
+                label={t('scanner.naming.previous')}
+                onPress={previous}
+              />
+            )}
+            <PillButton
+              small
+              grow
+              label={t(step + 1 < total ? 'scanner.naming.next' : 'scanner.naming.finish')}
+              onPress={next}
+            />
+          </Row>
+        </Column>
+      </KeyboardAvoidingView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  body: { paddingHorizontal: space.gutter },
+  photo: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});
