@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import * as z from 'zod/mini';
 import { parseMoney } from '@/domain/money';
 import { parseStoreLink } from '@/domain/storeLink';
-import { tidy } from '@/domain/text';
-import { calendarDate, MAX_LENGTH } from '@/types/fields';
+import { isBlank, tidy } from '@/domain/text';
+import { calendarDate, MAX_LENGTH, MAX_QUANTITY, quantity } from '@/types/fields';
 import { fail, ok, type Result } from '@/types/result';
 import { useTexts, type Texts } from './useTexts';
 
@@ -23,12 +23,15 @@ export const typedAs = <T>(read: Reader<T>) =>
 
 function fieldRules({ t, language }: Texts) {
   const required = <T>(read: Reader<T>) =>
-    typedAs((typed) => (typed.trim() ? read(typed) : fail(t('fields.required'))));
+    typedAs((typed) => (isBlank(typed) ? fail(t('fields.required')) : read(typed)));
   const optional = <T>(read: Reader<T>) =>
-    typedAs<T | undefined>((typed) => (typed.trim() ? read(typed) : ok(undefined)));
+    typedAs<T | undefined>((typed) => (isBlank(typed) ? ok(undefined) : read(typed)));
 
-  const within = (max: number, text: string) =>
-    text.length > max ? fail(t('fields.tooLong', { max })) : ok(text);
+  const within = (max: number, clean: (typed: string) => string) => (typed: string) => {
+    // Cleaning takes away spaces and joins accents, but not this many.
+    const text = typed.length > 4 * max ? typed : clean(typed);
+    return text.length > max ? fail(t('fields.tooLong', { max })) : ok(text);
+  };
   const money = (typed: string) => {
     const amount = parseMoney(typed, language);
     if (!amount.ok) return fail(t(`fields.money.${amount.reason}`));
@@ -38,9 +41,15 @@ function fieldRules({ t, language }: Texts) {
   return {
     required,
     optional,
-    name: (typed: string) => within(MAX_LENGTH.name, tidy(typed)),
-    label: (typed: string) => within(MAX_LENGTH.label, tidy(typed)),
-    notes: (typed: string) => within(MAX_LENGTH.notes, typed.trim()),
+    name: within(MAX_LENGTH.name, tidy),
+    label: within(MAX_LENGTH.label, tidy),
+    notes: within(MAX_LENGTH.notes, (typed) => typed.trim()),
+    quantity(typed: string) {
+      const count = /^\d+$/.test(typed.trim()) ? Number(typed) : 0;
+      return quantity.safeParse(count).success
+        ? ok(count)
+        : fail(t('fields.quantity', { max: MAX_QUANTITY }));
+    },
     money,
     positiveMoney(typed: string) {
       const amount = money(typed);

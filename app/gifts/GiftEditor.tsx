@@ -46,7 +46,12 @@ export function GiftEditor({ route }: ScreenProps<Params>) {
           control={control}
           name="photoPath"
           render={({ field }) => (
-            <PhotoSlot value={field.value} onChange={field.onChange} beforePick={keepDraft} />
+            <PhotoSlot
+              value={field.value}
+              onChange={field.onChange}
+              beforePick={keepDraft}
+              onLoading={form.waitForPhoto}
+            />
           )}
         />
         <Column fill>

@@ -1,1 +1,4 @@
-export const pasteScreens = {};
+import { AddShared } from './AddShared';
+import { PasteList } from './PasteList';
+
+export const pasteScreens = { PasteList, AddShared };

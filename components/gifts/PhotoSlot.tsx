@@ -21,10 +21,12 @@ type Props = {
   value: string;
   onChange(name: string): void;
   beforePick?(): void;
+  /** The form's `waitForPhoto`, so that Save waits. */
+  onLoading?(work: Promise<boolean>): void;
 };
 
 /** Adds, changes or removes a form's photo. Photos that end up unused go when the form does. */
-export function PhotoSlot({ value, onChange, beforePick }: Props) {
+export function PhotoSlot({ value, onChange, beforePick, onLoading }: Props) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { notify } = useDialogs();
@@ -37,7 +39,7 @@ export function PhotoSlot({ value, onChange, beforePick }: Props) {
   }, [value]);
   useEffect(() => () => void dispatch(releasePhotos([...seen.current])), [dispatch]);
 
-  async function pick(source: PhotoSource) {
+  async function load(source: PhotoSource) {
     setStep('picking');
     beforePick?.();
     await dispatch(saveNow());
@@ -45,6 +47,12 @@ export function PhotoSlot({ value, onChange, beforePick }: Props) {
     setStep(undefined);
     if (!photo.ok) notify(t(`gifts.photo.${photo.reason}`), { isError: true });
     else if (photo.value) onChange(photo.value);
+    return photo.ok;
+  }
+
+  function pick(source: PhotoSource) {
+    const work = load(source);
+    onLoading?.(work);
   }
 
   function removePhoto() {
@@ -56,7 +64,8 @@ export function PhotoSlot({ value, onChange, beforePick }: Props) {
     <>
       <Tappable
         aria-label={t(value ? 'gifts.photo.change' : 'gifts.photo.add')}
-        onPress={() => setStep('choosing')}
+        aria-busy={step === 'picking'}
+        onPress={() => setStep((now) => now ?? 'choosing')}
         style={[styles.slot, !value && styles.empty]}
       >
         {step === 'picking' ? (

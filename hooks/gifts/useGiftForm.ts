@@ -8,6 +8,7 @@ import { fail, ok } from '@/types/result';
 import { typedAs, useFieldRules } from '../useFieldRules';
 import { useSchemaForm } from '../useSchemaForm';
 import { useTexts } from '../useTexts';
+import { usePhotoWait } from './usePhotoWait';
 
 export function useGiftForm(gift: Partial<Gift> | undefined) {
   const rules = useFieldRules();
@@ -54,7 +55,7 @@ export function useGiftForm(gift: Partial<Gift> | undefined) {
     notes: gift?.notes ?? '',
     groupGoal: amount(gift?.groupGoal),
   });
-  return form;
+  return usePhotoWait(form);
 }
 
 export type GiftForm = ReturnType<typeof useGiftForm>;

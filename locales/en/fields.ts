@@ -1,6 +1,7 @@
 export const fields = {
   required: 'Fill this in.',
   tooLong: 'Use at most {{max}} characters.',
+  quantity: 'Type a whole number from 1 to {{max}}.',
   date: 'Choose a valid date.',
   chooseDate: 'Choose a date',
   clearDate: 'Remove the date',

@@ -4,6 +4,7 @@ import type { Translated } from '../translated';
 export const fields: Translated<typeof english> = {
   required: 'Preencha este campo.',
   tooLong: 'Use no máximo {{max}} caracteres.',
+  quantity: 'Digite um número inteiro de 1 a {{max}}.',
   date: 'Escolha uma data válida.',
   chooseDate: 'Escolher data',
   clearDate: 'Remover a data',
