@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Linking, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { TextBox } from '@/components/form/TextBox';
 import { GiftPhoto } from '@/components/gifts/GiftPhoto';
@@ -12,6 +12,7 @@ import { Tag } from '@/components/ui/Tag';
 import { TopBar } from '@/components/ui/TopBar';
 import { barcodeSearchUrl } from '@/domain/barcode/search';
 import { useNaming } from '@/hooks/scanner/useNaming';
+import { useHandOff } from '@/hooks/useHandOff';
 import type { ScreenProps } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { space } from '@/theme/metrics';
@@ -21,6 +22,7 @@ import { MAX_LENGTH } from '@/types/fields';
 export function NameGifts({ route }: ScreenProps<{ listId: string }>) {
   const { t, money } = useTexts();
   const { gift, step, total, typed, setTyped, next, previous } = useNaming(route.params.listId);
+  const { openLink } = useHandOff();
   const { width } = useWindowDimensions();
   const [room, setRoom] = useState(0);
   const paddingBottom = useBottomInset() + space.cardGap;
@@ -65,7 +67,7 @@ export function NameGifts({ route }: ScreenProps<{ listId: string }>) {
                   icon={barcode ? 'search' : 'open-outline'}
                   label={t(barcode ? 'scanner.naming.search' : 'scanner.naming.open')}
                   spokenLabel={barcode && t('scanner.naming.searchFor', { code: barcode })}
-                  onPress={() => void Linking.openURL(page)}
+                  onPress={() => openLink(page)}
                 />
               )
             }

@@ -1,5 +1,5 @@
 export const scanner = {
-  title: { gift: 'Scan a barcode', list: 'Scan gifts', saved: 'Scan a list' },
+  title: { gift: 'Scan a barcode', list: 'Scan gifts', saved: 'Scan a list or a product' },
   aim: {
     gift: 'Point at the barcode on the product.',
     list: 'Point at a barcode to add it to “{{list}}”.',
@@ -100,6 +100,10 @@ export const scanner = {
     previous: 'Previous',
     next: 'Next',
     finish: 'Finish',
+  },
+  lookUp: {
+    entry: 'Is it on a friend’s list?',
+    entryDetail: 'Scan the product’s barcode in the shop',
   },
   defaultName: 'Item {{code}}',
   saveAndNext: 'Save and scan next',

@@ -2,7 +2,11 @@ import type { scanner as english } from '../en/scanner';
 import type { Translated } from '../translated';
 
 export const scanner: Translated<typeof english> = {
-  title: { gift: 'Ler código de barras', list: 'Ler presentes', saved: 'Ler uma lista' },
+  title: {
+    gift: 'Escanear código de barras',
+    list: 'Escanear produtos',
+    saved: 'Escanear lista ou produto',
+  },
   aim: {
     gift: 'Aponte para o código de barras do produto.',
     list: 'Aponte para um código de barras para adicionar a “{{list}}”.',
@@ -103,6 +107,10 @@ export const scanner: Translated<typeof english> = {
     previous: 'Anterior',
     next: 'Próximo',
     finish: 'Concluir',
+  },
+  lookUp: {
+    entry: 'Está na lista de alguém?',
+    entryDetail: 'Escaneie o código do produto na loja',
   },
   defaultName: 'Item {{code}}',
   saveAndNext: 'Salvar e ler o próximo',
