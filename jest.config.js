@@ -9,6 +9,8 @@ const shippedAsEsm = [
   '@reduxjs',
   'react-redux',
   'immer',
+  'ofx-js',
+  '@exodus',
   'sonner-native',
   'standard-navigation',
 ];

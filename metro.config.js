@@ -10,9 +10,11 @@ config.resolver.assetExts.push('wasm');
 // The address is written into the code, so code cached for another address must not be reused.
 config.cacheVersion = `viewer:${process.env.EXPO_PUBLIC_VIEWER_URL}`;
 
-// Paper's fallback icon font, which the Ionicons setting replaces, and zod's 50 translations.
+// Paper's fallback icon font, which the Ionicons setting replaces, zod's 50 translations, and the
+// QR library's logo, which brings a CSS parser.
 const isUnused = (name, from) =>
   name.endsWith('/MaterialCommunityIcons') ||
+  (name === './LogoSVG' && /[\\/]react-native-qrcode-svg[\\/]/.test(from)) ||
   (/[\\/]zod[\\/]/.test(from) && /locales\/index\.c?js$/.test(name));
 
 function requireViewerUrl() {

@@ -83,6 +83,7 @@ export const backup = {
       gifts: 'Gift',
       claims: 'Giver',
       contributions: 'Contribution',
+      replies: 'Reply',
       savedLists: 'Saved list',
       santas: 'Secret Santa',
       participants: 'Participant',

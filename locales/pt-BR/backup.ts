@@ -86,6 +86,7 @@ export const backup: Translated<typeof english> = {
       gifts: 'Presente',
       claims: 'Quem dá',
       contributions: 'Contribuição',
+      replies: 'Resposta',
       savedLists: 'Lista salva',
       santas: 'Amigo secreto',
       participants: 'Participante',
