@@ -10,3 +10,14 @@ export const isSettled = ({ taken, group }: Standing) =>
 /** A group gift without a price costs its goal. */
 export const costOf = ({ price, group }: Pick<SharedGift, 'price' | 'group'>) =>
   price ?? group?.goal;
+
+/** A group gift's shares ("cotas"): the size of one, how many make the goal, and how many are left. */
+export function sharesOf({ group, shareAmount }: Pick<SharedGift, 'group' | 'shareAmount'>) {
+  if (!group || !shareAmount) return undefined;
+  const count = (centavos: number) => Math.ceil(centavos / shareAmount);
+  return {
+    amount: shareAmount,
+    total: count(group.goal),
+    left: count(progressOf(group).remaining),
+  };
+}

@@ -2,12 +2,11 @@ import { useEffect, useMemo, useState } from 'preact/hooks';
 import { categoriesOf } from '../../domain/lists/categories';
 import type { SharedGift } from '../../types/sharedList';
 import { afterPaint } from '../afterPaint';
-import { arrangeGifts, ORDERS, type Arrangement } from '../arrangeGifts';
+import { arrangeGifts, ORDERS, UNFILTERED, type Arrangement } from '../../domain/guest/arrange';
 import { useTexts } from '../texts';
 import { GiftCard } from './GiftCard';
 import { Icon } from './Icon';
 
-const UNFILTERED = { category: '', search: '' };
 const SEARCH_FROM = 12;
 const FIRST_BATCH = 30;
 const LATER_BATCH = 300;

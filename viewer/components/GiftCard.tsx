@@ -39,7 +39,7 @@ export function GiftCard({ gift, onChoose }: Props) {
         <a
           className="plain barcode"
           href={barcodeSearchUrl(barcode)}
-          aria-label={`${t.gift.searchBarcode} ${barcode}`}
+          aria-label={`${t.gift.searchProduct} ${barcode}`}
           {...LEAVES_NO_TRACE}
         >
           {barcode}

@@ -13,25 +13,22 @@ type Choice = { list: SharedList; gift: SharedGift; account: PixAccount | undefi
 
 function ChipIn({ list, gift, account, guest, group }: Choice & { group: Group }) {
   const { t, money, date } = useTexts();
-  const { suggested, remaining } = progressOf(group);
-  const amount = useAmount(suggested);
+  const { remaining } = progressOf(group);
+  const amount = useAmount(gift.shareAmount);
   const { parsed } = amount;
   const centavos = (parsed.ok && parsed.value) || 0;
-  const offers = [
-    { centavos: suggested, label: t.amount.suggested },
-    { centavos: remaining, label: t.amount.remaining },
-  ];
+  const offers = [{ centavos: remaining, label: t.amount.remaining }];
   return (
     <>
       <div>
         <Progress group={group} />
-        <p className="hint">{t.gift.missing(money(remaining), date(list.asOf))}</p>
+        <p className="hint">{t.choose.missing(money(remaining), date(list.asOf))}</p>
       </div>
-      <AmountField amount={amount} offers={suggested < remaining ? offers : offers.slice(1)} />
+      <AmountField amount={amount} offers={offers} />
       {centavos > remaining && <p className="notice">{t.amount.over}</p>}
       {!account && <p className="notice">{t.pix.none}</p>}
       {account && parsed.ok && (
-        <PixCode account={account} amount={parsed.value} afterPaying={t.tell.reminder} />
+        <PixCode account={account} amount={parsed.value} afterPaying={t.tell.reminder()} />
       )}
       <TellOwner shareId={list.shareId} gift={gift} guest={guest} amount={centavos} />
     </>

@@ -36,7 +36,7 @@ function Message({ shareId, gift, guest, amount }: Props) {
       <p className="notice">{t.tell.unsent}</p>
       {canShare && (
         <button type="button" className="button solid" onClick={share}>
-          {t.tell.send}
+          {t.tell.title}
         </button>
       )}
       <Copyable text={text} label={t.tell.copy} prominent={!canShare} />
@@ -61,7 +61,6 @@ export function TellOwner(props: Props) {
   return (
     <form className="stack tell" onSubmit={submit}>
       <h3>{t.tell.title}</h3>
-      <p className="hint">{amount === undefined ? t.tell.giveIntro : t.tell.pledgeIntro}</p>
       <Field
         label={t.tell.name}
         autocomplete="name"
@@ -71,7 +70,7 @@ export function TellOwner(props: Props) {
         error={isSubmitted && !isNamed ? t.tell.nameNeeded : undefined}
       />
       <p role="alert" className="error">
-        {isSubmitted && amount === 0 && t.tell.amountNeeded}
+        {isSubmitted && amount === 0 && t.amount.needed}
       </p>
       {isSubmitted && isNamed && amount !== 0 ? (
         <Message {...props} />

@@ -3,7 +3,7 @@ import { firstAddress, readAddress } from '../links';
 import { LanguageContext, readersLanguage, TEXTS } from '../texts';
 import { ListPage } from './ListPage';
 import { ProblemPage } from './ProblemPage';
-import { ReplyPage } from './ReplyPage';
+import { asChoices, ReplyPage } from './ReplyPage';
 
 /** Another link opened in the same tab changes only the fragment, and reloads nothing. */
 function useAddress() {
@@ -25,7 +25,7 @@ function Page({ fragment, read }: typeof firstAddress) {
     return content.kind === 'list' ? (
       <ListPage list={content.list} />
     ) : (
-      <ReplyPage reply={content.reply} />
+      <ReplyPage {...(content.kind === 'choices' ? content.choices : asChoices(content.reply))} />
     );
   }
   if (read.reason !== 'notALink') return <ProblemPage problem={read.reason} />;

@@ -1,0 +1,54 @@
+import type { SharedList } from '../../types/sharedList';
+import type { Choice, Choices } from '../share/choices';
+import { encodeChoicesLink } from '../share/encodeChoices';
+import { isGivenUp, type Commitment } from './status';
+
+const MAX_OWNER_LENGTH = 24;
+
+/** The owner's name for buttons and sentences, unless it is too long for them. */
+export const ownerOf = ({ ownerName }: Pick<SharedList, 'ownerName'>) =>
+  ownerName && ownerName.length <= MAX_OWNER_LENGTH ? ownerName : undefined;
+
+type Money = (centavos: number) => string;
+
+type ChoiceWords = {
+  towards(amount: string, gift: string): string;
+  inPlaceOf(amount: string, gift: string): string;
+  wholeList(amount: string): string;
+};
+
+/** `6 × Fralda M`, or `R$ 100,00 para Lua de mel`. */
+export function choiceText({ gift, quantity, amount }: Choice, words: ChoiceWords, money: Money) {
+  const name = `${quantity && quantity > 1 ? `${quantity} × ` : ''}${gift?.name}`;
+  if (!amount) return name;
+  if (!gift) return words.wholeList(money(amount));
+  return (quantity ? words.inPlaceOf : words.towards)(money(amount), name);
+}
+
+type Words = ChoiceWords & {
+  greeting(guest: string): string;
+  giving: string;
+  givingUp: string;
+  givingNothing: string;
+  tap: string;
+};
+
+/** The chat message that carries a reply's link. It reads true without the app, too. */
+export function messageOf(
+  choices: Choices,
+  commitments: readonly Commitment[],
+  { viewerUrl, words, money }: { viewerUrl: string; words: Words; money: Money },
+) {
+  const section = (title: string, items: readonly Choice[]) => {
+    const lines = items.map((item) => choiceText(item, words, money));
+    return lines.length > 0 ? [title, ...lines].join(lines.length > 1 ? '\n• ' : ' ') : '';
+  };
+  const givenUp = commitments.filter(isGivenUp).map(({ choice }) => choice);
+  const news = [section(words.giving, choices.items), section(words.givingUp, givenUp)];
+  return [
+    words.greeting(choices.guest),
+    news.filter(Boolean).join('\n') || words.givingNothing,
+    words.tap,
+    encodeChoicesLink(choices, viewerUrl),
+  ].join('\n');
+}
