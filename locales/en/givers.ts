@@ -1,3 +1,4 @@
 export const givers = {
   title: 'Who gives what',
+  paste: 'Paste replies',
 } as const;

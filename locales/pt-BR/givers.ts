@@ -3,4 +3,5 @@ import type { Translated } from '../translated';
 
 export const givers: Translated<typeof english> = {
   title: 'Quem dá o quê',
+  paste: 'Colar respostas',
 };
