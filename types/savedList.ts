@@ -6,6 +6,8 @@ import { sharedListSchema } from './sharedList';
 export const savedListSchema = z.object({
   id: field.id,
   payload: sharedListSchema,
+  /** Set while the payload keeps parts that its link left out: the day that those are from. */
+  keptFrom: z.optional(field.calendarDate),
   importedAt: field.instant,
   createdAt: field.instant,
 });

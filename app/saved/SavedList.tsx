@@ -16,46 +16,39 @@ import { TopBar } from '@/components/ui/TopBar';
 import { Txt } from '@/components/ui/Txt';
 import { inWishOrder } from '@/domain/order';
 import { useCategoryFilter } from '@/hooks/lists/useCategoryFilter';
-import { useCommand } from '@/hooks/useCommand';
-import { useDialogs } from '@/hooks/useDialogs';
+import { useDeleteSavedList } from '@/hooks/saved/useDeleteSavedList';
 import { useReadOnly } from '@/hooks/useReadOnly';
 import { useLeave, type ScreenProps } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
-import { remove } from '@/store/commands/commit';
 import type { ImportNews } from '@/store/commands/saved';
 import { useAppSelector } from '@/store/hooks';
 import type { SharedGift } from '@/types/sharedList';
 
-export function SavedList({ route }: ScreenProps<{ savedListId: string; news?: ImportNews }>) {
-  const { savedListId, news } = route.params;
+export function SavedList({
+  route,
+}: ScreenProps<{ savedListId: string; news?: ImportNews; giftNumber?: number | undefined }>) {
+  const { savedListId, news, giftNumber } = route.params;
   const leave = useLeave();
-  const { run } = useCommand();
-  const { confirm } = useDialogs();
+  const deleteList = useDeleteSavedList();
   const { t, date } = useTexts();
-  const list = useAppSelector((state) => state.records.savedLists[savedListId]?.payload);
+  const saved = useAppSelector((state) => state.records.savedLists[savedListId]);
   const limit = useReadOnly('savedLists', savedListId);
-  const gifts = useMemo(() => inWishOrder(list?.gifts ?? []), [list]);
+  const gifts = useMemo(() => inWishOrder(saved?.payload.gifts ?? []), [saved?.payload]);
   const { shown, filter } = useCategoryFilter(gifts);
-  const [gift, openGift] = useState<SharedGift>();
-  if (!list) return <Gone />;
+  const [gift, openGift] = useState<SharedGift | undefined>(
+    gifts.find(({ number }) => number === giftNumber),
+  );
+  if (!saved) return <Gone />;
 
-  const askToDelete = async () => {
-    const title = t('lists.deleteTitle', { name: list.name });
-    const question = {
-      title,
-      body: t('saved.deleteBody'),
-      confirm: t('common.delete'),
-      destructive: true,
-    };
-    if ((await confirm(question)) && run(remove('savedLists', savedListId))) leave();
-  };
+  const list = saved.payload;
+  const askToDelete = async () => (await deleteList(saved)) && leave();
 
   const header = (
     <>
       <ListHero list={list} giftCount={gifts.length} />
       {news && <ImportNotice news={news} />}
       <ReadOnlyNotice limit={limit} />
-      <OmittedNotice omitted={list.omitted} about="received" />
+      <OmittedNotice omitted={list.omitted} about="received" keptFrom={saved.keptFrom} />
       {list.pix && <ListPix account={list.pix} isPremium={list.premium} />}
       <Txt kind="caption" tone="inkHint">
         {t('saved.asOf', { date: date(list.asOf) })}

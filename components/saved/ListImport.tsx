@@ -1,72 +1,71 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { LIMITS } from '@/domain/limits';
-import { formatPixKey } from '@/domain/pix';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useCommand } from '@/hooks/useCommand';
+import { useDialogs } from '@/hooks/useDialogs';
 import { useLeave, useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { importList, type Imported } from '@/store/commands/saved';
 import { useAppDispatch } from '@/store/hooks';
 import type { SharedList } from '@/types/sharedList';
-import { Card } from '../ui/Card';
 import { EmptyCard } from '../ui/EmptyCard';
-import { Notice } from '../ui/Notice';
-import { PillButton } from '../ui/PillButton';
-import { Txt } from '../ui/Txt';
+import { MakeRoom } from './MakeRoom';
+import { PixKeyChange } from './PixKeyChange';
 
-function KeyCard({ label, pix }: { label: string; pix: SharedList['pix'] }) {
-  const { t } = useTexts();
-  return (
-    <Card>
-      <Txt kind="label" tone="inkSoft">
-        {label}
-      </Txt>
-      <Txt kind="strong">
-        {pix ? `${formatPixKey(pix.key)}\n${pix.name}` : t('saved.pixChange.none')}
-      </Txt>
-    </Card>
-  );
-}
+/** `giftNumber` is the gift at which the link opens. */
+type Props = { list: SharedList; giftNumber?: number | undefined };
 
 /** Imports at once and moves on. It shows only when something stands in the way. */
-export function ListImport({ list }: { list: SharedList }) {
+export function ListImport({ list, giftNumber }: Props) {
   const dispatch = useAppDispatch();
   const stack = useStack();
   const leave = useLeave();
   const { explain } = useCommand();
+  const { notify } = useDialogs();
   const { t } = useTexts();
   const [obstacle, setObstacle] = useState<Exclude<Imported, { ok: true }>>();
+  const isKeyTrusted = useRef(false);
 
-  function attempt(trustPixKey = false) {
+  function attempt() {
     if (!stack.isFocused()) return;
-    const result = dispatch(importList(list, { trustPixKey }));
-    if (result.ok)
-      return stack.replace('SavedList', { savedListId: result.savedListId, news: result.news });
-    setObstacle(result);
-    if (result.reason !== 'pixChanged') explain(result);
+    const result = dispatch(importList(list, { trustPixKey: isKeyTrusted.current }));
+    if (result.ok) {
+      const { savedListId, news } = result;
+      stack.replace('SavedList', { savedListId, news, giftNumber });
+    } else if (result.reason === 'own') {
+      notify(t('saved.own'));
+      stack.replace('ListDetail', { listId: result.listId });
+    } else {
+      setObstacle(result);
+    }
+    return result;
   }
-  const start = useEffectEvent(attempt);
-  // eslint-disable-next-line react-hooks/set-state-in-effect -- importing is this screen's effect
+  const offerPremium = () => explain({ ok: false, reason: 'limit', limit: 'savedLists' }, attempt);
+
+  const start = useEffectEvent(() => {
+    const result = attempt();
+    if (result?.ok === false && result.reason === 'limit') offerPremium();
+  });
   useEffect(() => start(), []);
 
   if (!obstacle) return null;
-  if (obstacle.reason !== 'pixChanged') {
+  if (obstacle.reason === 'pixChanged') {
+    const accept = () => {
+      isKeyTrusted.current = true;
+      attempt();
+    };
+    return <PixKeyChange saved={obstacle.saved} incoming={list} onAccept={accept} />;
+  }
+  if ('limit' in obstacle) {
+    const isUpdate = obstacle.reason === 'readOnly';
     return (
-      <EmptyCard
-        icon="bookmark-outline"
-        title={t('saved.notSaved', { name: list.name })}
-        body={'limit' in obstacle ? t('saved.full', { max: LIMITS.savedLists.free }) : undefined}
-        action={{ label: t('common.retry'), onPress: () => attempt() }}
-      />
+      <MakeRoom list={list} isUpdate={isUpdate} onGetPremium={offerPremium} onDeleted={attempt} />
     );
   }
   return (
-    <>
-      <Txt kind="headline">{t('saved.pixChange.title', { name: obstacle.saved.name })}</Txt>
-      <Notice kind="warning" text={t('saved.pixChange.warning')} />
-      <KeyCard label={t('saved.pixChange.old')} pix={obstacle.saved.pix} />
-      <KeyCard label={t('saved.pixChange.new')} pix={list.pix} />
-      <PillButton label={t('saved.pixChange.keep')} onPress={leave} />
-      <PillButton look="soft" label={t('saved.pixChange.accept')} onPress={() => attempt(true)} />
-    </>
+    <EmptyCard
+      icon="bookmark-outline"
+      title={t('saved.notSaved', { name: list.name })}
+      body={t('common.refused.invalid')}
+      action={{ label: t('common.close'), onPress: leave }}
+    />
   );
 }

@@ -1,5 +1,6 @@
 import { toCalendarDate } from '@/domain/calendar';
 import { useCountdown } from '@/hooks/useCountdown';
+import { useReadOnly } from '@/hooks/useReadOnly';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import type { SavedList } from '@/types/savedList';
@@ -10,6 +11,7 @@ export function SavedListCard({ saved }: { saved: SavedList }) {
   const stack = useStack();
   const { t, date } = useTexts();
   const countdown = useCountdown();
+  const isReadOnly = useReadOnly('savedLists', saved.id) !== undefined;
   const { ownerName, eventDate, gifts } = saved.payload;
   const source = ownerName ? t('saved.listOf', { name: ownerName }) : t('saved.unsigned');
   const imported = t('saved.importedOn', {
@@ -23,6 +25,7 @@ export function SavedListCard({ saved }: { saved: SavedList }) {
     >
       <Tag icon="gift-outline" label={t('lists.giftCount', { count: gifts.length })} />
       {eventDate && <Tag icon="time-outline" label={countdown(eventDate)} />}
+      {isReadOnly && <Tag tone="amber" icon="lock-closed" label={t('common.readOnlyTag')} />}
     </ListSummaryCard>
   );
 }

@@ -1,15 +1,12 @@
 import { useMemo, useRef, useState } from 'react';
 import type { View } from 'react-native';
+import { encodeQrLink, toSharedList } from '@/domain/share';
 import { imagePages } from '@/domain/share/export/imagePages';
 import { listAsHtml } from '@/domain/share/export/printCard';
-import { inWishOrder } from '@/domain/order';
-import { encodeQrLink, toSharedList } from '@/domain/share';
-import { useHandOff } from '@/hooks/useHandOff';
+import { listWordsOf } from '@/hooks/share/listWordsOf';
 import type { ListShare } from '@/hooks/share/useListShare';
-import { useListWords } from '@/hooks/share/useListWords';
-import { useTexts } from '@/hooks/useTexts';
-import { thumbnailsOf } from '@/services/photos/thumbnails';
-import { printHtml } from '@/services/print';
+import { useHandOff } from '@/hooks/useHandOff';
+import { useTexts, type Texts } from '@/hooks/useTexts';
 import { viewerUrl } from '@/services/viewerUrl';
 import { Row } from '../ui/Flex';
 import { PillButton } from '../ui/PillButton';
@@ -18,57 +15,58 @@ import { Txt } from '../ui/Txt';
 import { OmittedNotice } from './OmittedNotice';
 import { PictureCard } from './PictureCard';
 import { PictureRow } from './PictureRow';
+import { PrintRow } from './PrintRow';
 
-function layOut(input: ListShare['input']) {
+function layOut(input: ListShare['input'], texts: Texts) {
   const list = toSharedList(input);
+  const words = listWordsOf(list, texts);
   const link = encodeQrLink(input, viewerUrl());
   // Under all the gifts, a code that opens only some of them would mislead.
   const qr = link.omitted.gifts === 0 ? link : undefined;
-  const pages = imagePages(inWishOrder(list.gifts), qr !== undefined);
   const photos = new Map(input.gifts.map((gift) => [gift.number, gift.photoPath]));
-  return { list, qr, pages, photos };
+  const pages = imagePages(list, words, {
+    hasPhoto: ({ number }) => photos.get(number) !== undefined,
+    withQr: qr !== undefined,
+  });
+  return { list, words, qr, pages, photos };
 }
 
-export function ImageShare({ input, markGiven, afterHandOff }: ListShare) {
-  const { t } = useTexts();
-  const { attempt, sendPicture } = useHandOff();
-  const { list, qr, pages, photos } = useMemo(() => layOut(input), [input]);
-  const words = useListWords(list);
+export function ImageShare({ input, markGiven }: ListShare) {
+  const texts = useTexts();
+  const { t } = texts;
+  const { sendPicture } = useHandOff();
+  const { list, words, qr, pages, photos } = useMemo(() => layOut(input, texts), [input, texts]);
   const card = useRef<View>(null);
-  const [{ index, settled }, setProgress] = useState({ index: 0, settled: [] as number[] });
+  const [{ index, settled }, setView] = useState({ index: 0, settled: [] as number[] });
+  const [sent, setSent] = useState<ReadonlySet<number>>(new Set());
   const page = pages[index] ?? { gifts: [], hasQr: false };
   const isPaged = pages.length > 1;
   const position = t('share.image.page', { page: index + 1, pages: pages.length });
   const turn = (by: number) =>
-    setProgress({ index: (index + by + pages.length) % pages.length, settled: [] });
+    setView({ index: (index + by + pages.length) % pages.length, settled: [] });
   const settle = (number: number) =>
-    setProgress((now) =>
+    setView((now) =>
       now.settled.includes(number) ? now : { ...now, settled: [...now.settled, number] },
     );
 
   async function sendPage() {
     const name = `${t('share.fileName')}${isPaged ? `-${index + 1}` : ''}.png`;
-    const wasSent = await sendPicture(card.current, name);
-    if (wasSent) markGiven();
-    if (wasSent && index < pages.length - 1) turn(1);
+    if (!(await sendPicture(card.current, name))) return;
+    const sentNow = new Set(sent).add(index);
+    setSent(sentNow);
+    // Guests have the list once they have every page with a gift on it.
+    if (pages.every(({ gifts }, at) => sentNow.has(at) || gifts.length === 0)) markGiven();
+    if (index < pages.length - 1) turn(1);
   }
 
-  async function print() {
-    const thumbnails = await thumbnailsOf(input.gifts);
-    const code = qr && { url: qr.url, caption: t('share.qr.caption') };
-    return printHtml(listAsHtml(list, words, { thumbnails, qr: code }));
-  }
-
+  const code = qr && { url: qr.url, caption: t('share.qr.caption') };
   return (
     <>
-      <Row wrap>
-        <PillButton
-          grow
-          look="soft"
-          icon="print-outline"
-          label={t('share.image.print')}
-          onPress={() => afterHandOff(attempt(print))}
-        />
+      <PrintRow
+        gifts={input.gifts}
+        pageWith={(thumbnails) => listAsHtml(list, words, { thumbnails, qr: code })}
+        onPrinted={markGiven}
+      >
         <PillButton
           grow
           icon="paper-plane-outline"
@@ -76,7 +74,7 @@ export function ImageShare({ input, markGiven, afterHandOff }: ListShare) {
           disabled={!page.gifts.every(({ number }) => settled.includes(number))}
           onPress={sendPage}
         />
-      </Row>
+      </PrintRow>
       {isPaged && (
         <Row spread>
           <RoundButton
@@ -97,8 +95,9 @@ export function ImageShare({ input, markGiven, afterHandOff }: ListShare) {
       {qr && page.hasQr && <OmittedNotice omitted={qr.omitted} about="qr" />}
       <PictureCard
         ref={card}
-        title={list.name}
+        list={list}
         subtitle={words.subtitle}
+        description={index === 0 ? list.description : undefined}
         qrUrl={page.hasQr ? qr?.url : undefined}
         footer={isPaged ? position : t('common.appName')}
       >

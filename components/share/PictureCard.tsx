@@ -4,37 +4,43 @@ import { PaletteContext } from '@/hooks/usePalette';
 import { useTexts } from '@/hooks/useTexts';
 import { palettes } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
+import type { SharedList } from '@/types/sharedList';
+import { Column, Row } from '../ui/Flex';
 import { QrCode } from '../ui/QrCode';
-import { Txt } from '../ui/Txt';
+import { PictureText } from './PictureText';
 
 type Props = {
   ref: Ref<View>;
-  title: string;
+  list: Pick<SharedList, 'name' | 'occasion'>;
   subtitle: string;
+  description?: string | undefined;
   qrUrl?: string | undefined;
   footer?: string;
+  /** `PictureRow`s. */
   children?: ReactNode;
 };
 
-/** What gets captured as a PNG: always light, and untouched by the phone's text size. */
-export function PictureCard({ ref, title, subtitle, qrUrl, footer, children }: Props) {
+/** What gets captured as a PNG. It is always light. */
+export function PictureCard({ ref, list, subtitle, description, qrUrl, footer, children }: Props) {
   const { t } = useTexts();
   return (
     <PaletteContext value={palettes.light}>
       <View ref={ref} collapsable={false} style={styles.card}>
-        <View style={styles.head}>
-          <Txt kind="title" tone="onBrand" allowFontScaling={false}>
-            {title}
-          </Txt>
-          <Txt kind="caption" tone="onBrand" allowFontScaling={false}>
-            {subtitle}
-          </Txt>
-        </View>
-        {children}
+        <Row gap="cardGap" style={styles.head}>
+          <Column fill gap="hair">
+            <PictureText kind="title" tone="onBrand" text={list.name} />
+            <PictureText tone="onBrand" text={subtitle} />
+          </Column>
+        </Row>
+        <PictureText text={description} style={styles.description} />
+        {children && <View>{children}</View>}
         {qrUrl && <QrCode text={qrUrl} label={t('share.qr.label')} />}
-        <Txt kind="caption" tone="inkSoft" center allowFontScaling={false} style={styles.foot}>
-          {[qrUrl && t('share.qr.caption'), footer].filter(Boolean).join('\n')}
-        </Txt>
+        <PictureText
+          tone="inkSoft"
+          center
+          style={styles.foot}
+          text={[qrUrl && t('share.qr.caption'), footer].filter(Boolean).join('\n')}
+        />
       </View>
     </PaletteContext>
   );
@@ -43,11 +49,11 @@ export function PictureCard({ ref, title, subtitle, qrUrl, footer, children }: P
 const styles = StyleSheet.create({
   card: { gap: space.tight, backgroundColor: palettes.light.page },
   head: {
-    gap: space.hair,
     padding: space.fieldGap,
     borderBottomLeftRadius: radius.hero,
     borderBottomRightRadius: radius.hero,
     backgroundColor: palettes.light.brand,
   },
+  description: { paddingHorizontal: space.fieldGap },
   foot: { paddingHorizontal: space.cardGap, paddingBottom: space.cardGap },
 });

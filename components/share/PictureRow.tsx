@@ -1,13 +1,14 @@
 import { useEffect, useEffectEvent } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
+import { PICTURE_PHOTO_SIDE } from '@/domain/share/export/imagePages';
 import { factsLine, type ListWords } from '@/domain/share/export/listWords';
+import { tidy } from '@/domain/text';
 import { usePhotoUri } from '@/hooks/gifts/usePhotoUri';
 import { palettes } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
 import type { SharedGift } from '@/types/sharedList';
 import { Column, Row } from '../ui/Flex';
-import { Icon } from '../ui/Icon';
-import { Txt } from '../ui/Txt';
+import { PictureText } from './PictureText';
 
 type Props = {
   gift: SharedGift;
@@ -23,45 +24,42 @@ export function PictureRow({ gift, photo, words, onSettled }: Props) {
   useEffect(() => {
     if (uri === null) settle();
   }, [uri]);
-  const price = words.price(gift);
-  const facts = factsLine(gift, words);
   return (
     <Row gap="cardGap" style={styles.row}>
-      <View aria-hidden style={styles.thumbnail}>
-        <Icon name="gift-outline" tone="outline" />
-        {/* Not expo-image: a capture could catch its fade, and html2canvas would stretch it. */}
-        {uri && (
-          <Image
-            source={{ uri }}
-            fadeDuration={0}
-            onLoadEnd={onSettled}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
-      </View>
+      {/* Not expo-image: a capture could catch its fade, and html2canvas would stretch it. */}
+      {uri && (
+        <Image
+          aria-hidden
+          source={{ uri }}
+          fadeDuration={0}
+          onLoadEnd={onSettled}
+          style={styles.photo}
+        />
+      )}
       <Column fill>
-        <Txt kind="label" allowFontScaling={false}>
-          {gift.name}
-        </Txt>
-        <Txt kind="caption" tone="inkSoft" allowFontScaling={false}>
-          <Txt kind="caption" tone="brand" allowFontScaling={false}>
-            {price}
-          </Txt>
-          {price && facts ? ` · ${facts}` : facts}
-        </Txt>
+        <Row style={styles.title}>
+          <PictureText kind="label" tone={gift.taken ? 'inkHint' : 'ink'} fill text={gift.name} />
+          <PictureText kind="label" tone="brand" style={styles.price} text={words.price(gift)} />
+        </Row>
+        <PictureText tone="inkSoft" text={factsLine(gift, words)} />
+        <PictureText tone="inkHint" text={gift.notes && tidy(gift.notes)} />
       </Column>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.fieldGap },
-  thumbnail: {
-    width: 48,
-    height: 48,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
+  row: {
+    marginHorizontal: space.fieldGap,
+    paddingVertical: 6,
+    borderBottomWidth: 1,
+    borderBottomColor: palettes.light.divider,
+  },
+  title: { alignItems: 'flex-start' },
+  price: { flexShrink: 0 },
+  photo: {
+    width: PICTURE_PHOTO_SIDE,
+    height: PICTURE_PHOTO_SIDE,
     borderRadius: radius.field,
     backgroundColor: palettes.light.tile,
   },

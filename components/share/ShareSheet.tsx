@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import { isUnnamed } from '@/domain/scanner/unnamed';
 import { useListShare } from '@/hooks/share/useListShare';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
@@ -8,6 +9,7 @@ import { LinkShare } from './LinkShare';
 import { OwnerNameStep } from './OwnerNameStep';
 import { QrShare } from './QrShare';
 import { TextShare } from './TextShare';
+import { UnnamedStep } from './UnnamedStep';
 import { Notice } from '../ui/Notice';
 import { Segments } from '../ui/Segments';
 import { Sheet } from '../ui/Sheet';
@@ -24,10 +26,12 @@ type Way = keyof typeof WAYS;
 function Ways({ list }: { list: WishList }) {
   const { t } = useTexts();
   const share = useListShare(list);
-  const [way, setWay] = useState<Way>('link');
+  const unnamed = useMemo(() => share.input.gifts.filter(isUnnamed), [share.input]);
+  const [way, setWay] = useState<Way | undefined>(unnamed.length > 0 ? undefined : 'link');
   const wasWarned = useAppSelector((state) => state.preferences.pixNoticeSeen);
   // It stays until the sheet closes, so that the buttons do not move under a finger.
   const [warnsOfPix] = useState(!wasWarned && list.pixKey !== undefined);
+  if (!way) return <UnnamedStep listId={list.id} unnamed={unnamed} onShare={setWay} />;
   const Chosen = WAYS[way];
   return (
     <>

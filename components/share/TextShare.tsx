@@ -3,7 +3,7 @@ import { listAsText } from '@/domain/share/export/listText';
 import { toSharedList } from '@/domain/share';
 import { useHandOff } from '@/hooks/useHandOff';
 import type { ListShare } from '@/hooks/share/useListShare';
-import { useListWords } from '@/hooks/share/useListWords';
+import { listWordsOf } from '@/hooks/share/listWordsOf';
 import { useTexts } from '@/hooks/useTexts';
 import { Row } from '../ui/Flex';
 import { Notice } from '../ui/Notice';
@@ -15,11 +15,13 @@ const PREVIEW_LINES = 40;
 const MAX_MESSAGE_LENGTH = 65_000;
 
 export function TextShare({ input, afterHandOff }: ListShare) {
-  const { t } = useTexts();
+  const texts = useTexts();
+  const { t } = texts;
   const { copy, send, sendAsFile } = useHandOff();
-  const list = useMemo(() => toSharedList(input), [input]);
-  const words = useListWords(list);
-  const text = useMemo(() => listAsText(list, words), [list, words]);
+  const text = useMemo(() => {
+    const list = toSharedList(input);
+    return listAsText(list, listWordsOf(list, texts));
+  }, [input, texts]);
   const lines = text.split('\n', PREVIEW_LINES + 1);
   const fitsMessage = text.length <= MAX_MESSAGE_LENGTH;
   return (

@@ -25,7 +25,11 @@ export const saved = {
   deleteBody: 'To get it back, import its link again.',
   unchanged: 'Nothing was imported',
   notSaved: '“{{name}}” is not saved yet',
-  full: 'The free plan keeps {{max}} saved lists. Delete one, or get Premium.',
+  notUpdated: '“{{name}}” is not updated yet',
+  full: 'The free plan keeps {{max}} saved lists. Premium has no limit.',
+  makeRoom: 'Or delete a list to make room',
+  deleteNamed: 'Delete “{{name}}”',
+  own: 'That link is to your own list.',
   linkErrors: {
     notALink:
       'There is no list link in this text. Copy the whole link, including what follows the #.',
@@ -46,9 +50,12 @@ export const saved = {
     removed: 'Removed: {{names}}',
     taken: 'Now taken: {{names}}',
     freed: 'Available again: {{names}}',
+    counted: 'How many are still wanted changed: {{names}}',
+    repriced: 'New price: {{names}}',
     edited: 'Changed: {{names}}',
     progressed: 'Amount paid changed: {{names}}',
     details: 'The list’s details changed.',
+    showAll: 'Show all changes',
   },
   pixChange: {
     title: 'This link changes the Pix key of “{{name}}”',

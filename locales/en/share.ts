@@ -18,6 +18,15 @@ export const share = {
   },
   pixWarning:
     'Anyone with the link sees your Pix key, and a link that was sent cannot be taken back.',
+  unnamed: {
+    warning_one: 'One gift has no name yet. In a link or a text, guests will only see “{{name}}”.',
+    warning_other:
+      '{{count}} gifts have no name yet. In a link or a text, guests will only see codes such as “{{name}}”.',
+    name_one: 'Name it',
+    name_other: 'Name them',
+    image: 'Share as an image, with photos',
+    anyway: 'Share anyway',
+  },
   link: {
     about: 'It opens in any browser, with nothing to install. Photos stay on your phone.',
     message: '🎁 {{name}}: here is the gift list',
@@ -45,6 +54,7 @@ export const share = {
     send: 'Send image',
     sendPage: 'Send page {{page}}',
     print: guest.print,
+    preparing: 'Preparing the photos…',
     page: 'Page {{page}} of {{pages}}',
     previous: 'Previous page',
     next: 'Next page',
@@ -61,6 +71,7 @@ export const share = {
     gifts_other: '{{count}} lower-priority gifts',
     link: 'To keep the link under 6 KB, it leaves out: {{parts}}.',
     qr: 'So that it scans, this QR code leaves out: {{parts}}.',
+    kept: 'The latest link left out: {{parts}}. What you already had was kept, as of {{date}}.',
     received: 'This copy leaves out: {{parts}}. Ask the owner for the full list.',
   },
 } as const;

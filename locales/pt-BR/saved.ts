@@ -27,7 +27,11 @@ export const saved: Translated<typeof english> = {
   deleteBody: 'Para recuperar, importe o link de novo.',
   unchanged: 'Nada foi importado',
   notSaved: '“{{name}}” ainda não foi salva',
-  full: 'O plano gratuito guarda {{max}} listas salvas. Exclua uma ou assine o Premium.',
+  notUpdated: '“{{name}}” ainda não foi atualizada',
+  full: 'O plano gratuito guarda {{max}} listas salvas. No Premium, não há limite.',
+  makeRoom: 'Ou exclua uma lista para abrir espaço',
+  deleteNamed: 'Excluir “{{name}}”',
+  own: 'Esse link é da sua própria lista.',
   linkErrors: {
     notALink:
       'Não há link de lista neste texto. Copie o link inteiro, com tudo o que vem depois do #.',
@@ -48,9 +52,12 @@ export const saved: Translated<typeof english> = {
     removed: 'Saiu: {{names}}',
     taken: 'Já escolhido: {{names}}',
     freed: 'Disponível de novo: {{names}}',
+    counted: 'Mudou quantos faltam: {{names}}',
+    repriced: 'Novo preço: {{names}}',
     edited: 'Mudou: {{names}}',
     progressed: 'Valor pago mudou: {{names}}',
     details: 'Os dados da lista mudaram.',
+    showAll: 'Ver todas as mudanças',
   },
   pixChange: {
     title: 'Este link muda a chave Pix de “{{name}}”',

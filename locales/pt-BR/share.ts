@@ -19,6 +19,16 @@ export const share: Translated<typeof english> = {
     continue: 'Continuar',
   },
   pixWarning: 'Quem tiver o link vê a sua chave Pix, e não dá para cancelar um link enviado.',
+  unnamed: {
+    warning_one:
+      'Um presente ainda está sem nome. No link ou no texto, os convidados só vão ver “{{name}}”.',
+    warning_other:
+      '{{count}} presentes ainda estão sem nome. No link ou no texto, os convidados só vão ver códigos como “{{name}}”.',
+    name_one: 'Dar nome',
+    name_other: 'Dar nomes',
+    image: 'Enviar como imagem, com fotos',
+    anyway: 'Compartilhar assim mesmo',
+  },
   link: {
     about: 'Abre em qualquer navegador, sem instalar nada. As fotos ficam no seu celular.',
     message: '🎁 {{name}}: veja a lista de presentes',
@@ -46,6 +56,7 @@ export const share: Translated<typeof english> = {
     send: 'Enviar imagem',
     sendPage: 'Enviar página {{page}}',
     print: guest.print,
+    preparing: 'Preparando as fotos…',
     page: 'Página {{page}} de {{pages}}',
     previous: 'Página anterior',
     next: 'Próxima página',
@@ -62,6 +73,7 @@ export const share: Translated<typeof english> = {
     gifts_other: '{{count}} presentes de menor prioridade',
     link: 'Para o link não passar de 6 KB, ficam de fora: {{parts}}.',
     qr: 'Para o QR code funcionar, ficam de fora: {{parts}}.',
+    kept: 'O último link veio sem: {{parts}}. O que você já tinha continua aqui, como estava em {{date}}.',
     received: 'Esta cópia veio sem: {{parts}}. Peça a lista completa a quem a fez.',
   },
 };

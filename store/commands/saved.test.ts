@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { toSharedList } from '@/domain/share';
+import { sampleList } from '@/bench/sampleList';
+import { inWishOrder } from '@/domain/order';
+import { decodeShareLink, encodeQrLink, toSharedList } from '@/domain/share';
 import { aGift, aList, aSavedList, PIX, times } from '@/testing/records';
 import { storeWith } from '@/testing/store';
 import { importList } from './saved';
@@ -55,29 +57,66 @@ test.each([
   expect((await importOver(stored, incoming, { trustPixKey: true })).kept).toEqual(incoming);
 });
 
-test('an update says what changed', async () => {
+test('an update says all that changed', async () => {
   const [bola, dado, pipa, ioio] = saved.gifts;
   const changed = [
-    { ...bola, taken: true },
-    { ...dado, price: 990 },
+    { ...bola, taken: true, price: 500 },
+    { ...dado, store: 'Feira' },
     { ...pipa, group: { ...pipa.group, paid: 50 } },
-    ioio,
+    { ...ioio, quantity: 3, given: 1 },
     { ...ioio, number: 9, name: 'Gude' },
   ];
   expect(
     (await importOver(saved, { ...newer, eventDate: '2027-05-09', gifts: changed })).changes,
   ).toEqual({
-    added: ['Gude'],
-    removed: ['Peão'],
-    taken: ['Bola'],
-    freed: [],
-    edited: ['Dado'],
-    progressed: ['Pipa'],
+    gifts: {
+      added: ['Gude'],
+      removed: ['Peão'],
+      taken: ['Bola'],
+      repriced: ['Bola'],
+      counted: ['Ioiô'],
+      edited: ['Dado', 'Ioiô'],
+      progressed: ['Pipa'],
+    },
     details: true,
   });
 });
 
-test('what a lighter link leaves out is not reported as a change', async () => {
-  const { changes } = await importOver(saved, { ...lighter, version: 6 });
-  expect(changes).toMatchObject({ removed: [], edited: [], details: false });
+test('to learn what the copy had left out is not reported as an edit', async () => {
+  const { changes } = await importOver(lighter, newer);
+  expect(changes).toEqual({ gifts: { added: ['Ioiô', 'Peão'] }, details: false });
+});
+
+test('a newer QR code updates what it carries and keeps the rest, until the full link comes', async () => {
+  const first = sampleList(120, 3);
+  first.list.description = 'Uma história comprida. '.repeat(20);
+  const [repriced] = inWishOrder(first.gifts);
+  const second = {
+    ...first,
+    list: { ...first.list, version: first.list.version + 1, updatedAt: '2027-02-10T12:00:00.000Z' },
+    gifts: first.gifts.map((gift) => (gift === repriced ? { ...gift, price: 777 } : gift)),
+  };
+  const qr = decodeShareLink(encodeQrLink(second, 'https://listas.example/').url).value;
+  expect(qr.gifts.length).toBeLessThan(100);
+  const record = aSavedList(toSharedList(first));
+  const store = await storeWith({ savedLists: [record] });
+  const stored = () => store.getState().records.savedLists[record.id];
+
+  expect(store.dispatch(importList(qr)).news.changes).toEqual({
+    gifts: { repriced: [repriced.name] },
+    details: false,
+  });
+  expect(stored().payload).toEqual({ ...toSharedList(second), omitted: qr.omitted });
+  expect(stored().keptFrom).toBe('2027-01-03');
+
+  const whole = toSharedList({ ...second, gifts: second.gifts.slice(1) });
+  expect(store.dispatch(importList(whole)).news.kind).toBe('fuller');
+  expect(stored().payload).toEqual(whole);
+  expect(stored().keptFrom).toBeUndefined();
+});
+
+test('the owner’s own link takes no saved slot', async () => {
+  const store = await storeWith({ lists: [list], gifts });
+  expect(store.dispatch(importList(newer))).toEqual({ ok: false, reason: 'own', listId: list.id });
+  expect(store.getState().records.savedLists).toEqual({});
 });

@@ -1,37 +1,59 @@
-import type { SharedGift } from '../../../types/sharedList';
+import type { SharedGift, SharedList } from '../../../types/sharedList';
+import { inWishOrder } from '../../order';
+import { tidy } from '../../text';
+import { factsLine, type ListWords } from './listWords';
 
-/** A page's height in rows: any taller, and chat apps shrink its text past reading. */
-const ROWS_PER_PAGE = 10;
-const ROWS_OF_QR = 6;
-/** A row has room for two short lines; each further line of this many characters adds a third. */
-const LINE_LENGTH = 24;
+// Heights in points, on a card about 350 wide. They only choose the breaks: a page fits its content.
+/** Any taller, and chat apps shrink a page's text past reading. */
+const PAGE_HEIGHT = 600;
+const QR_HEIGHT = 360;
+const ROW_GAP = 12;
+export const PICTURE_PHOTO_SIDE = 48;
+const TEXT_WIDTH = 318;
+const NAME = { line: 20, character: 7.5 };
+const CAPTION = { line: 16, character: 6.2 };
 
 export type ImagePage = { gifts: SharedGift[]; hasQr: boolean };
 
-const rowsOf = ({ name, store = '' }: SharedGift) =>
-  1 +
-  Math.max(0, Math.ceil(name.length / LINE_LENGTH) + Math.floor(store.length / LINE_LENGTH) - 2) /
-    3;
+const heightOf = (text: string, font: typeof NAME, width = TEXT_WIDTH) =>
+  Math.ceil((text.length * font.character) / width) * font.line;
 
-/** Spreads gifts over pages. The QR code joins the last page if there is room, or gets its own. */
-export function imagePages(gifts: readonly SharedGift[], withQr: boolean): ImagePage[] {
+function rowHeight(gift: SharedGift, words: ListWords, hasPhoto: boolean) {
+  const photo = hasPhoto ? PICTURE_PHOTO_SIDE : 0;
+  const width = TEXT_WIDTH - (hasPhoto ? photo + ROW_GAP : 0);
+  const text =
+    heightOf(`${gift.name} ${words.price(gift) ?? ''}`, NAME, width) +
+    heightOf(factsLine(gift, words), CAPTION, width) +
+    heightOf(tidy(gift.notes ?? ''), CAPTION, width);
+  return Math.max(photo, text) + ROW_GAP;
+}
+
+/**
+ * Spreads gifts over pages, after the description. The QR code joins the last page if there is
+ * room, or gets its own.
+ */
+export function imagePages(
+  list: Pick<SharedList, 'gifts' | 'description'>,
+  words: ListWords,
+  extras: { hasPhoto(gift: SharedGift): boolean; withQr: boolean },
+): ImagePage[] {
   let page: ImagePage = { gifts: [], hasQr: false };
   const pages = [page];
-  let used = 0;
-  function makeRoom(rows: number) {
-    if (used > 0 && used + rows > ROWS_PER_PAGE) {
+  let used = heightOf(list.description ?? '', CAPTION);
+  function makeRoom(height: number) {
+    if (used > 0 && used + height > PAGE_HEIGHT) {
       page = { gifts: [], hasQr: false };
       pages.push(page);
       used = 0;
     }
-    used += rows;
+    used += height;
   }
-  for (const gift of gifts) {
-    makeRoom(rowsOf(gift));
+  for (const gift of inWishOrder(list.gifts)) {
+    makeRoom(rowHeight(gift, words, extras.hasPhoto(gift)));
     page.gifts.push(gift);
   }
-  if (withQr) {
-    makeRoom(ROWS_OF_QR);
+  if (extras.withQr) {
+    makeRoom(QR_HEIGHT);
     page.hasQr = true;
   }
   return pages;

@@ -1,0 +1,21 @@
+import { remove } from '@/store/commands/commit';
+import type { SavedList } from '@/types/savedList';
+import { useCommand } from '../useCommand';
+import { useDialogs } from '../useDialogs';
+import { useTexts } from '../useTexts';
+
+/** Asks first, and resolves to whether the list was deleted. */
+export function useDeleteSavedList() {
+  const { run } = useCommand();
+  const { confirm } = useDialogs();
+  const { t } = useTexts();
+  return async ({ id, payload }: SavedList) => {
+    const isWanted = await confirm({
+      title: t('lists.deleteTitle', { name: payload.name }),
+      body: t('saved.deleteBody'),
+      confirm: t('common.delete'),
+      destructive: true,
+    });
+    return isWanted && run(remove('savedLists', id));
+  };
+}
