@@ -12,6 +12,7 @@ import { Tag } from '../ui/Tag';
 import { Tappable } from '../ui/Tappable';
 import { Txt } from '../ui/Txt';
 import { ListSummaryCard } from './ListSummaryCard';
+import { OccasionArt } from './OccasionArt';
 
 /** `isNext` marks the list whose event comes first: it gets the hero card. */
 export const ListCard = memo(function ListCard({
@@ -45,8 +46,13 @@ export const ListCard = memo(function ListCard({
   if (isNext && eventDate) {
     return (
       <Tappable onPress={open}>
-        <Hero inset title={list.name} subtitle={summary}>
-          <Txt kind="display" tone="onBrand">
+        <Hero
+          inset
+          title={list.name}
+          subtitle={summary}
+          art={<OccasionArt occasion={list.occasion} size={72} />}
+        >
+          <Txt kind="headline" tone="onBrand">
             {countdown(eventDate)}
           </Txt>
           <Row wrap>{tags}</Row>

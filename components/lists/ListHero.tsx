@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useCountdown } from '@/hooks/useCountdown';
 import { useTexts } from '@/hooks/useTexts';
 import type { WishList } from '@/types/wishList';
-import { Row } from '../ui/Flex';
+import { Column, Row } from '../ui/Flex';
+import { FoldedText } from '../ui/FoldedText';
 import { Hero } from '../ui/Hero';
 import { Txt } from '../ui/Txt';
+import { OccasionArt } from './OccasionArt';
 
 type Props = {
-  list: Pick<WishList, 'name' | 'eventDate' | 'description'>;
+  list: Pick<WishList, 'name' | 'occasion' | 'eventDate' | 'description'>;
   giftCount: number;
   /** The main action. */
   children?: ReactNode;
@@ -17,21 +20,30 @@ type Props = {
 export function ListHero({ list, giftCount, children }: Props) {
   const { t, date } = useTexts();
   const countdown = useCountdown();
-  const facts = [
-    list.eventDate && date(list.eventDate),
-    t('lists.giftCount', { count: giftCount }),
-  ];
+  const isNarrow = useWindowDimensions().width < 360;
+  const { eventDate, description } = list;
   return (
-    <Hero title={list.name} subtitle={facts.filter(Boolean).join(' · ')}>
-      {list.description && <Txt tone="onBrand">{list.description}</Txt>}
-      <Row spread wrap>
-        {list.eventDate && (
-          <Txt kind="title" tone="onBrand">
-            {countdown(list.eventDate)}
-          </Txt>
-        )}
-        {children}
-      </Row>
+    <Hero
+      title={list.name}
+      subtitle={t('lists.giftCount', { count: giftCount })}
+      art={<OccasionArt occasion={list.occasion} size={isNarrow ? 60 : 76} />}
+    >
+      {description && <FoldedText text={description} tone="onBrand" />}
+      {(eventDate || children) && (
+        <Row spread wrap>
+          {eventDate && (
+            <Column>
+              <Txt kind={isNarrow ? 'strong' : 'subtitle'} tone="onBrand">
+                {countdown(eventDate)}
+              </Txt>
+              <Txt kind="caption" tone="onBrand">
+                {date(eventDate)}
+              </Txt>
+            </Column>
+          )}
+          {children}
+        </Row>
+      )}
     </Hero>
   );
 }

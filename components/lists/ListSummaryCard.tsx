@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import type { WishList } from '@/types/wishList';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
-import { IconTile } from '../ui/IconTile';
 import { Txt } from '../ui/Txt';
-import { OCCASION_ICONS } from './occasionIcons';
+import { OccasionArt } from './OccasionArt';
 
 type Props = {
   list: Pick<WishList, 'name' | 'occasion'>;
@@ -18,7 +17,7 @@ export function ListSummaryCard({ list, summary, onPress, children }: Props) {
   return (
     <Card onPress={onPress}>
       <Row gap="cardGap">
-        <IconTile name={OCCASION_ICONS[list.occasion]} large />
+        <OccasionArt occasion={list.occasion} size={56} tone="brand" />
         <Column fill>
           <Txt kind="subtitle">{list.name}</Txt>
           <Txt kind="note" tone="inkSoft">

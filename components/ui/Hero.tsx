@@ -2,28 +2,36 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '@/hooks/usePalette';
 import { radius, space } from '@/theme/metrics';
+import { Column, Row } from './Flex';
 import { Txt } from './Txt';
 
 type Props = {
   title: string;
   subtitle?: string;
+  /** A drawing. It has a column of its own, so no title can run over it. */
+  art?: ReactNode;
   children?: ReactNode;
   /** Inside the gutters, as a card. Otherwise it spans the screen below a brand `TopBar`. */
   inset?: boolean;
 };
 
-export function Hero({ title, subtitle, children, inset }: Props) {
+export function Hero({ title, subtitle, art, children, inset }: Props) {
   const styles = useStyles();
   return (
     <View style={[styles.hero, !inset && styles.wide]}>
-      <Txt kind="headline" tone="onBrand">
-        {title}
-      </Txt>
-      {subtitle && (
-        <Txt kind="note" tone="onBrand">
-          {subtitle}
-        </Txt>
-      )}
+      <Row gap="cardGap">
+        <Column fill gap="hair">
+          <Txt kind={title.length > 32 ? 'title' : 'headline'} tone="onBrand">
+            {title}
+          </Txt>
+          {subtitle && (
+            <Txt kind="note" tone="onBrand">
+              {subtitle}
+            </Txt>
+          )}
+        </Column>
+        {art}
+      </Row>
       {children}
     </View>
   );
@@ -31,11 +39,15 @@ export function Hero({ title, subtitle, children, inset }: Props) {
 
 const useStyles = themedStyles((colors) => ({
   hero: {
-    gap: space.tight,
+    gap: space.cardGap,
     padding: space.gutter,
-    borderBottomLeftRadius: radius.hero,
-    borderBottomRightRadius: radius.hero,
+    borderRadius: radius.hero,
     backgroundColor: colors.brand,
   },
-  wide: { marginHorizontal: -space.gutter, paddingTop: space.hair },
+  wide: {
+    marginHorizontal: -space.gutter,
+    paddingTop: 0,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
+  },
 }));
