@@ -2,7 +2,7 @@ import { aContribution, aGift, aList, times } from '../testing/records';
 import { button, doubleTap, expectAccessible, field, openApp, shown } from './support/app';
 import { expect, test } from './support/test';
 
-const giftNames = (page) => page.getByRole('button').filter({ hasText: 'priority' });
+const giftNames = (page) => page.getByTestId('gift');
 
 async function createList(page, name) {
   await button(page, 'New list').click();
@@ -146,7 +146,7 @@ test('a long list keeps its place behind the gift form, and draws only what is n
   await openApp(page, { lists: [list], gifts: times(500, () => aGift(list)), isPremium: true });
   await button(page, /Aniversário/).click();
   await giftNames(page).first().hover();
-  await page.mouse.wheel(0, 2200);
+  await page.mouse.wheel(0, 1200);
   await button(page, /Presente 21\D/).click();
   await button(page, 'Edit').click();
   await field(page, 'Store').fill('Feira');

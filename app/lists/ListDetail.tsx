@@ -6,6 +6,7 @@ import { ListPix } from '@/components/payments/ListPix';
 import { PaymentsSummary } from '@/components/payments/PaymentsSummary';
 import { GiftSheet } from '@/components/gifts/GiftSheet';
 import { ListActionsSheet } from '@/components/lists/ListActionsSheet';
+import { UnnamedNotice } from '@/components/scanner/UnnamedNotice';
 import { ShareSheet } from '@/components/share/ShareSheet';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyCard } from '@/components/ui/EmptyCard';
@@ -29,7 +30,7 @@ import { hasChangedSinceShared, pixOf } from '@/types/wishList';
 export function ListDetail({ route }: ScreenProps<{ listId: string }>) {
   const { listId } = route.params;
   const stack = useStack();
-  const { run, ensureRoom } = useCommand();
+  const { run, withRoom } = useCommand();
   const { t } = useTexts();
   const list = useAppSelector((state) => state.records.lists[listId]);
   const gifts = useAppSelector((state) => sortedGiftsOf(state, listId));
@@ -43,8 +44,13 @@ export function ListDetail({ route }: ScreenProps<{ listId: string }>) {
 
   const account = pixOf(list);
   const closeSheet = () => setSheet(undefined);
-  const add = () => ensureRoom('gifts', listId) && stack.navigate('GiftEditor', { listId });
-  const scan = () => ensureRoom('gifts', listId) && stack.navigate('Scanner', { listId });
+  const add = () => withRoom('gifts', () => stack.navigate('GiftEditor', { listId }), listId);
+  const scan = () => withRoom('gifts', () => stack.navigate('Scanner', { listId }), listId);
+  const paste = {
+    icon: 'clipboard-outline',
+    label: t('paste.title'),
+    onPress: () => stack.navigate('PasteList', { listId }),
+  } as const;
 
   const header = (
     <>
@@ -66,12 +72,16 @@ export function ListDetail({ route }: ScreenProps<{ listId: string }>) {
       {hasChangedSinceShared(list) && <Notice kind="warning" text={t('lists.changedNotice')} />}
       {isPremium && account && <ListPix account={account} isPremium />}
       <PaymentsSummary listId={listId} />
+      <UnnamedNotice listId={listId} />
       <CategoryFilter {...filter} />
     </>
   );
 
   return (
-    <Page fab={limit ? undefined : { label: t('gifts.add'), onPress: add }}>
+    <Page
+      fab={limit ? undefined : { label: t('gifts.add'), onPress: add }}
+      secondFab={limit || gifts.length === 0 ? undefined : paste}
+    >
       <TopBar onBrand title={t(`lists.occasions.${list.occasion}`)}>
         {!limit && (
           <RoundButton
@@ -99,6 +109,7 @@ export function ListDetail({ route }: ScreenProps<{ listId: string }>) {
             title={t('gifts.empty.title')}
             body={t('gifts.empty.body')}
             action={limit ? undefined : { label: t('gifts.empty.action'), onPress: add }}
+            secondAction={limit ? undefined : paste}
           />
         }
       />

@@ -1,5 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { TabBar, type TabName } from '@/components/shell/TabBar';
+import { Entrance } from '@/components/ui/Entrance';
 import { useReopenedGiftDraft } from '@/hooks/gifts/useGiftDraft';
 import { useIncomingLinks } from '@/hooks/saved/useIncomingLinks';
 import { layering } from '../shell/layering';
@@ -11,13 +14,19 @@ import { SavedTab } from './SavedTab';
 
 const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
 
+// Stacked screens slide in by themselves.
+function layOutTab({ children }: { children: ReactElement }) {
+  const tab = <Entrance style={styles.tab}>{children}</Entrance>;
+  return layering.screenLayout?.({ children: tab }) ?? tab;
+}
+
 export function HomeTabs() {
   useReopenedGiftDraft();
   useIncomingLinks();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={layering.screenLayout}
+      screenLayout={layOutTab}
       detachInactiveScreens={layering.detachInactiveTabs}
       tabBar={(props) => <TabBar {...props} />}
     >
@@ -29,3 +38,5 @@ export function HomeTabs() {
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({ tab: { flex: 1 } });

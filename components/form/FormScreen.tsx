@@ -1,8 +1,8 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useRef, type ReactNode, type RefObject } from 'react';
-import { useFormState, type Control, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useRef, type ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useDialogs } from '@/hooks/useDialogs';
-import { useLeave, useStack } from '@/hooks/useStack';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useLeave } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { Page } from '../ui/Page';
 import { PillButton } from '../ui/PillButton';
@@ -16,57 +16,46 @@ type Props<Typed extends FieldValues, Parsed> = {
   onSave(values: Parsed): boolean | Promise<boolean>;
   /** Where to go afterwards; back, by default. */
   onSaved?(): void;
+  /** After "Save and add another": Save on the untouched blank form just leaves. */
+  isBlankDone?: boolean;
   /** A last button. Its press returns whether the record went; the screen then leaves unasked. */
   deletion?: { label: string; onPress(): boolean | Promise<boolean> };
   children: ReactNode;
 };
 
-function LeaveGuard<Typed extends FieldValues, Parsed>(props: {
-  control: Control<Typed, unknown, Parsed>;
-  isSaved: RefObject<boolean>;
-}) {
-  const stack = useStack();
-  const { confirm } = useDialogs();
-  const { t } = useTexts();
-  const { isDirty } = useFormState({ control: props.control });
-  usePreventRemove(isDirty, async ({ data }) => {
-    const mayLeave =
-      props.isSaved.current ||
-      (await confirm({
-        title: t('fields.discard.title'),
-        body: t('fields.discard.body'),
-        confirm: t('fields.discard.confirm'),
-        cancel: t('fields.discard.cancel'),
-        destructive: true,
-      }));
-    if (mayLeave) stack.dispatch(data.action);
-  });
-  return null;
-}
-
 /** A screen that edits one record. It saves once, and asks before dropping changes. */
 export function FormScreen<Typed extends FieldValues, Parsed>(props: Props<Typed, Parsed>) {
   const leave = useLeave();
-  const { title, form, onSave, onSaved = leave, deletion, children } = props;
+  const { title, form, onSave, onSaved = leave, isBlankDone, deletion, children } = props;
   const { t } = useTexts();
+  const { absorbSecondTap } = useDialogs();
+  const { isDirty } = useFormState({ control: form.control });
   const isSaved = useRef(false);
+  useLeaveGuard(isDirty, isSaved);
 
-  const save = () =>
-    form.handleSubmit(async (values) => {
+  /** The next screen has its own buttons where Save and Delete were. */
+  function finish(goOn: () => void) {
+    absorbSecondTap();
+    goOn();
+  }
+
+  function save() {
+    if (isBlankDone && !isDirty) return finish(leave);
+    return form.handleSubmit(async (values) => {
       if (isSaved.current) return;
       isSaved.current = await onSave(values);
-      if (isSaved.current) onSaved();
+      if (isSaved.current) finish(onSaved);
     })();
+  }
 
   async function deleteRecord() {
     if (isSaved.current || !deletion) return;
     isSaved.current = await deletion.onPress();
-    if (isSaved.current) leave();
+    if (isSaved.current) finish(leave);
   }
 
   return (
     <Page>
-      <LeaveGuard control={form.control} isSaved={isSaved} />
       <TopBar title={title}>
         <PillButton look="plain" label={t('common.save')} onPress={save} />
       </TopBar>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { themedStyles } from '@/hooks/usePalette';
 import { radius, size, space } from '@/theme/metrics';
 import { textStyles } from '@/theme/type';
@@ -45,8 +46,13 @@ export const useBoxStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.tile,
   },
-  focused: { borderColor: colors.brand, boxShadow: `0 0 0 1px ${colors.brand}` },
-  invalid: { borderColor: colors.error },
+  // In ink: the brand's red would pass for an error.
+  focused: {
+    borderColor: colors.ink,
+    backgroundColor: colors.card,
+    boxShadow: `0 0 0 1px ${colors.ink}`,
+  },
+  invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
   input: {
     flex: 1,
     minWidth: 0,
@@ -57,6 +63,12 @@ export const useBoxStyles = themedStyles((colors) => ({
     // The box shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
+  },
+  wrapping: {
+    maxHeight: 160,
+    paddingTop: space.fieldGap,
+    paddingBottom: space.fieldGap,
+    ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
   },
   multiline: { minHeight: 100, paddingVertical: space.cardGap, verticalAlign: 'top' },
 }));

@@ -11,9 +11,12 @@ export type TextBoxProps = FieldTexts &
     prefix?: string;
     /** A button at the end of the box. */
     trailing?: ReactNode;
+    /** One line high, but it grows with its text and keeps a paste's line breaks. */
+    wraps?: boolean;
   };
 
 const IS_WEB = Platform.OS === 'web';
+const WRAPPING = { multiline: true, ...(IS_WEB && { rows: 1 }) };
 
 /** A labelled text input. Inside a form, use `TextField`. */
 export function TextBox({
@@ -22,6 +25,7 @@ export function TextBox({
   error,
   prefix,
   trailing,
+  wraps,
   ref,
   autoFocus,
   ...input
@@ -48,10 +52,11 @@ export function TextBox({
           aria-label={label}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.inkHint}
-          cursorColor={colors.brand}
+          cursorColor={colors.ink}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, input.multiline && styles.multiline]}
+          style={[styles.input, input.multiline && styles.multiline, wraps && styles.wrapping]}
+          {...(wraps && WRAPPING)}
           {...input}
         />
         {trailing}

@@ -16,14 +16,14 @@ export const GiftCard = memo(function GiftCard({ gift, onOpen }: Props) {
   const standing = useStanding(gift);
   const isReadOnly = useReadOnly('gifts', gift.id) !== undefined;
   return (
-    <Card tight onPress={() => onOpen(gift.id)}>
+    <Card tight testID="gift" onPress={() => onOpen(gift.id)}>
       <Row gap="cardGap">
-        <GiftPhoto name={gift.photoPath} />
+        {gift.photoPath && <GiftPhoto name={gift.photoPath} />}
         <Column fill>
           <Txt kind="strong" numberOfLines={3}>
             {gift.name}
           </Txt>
-          <GiftFacts gift={{ ...gift, ...standing }} group={group} isReadOnly={isReadOnly} />
+          <GiftFacts gift={{ ...gift, ...standing }} group={group} isReadOnly={isReadOnly} isOwn />
         </Column>
       </Row>
     </Card>

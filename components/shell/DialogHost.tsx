@@ -1,32 +1,45 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { FadeInUp, FadeOut } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Toaster } from 'sonner-native';
-import { DialogsContext, type Dialogs, type Question } from '@/hooks/useDialogs';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DialogsContext, type Dialogs, type Question, type ToastSpot } from '@/hooks/useDialogs';
 import { ConfirmSheet } from './ConfirmSheet';
-import { showToast } from './Toast';
+import { ToastLayer } from './ToastLayer';
+import { useToast } from './useToast';
 
-/** Below the header, so that a toast never covers Back or Save. */
-const TOAST_OFFSET = 64;
-
-const TOAST_MOTION = { enter: FadeInUp.duration(200), exit: FadeOut.duration(150) };
+const DOUBLE_TAP_MS = 350;
 
 export function DialogHost({ children }: { children: ReactNode }) {
-  const { top } = useSafeAreaInsets();
   const [question, setQuestion] = useState<Question>();
   const settle = useRef<(isConfirmed: boolean) => void>(undefined);
+  const [offers, setOffers] = useState<{ spot: ToastSpot }[]>([]);
+  const [isAbsorbing, setIsAbsorbing] = useState(false);
+  const absorbSecondTap = useCallback(() => setIsAbsorbing(true), []);
+  const { notify, height } = useToast(absorbSecondTap);
+
+  // Timed from when the new screen is drawn, however long that took.
+  useEffect(() => {
+    if (!isAbsorbing) return;
+    const timer = setTimeout(() => setIsAbsorbing(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [isAbsorbing]);
+
   const dialogs = useMemo<Dialogs>(
     () => ({
-      notify: showToast,
+      notify,
+      absorbSecondTap,
       confirm: (asked) =>
         new Promise((resolve) => {
           settle.current?.(false);
           settle.current = resolve;
           setQuestion(asked);
         }),
+      offerToastSpot(spot) {
+        const offer = { spot };
+        setOffers((all) => [...all, offer]);
+        return () => setOffers((all) => all.filter((other) => other !== offer));
+      },
     }),
-    [],
+    [notify, absorbSecondTap],
   );
 
   function answer(isConfirmed: boolean) {
@@ -34,20 +47,15 @@ export function DialogHost({ children }: { children: ReactNode }) {
     setQuestion(undefined);
   }
 
+  const offer = offers.find(({ spot }) => spot === 'top') ?? offers.at(-1);
   return (
     <DialogsContext value={dialogs}>
       <BottomSheetModalProvider>
         {children}
         {question && <ConfirmSheet question={question} onAnswer={answer} />}
       </BottomSheetModalProvider>
-      {/* Not in iOS's window overlay, which would show above the lock. */}
-      <Toaster
-        position="top-center"
-        offset={top + TOAST_OFFSET}
-        visibleToasts={2}
-        animation={TOAST_MOTION}
-        fullWindowOverlay={false}
-      />
+      <ToastLayer spot={offer?.spot ?? 'top'} toastHeight={height} />
+      {isAbsorbing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </DialogsContext>
   );
 }

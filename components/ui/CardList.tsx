@@ -5,6 +5,7 @@ import { space } from '@/theme/metrics';
 import { Column } from './Flex';
 import { useContentPadding } from './insets';
 import { ListCell } from './ListCell';
+import { FieldScrollView } from './Scroll';
 
 type Props<T> = {
   items: readonly T[];
@@ -14,6 +15,7 @@ type Props<T> = {
   /** For lists of unlike rows, so that each is recycled as its own kind. */
   kindOf?(item: T): string;
   header?: ReactNode;
+  footer?: ReactElement;
   empty?: ReactElement;
 };
 
@@ -21,12 +23,13 @@ type Props<T> = {
 const FOLLOW_CONTENT = { disabled: true };
 
 /** A list of cards that draws only those in view. */
-export function CardList<T>({ items, keyOf, render, kindOf, header, empty }: Props<T>) {
+export function CardList<T>({ items, keyOf, render, kindOf, header, footer, empty }: Props<T>) {
   return (
     <FlashList
       data={items}
       keyExtractor={keyOf}
       getItemType={kindOf}
+      renderScrollComponent={FieldScrollView}
       CellRendererComponent={ListCell}
       renderItem={({ item }) => <View style={styles.spaced}>{render(item)}</View>}
       ListHeaderComponent={
@@ -36,6 +39,7 @@ export function CardList<T>({ items, keyOf, render, kindOf, header, empty }: Pro
           </Column>
         ) : undefined
       }
+      ListFooterComponent={footer}
       ListEmptyComponent={empty}
       maintainVisibleContentPosition={FOLLOW_CONTENT}
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import { View } from 'react-native';
 import { themedStyles } from '@/hooks/usePalette';
 import { radius, space } from '@/theme/metrics';
 import type { IconName } from './Icon';
@@ -11,14 +11,13 @@ type Props = {
   title: string;
   body?: string;
   action?: { label: string; onPress(): unknown };
+  secondAction?: { label: string; icon?: IconName; onPress(): unknown };
 };
 
-const entrance = FadeInDown.duration(250);
-
-export function EmptyCard({ icon, title, body, action }: Props) {
+export function EmptyCard({ icon, title, body, action, secondAction }: Props) {
   const styles = useStyles();
   return (
-    <Animated.View entering={entrance} style={styles.card}>
+    <View style={styles.card}>
       <IconTile name={icon} large />
       <Txt kind="subtitle" center>
         {title}
@@ -29,7 +28,8 @@ export function EmptyCard({ icon, title, body, action }: Props) {
         </Txt>
       )}
       {action && <PillButton label={action.label} onPress={action.onPress} />}
-    </Animated.View>
+      {secondAction && <PillButton look="soft" {...secondAction} />}
+    </View>
   );
 }
 

@@ -1,17 +1,23 @@
 import type { ReactNode } from 'react';
+import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Column } from './Flex';
-import { useContentPadding } from './insets';
+import { KEYBOARD_CLEARANCE, useContentPadding } from './insets';
 
-/** Scrolling content that keeps the focused field, and its error, above the keyboard. */
+/** A scroll view that keeps the focused field, and its error, above the keyboard. */
+export const FieldScrollView = (props: ScrollViewProps) => (
+  <KeyboardAwareScrollView
+    bottomOffset={KEYBOARD_CLEARANCE}
+    keyboardShouldPersistTaps="handled"
+    {...props}
+  />
+);
+
+/** A screen's scrolling content. */
 export function Scroll({ children }: { children: ReactNode }) {
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={64}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={useContentPadding()}
-    >
+    <FieldScrollView contentContainerStyle={useContentPadding()}>
       <Column gap="fieldGap">{children}</Column>
-    </KeyboardAwareScrollView>
+    </FieldScrollView>
   );
 }

@@ -1,19 +1,21 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useDialogs } from '@/hooks/useDialogs';
 import { themedStyles } from '@/hooks/usePalette';
 import { useTexts } from '@/hooks/useTexts';
-import { radius, space } from '@/theme/metrics';
+import { radius, size, space } from '@/theme/metrics';
 import { Column, Row } from './Flex';
 import { RoundButton } from './RoundButton';
+import { SheetScroll } from './SheetScroll';
 import { Txt } from './Txt';
 
 type Props = { title: string; onClose(): void; children: ReactNode };
@@ -42,6 +44,7 @@ export function Sheet({ title, onClose, children }: Props) {
   const { t } = useTexts();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const { offerToastSpot } = useDialogs();
   const modal = useRef<BottomSheetModal>(null);
   const isRendered = useRef(false);
   const close = useEffectEvent(onClose);
@@ -58,20 +61,15 @@ export function Sheet({ title, onClose, children }: Props) {
   // The sheet floats above the navigator, so it must not outstay its screen.
   useEffect(() => navigation.addListener('blur', () => close()), [navigation]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => back.remove();
-  }, []);
+  useBackButton(onClose);
+  useEffect(() => offerToastSpot('top'), [offerToastSpot]);
 
   return (
     <BottomSheetModal
       ref={modal}
       stackBehavior="push"
-      topInset={insets.top + space.section}
+      // Leaves room for a toast.
+      topInset={insets.top + size.toast + space.tight}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       accessible={false}
@@ -82,7 +80,7 @@ export function Sheet({ title, onClose, children }: Props) {
       handleComponent={Handle}
       onDismiss={() => isRendered.current && onClose()}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <SheetScroll>
         <Column
           role="dialog"
           aria-modal
@@ -98,7 +96,7 @@ export function Sheet({ title, onClose, children }: Props) {
           </Row>
           {children}
         </Column>
-      </BottomSheetScrollView>
+      </SheetScroll>
     </BottomSheetModal>
   );
 }

@@ -5,6 +5,9 @@ import { space } from '@/theme/metrics';
 
 const FAB_CLEARANCE = 88;
 
+/** What stays in sight below a focused field: room for its hint or error. */
+export const KEYBOARD_CLEARANCE = 64;
+
 /** The home bar's height, except on a tab, where the tab bar already clears it. */
 export function useBottomInset() {
   const { bottom } = useSafeAreaInsets();

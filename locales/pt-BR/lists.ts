@@ -37,7 +37,7 @@ export const lists: Translated<typeof english> = {
   description: 'Descrição',
   descriptionPlaceholder: 'Um recado para os convidados',
   share: 'Compartilhar',
-  scan: 'Ler códigos de barras',
+  scan: 'Escanear produtos',
   archive: 'Arquivar',
   unarchive: 'Desarquivar',
   archived: 'Lista arquivada',
