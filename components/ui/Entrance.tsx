@@ -14,6 +14,8 @@ const TIMING = {
   reduceMotion: ReduceMotion.System,
 };
 const RISE = 12;
+/** Never blank, so that a launch shows its content on the first frame. */
+const FIRST_OPACITY = 0.2;
 
 /**
  * Fades its content into place when it first shows. Reanimated's own `entering` would keep it
@@ -23,7 +25,7 @@ export function Entrance({ style, ...view }: ViewProps) {
   const progress = useSharedValue(0);
   useEffect(() => progress.set(withTiming(1, TIMING)), [progress]);
   const motion = useAnimatedStyle(() => ({
-    opacity: progress.get(),
+    opacity: FIRST_OPACITY + (1 - FIRST_OPACITY) * progress.get(),
     transform: [{ translateY: RISE * (1 - progress.get()) }],
   }));
   return <Animated.View {...view} style={[style, motion]} />;
