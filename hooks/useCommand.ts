@@ -6,7 +6,7 @@ import { useDialogs, type NoticeOptions } from './useDialogs';
 import { useStack } from './useStack';
 import { useTexts } from './useTexts';
 
-type Options = Pick<NoticeOptions, 'secondAction'> & {
+type Options = Pick<NoticeOptions, 'secondAction' | 'deleted'> & {
   /** A message to show with an Undo button. */
   undoable?: string;
   onSettled?(): void;
@@ -51,6 +51,7 @@ export function useCommand() {
       notify(options.undoable, {
         action: { label: t('common.undo'), onPress: () => run(outcome.undo) },
         secondAction: options.secondAction,
+        deleted: options.deleted,
         onGone: options.onSettled,
       });
     }
