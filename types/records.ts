@@ -3,6 +3,7 @@ import { claimSchema } from './claim';
 import { contributionSchema } from './contribution';
 import { giftSchema } from './gift';
 import { personSchema, plannedGiftSchema } from './planner';
+import { recordedReplySchema } from './recordedReply';
 import { exclusionSchema, participantSchema, santaSchema } from './santa';
 import { savedListSchema } from './savedList';
 import { specialDateSchema } from './specialDate';
@@ -14,6 +15,7 @@ export const recordSchemas = {
   gifts: giftSchema,
   claims: claimSchema,
   contributions: contributionSchema,
+  replies: recordedReplySchema,
   savedLists: savedListSchema,
   santas: santaSchema,
   participants: participantSchema,

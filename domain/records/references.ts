@@ -15,6 +15,7 @@ const REFERENCES: { [C in Collection]?: Reference<FieldOf<C>>[] } = {
     { field: 'giftId', target: 'gifts', owned: true },
     { field: 'listId', target: 'lists', owned: true },
   ],
+  replies: [{ field: 'listId', target: 'lists', owned: true }],
   participants: [{ field: 'santaId', target: 'santas', owned: true }],
   exclusions: [
     { field: 'santaId', target: 'santas', owned: true },

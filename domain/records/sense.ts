@@ -50,6 +50,11 @@ const RULES: { [C in Collection]?: Rule<C> } = {
   contributions: ({ giftId, listId, inPlaceOfGift }, { gifts }) =>
     when(!giftId === !listId, 'orphan') ??
     when(giftId && !inPlaceOfGift && !gifts[giftId]?.groupGoal, 'moneyWithoutGoal'),
+  replies: ({ id, listId, mark }, { replies }) =>
+    when(
+      where(replies, 'mark', mark).some((other) => other.id !== id && other.listId === listId),
+      'repeated',
+    ),
   savedLists: ({ id, payload }, { savedLists }) =>
     when(payload.gifts.length > LIMITS.gifts.premium, 'tooManyGifts') ??
     when(!haveDistinctNumbers(payload.gifts), 'giftNumbers') ??

@@ -1,3 +1,4 @@
+import { isStaleUndo } from '@/domain/givers/staleUndo';
 import { blockingLimit, exceededLimit, type Limit } from '@/domain/limits';
 import { applyChange, withCascade } from '@/domain/records/change';
 import { withVersions } from '@/domain/records/listVersions';
@@ -23,7 +24,7 @@ export type Outcome = { ok: true; undo: Command<Outcome> } | Refusal;
 
 export const MISSING: Refusal = { ok: false, reason: 'missing' };
 export const INVALID: Refusal = { ok: false, reason: 'invalid' };
-const CHANGED_SINCE: Refusal = { ok: false, reason: 'changedSince' };
+export const CHANGED_SINCE: Refusal = { ok: false, reason: 'changedSince' };
 
 /** A record that made no sense already, as release 1 could store, stays editable. */
 const spoils = (records: Records, next: Records, change: Change) =>
@@ -53,6 +54,8 @@ const write =
     const blocking = !undoingTo && blockingLimit(records, asked, device.isPremium);
     if (blocking) return { ok: false, reason: 'readOnly', limit: blocking };
     if (spoils(records, next, asked)) return undoingTo ? CHANGED_SINCE : INVALID;
+    if (undoingTo && isStaleUndo(asked, { then: undoingTo, now: records, next }))
+      return CHANGED_SINCE;
 
     dispatch(recordsWritten(next));
     return { ok: true, undo: undo(traceOf(records, change), records) };
