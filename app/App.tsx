@@ -7,6 +7,8 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { Provider } from 'react-redux';
+// Listens from launch: the screens are mounted only after the PIN.
+import '@/services/incomingLinks';
 import { RecoveryScreen } from './shell/RecoveryScreen';
 import { RunningApp } from './shell/RunningApp';
 import { TakenOverScreen } from './shell/TakenOverScreen';
