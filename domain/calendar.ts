@@ -20,9 +20,15 @@ const MONTHS = {
   en: 'January February March April May June July August September October November December',
 };
 
-/** `9 de maio de 2027` or `9 May 2027`. It never passes through a time zone. */
-export function formatDate(date: string, language: Language): string {
-  const [year, month = 1, day] = date.split('-').map(Number);
-  const parts = [day, MONTHS[language].split(' ')[month - 1], year];
-  return parts.join(language === 'en' ? ' ' : ' de ');
+const joined = (parts: unknown[], language: Language) =>
+  parts.join(language === 'en' ? ' ' : ' de ');
+
+/** `9 de maio` or `9 May`. It never passes through a time zone. */
+export function formatDayAndMonth(date: string, language: Language): string {
+  const [, month = 1, day] = date.split('-').map(Number);
+  return joined([day, MONTHS[language].split(' ')[month - 1]], language);
 }
+
+/** `9 de maio de 2027` or `9 May 2027`. */
+export const formatDate = (date: string, language: Language) =>
+  joined([formatDayAndMonth(date, language), parseInt(date)], language);

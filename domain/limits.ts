@@ -89,9 +89,9 @@ export function blockingLimit(records: Records, change: Change, isPremium: boole
     if (!row) continue;
     const old = rowsOf(records, collection)[id];
     if (old && changedBeyond(ALWAYS_WRITABLE, collection, old, row).length === 0) continue;
-    const limit = old
-      ? readOnlyLimit(records, false, collection, id)
-      : limitOverOwners(records, collection, row);
+    // The owners of the new row too, since an edit may move it.
+    const limit =
+      readOnlyLimit(records, false, collection, id) ?? limitOverOwners(records, collection, row);
     if (limit) return limit;
   }
 }

@@ -26,8 +26,10 @@ test('acceptance 11: five wrong PINs lock the input for 30 s', async ({ page }) 
   await setPin(page, '2468');
   const start = Date.now();
   await page.clock.setFixedTime(start);
+  await page.setViewportSize({ width: 320, height: 568 });
   await page.reload();
   await expect(shown(page, 'Enter your PIN')).toBeVisible();
+  await expect(button(page, 'I forgot my PIN')).toBeInViewport({ ratio: 1 });
   await expect(page.getByText('Festa surpresa')).toHaveCount(0);
   await expectAccessible(page);
 

@@ -1,6 +1,6 @@
 import { decodeShareLink } from '../domain/share';
 import { aPerson, aPlannedGift, aSpecialDate } from '../testing/plannerRecords';
-import { aGift, aList, aSavedList, times } from '../testing/records';
+import { aClaim, aGift, aList, aSavedList, times } from '../testing/records';
 import { button, doubleTap, expectAccessible, field, openApp, openTab, shown } from './support/app';
 import { linkTo } from './support/share';
 import { expect, test } from './support/test';
@@ -131,4 +131,37 @@ test('dates come soonest first, say when they remind, and outlive a linked perso
   await button(page, 'Delete').click();
   await button(page, /Special dates/).click();
   await expect(button(page, /Leap birthday.*Casa nova/)).not.toContainText('Ana');
+});
+
+test('a planned gift shows its shop and a newer link’s news, and moves to another person', async ({
+  page,
+}) => {
+  const list = aList();
+  const skates = aGift(list, { name: 'Patins', link: 'https://loja.example/patins' });
+  const payload = decodeShareLink(linkTo(list, [skates], [], { claims: [aClaim(skates)] })).value;
+  const people = ['Ana', 'Bia', 'Caio', 'Davi'].map((name) => aPerson({ name }));
+  await openApp(page, {
+    savedLists: [aSavedList(payload)],
+    people,
+    plannedGifts: [
+      aPlannedGift(people[0], { name: 'Patins', savedListGiftRef: `${list.shareId}:1` }),
+    ],
+    specialDates: [aSpecialDate({ title: 'Niver', personId: people[0].id })],
+  });
+  await openTab(page, 'Planner');
+  await button(page, /Ana/).click();
+  await expect(button(page, /Niver/)).toBeVisible();
+  await expect(button(page, /See at loja.example/)).toBeVisible();
+  await expect(shown(page, 'marks this as taken')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, /Patins/).click();
+  // Davi is past the free limit.
+  await expect(page.getByRole('radio')).toHaveText([/Ana/, /Bia/, /Caio/]);
+  await page.getByRole('radio', { name: 'Bia' }).click();
+  await button(page, 'Save').click();
+  await expect(shown(page, 'No gifts planned yet')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, /Bia/).click();
+  await expect(button(page, /Patins/)).toBeVisible();
 });

@@ -76,7 +76,13 @@ test('an organiser sets up a group from the keyboard, and draws', async ({ page 
   await chip(page, 'checkbox', 'Caio').click();
   await expectAccessible(page);
   await doubleTap(button(page, 'Save'));
-  await expect(shown(page, /^Must not give to /)).toHaveText([/Bia, Caio$/, /Ana$/, /Ana$/]);
+  const rules = shown(page, /must not give to/);
+  await expect(rules).toHaveText([/^Ana and Bia .* each other$/, /^Ana and Caio .* each other$/]);
+  await button(page, /Ana and Bia/).click();
+  await button(page, 'Remove exclusion').click();
+  await expect(rules).toHaveCount(1);
+  await button(page, 'Undo').click();
+  await expect(rules).toHaveCount(2);
 
   await button(page, 'Draw').click();
   await expect(button(page, 'Add participant')).toBeHidden();
@@ -118,7 +124,12 @@ test('acceptance 6: an impossible draw says so and stays a draft', async ({ page
   await expect(page.getByRole('alert')).toContainText('Restrictions make a draw impossible');
   await expect(shown(page, /^Draft$/)).toBeVisible();
 
-  await button(page, /Must not give to Bia, Caio/).click();
+  await button(page, /Ana must not give to Bia/).click();
+  await button(page, 'Swap the direction').click();
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(button(page, /Bia must not give to Ana/)).toBeVisible();
+  await button(page, /Bia must not give to Ana/).click();
   await button(page, 'Remove exclusion').click();
   await button(page, 'Draw').click();
   await expect(shown(page, /^Drawn$/)).toBeVisible();
@@ -133,6 +144,10 @@ test('acceptance 7: only the right PIN shows the match, for 10 s, and marks it v
   await expect(page.getByRole('alert')).toContainText('Wrong PIN. 4 tries left.');
   await expect(matchCard(page)).toBeHidden();
   await expectAccessible(page);
+  await button(page, 'Back').click();
+  await button(page, /^Ana/).click();
+  await expect(field(page, 'Your PIN')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(0);
 
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
   await field(page, 'Your PIN').fill(pinOf(0));
@@ -193,6 +208,31 @@ test('the free plan stops at one event of 8 people', async ({ page }) => {
   await openTab(page, 'Secret Santa');
   await button(page, 'New Secret Santa').click();
   await expect(paywall).toBeVisible();
+});
+
+test('adding in a row ends with Save on the blank form, and stops at the limit before any typing', async ({
+  page,
+}) => {
+  await openEvent(page, await aSecretSanta(times(6, (place) => `P${place}`)));
+  async function addAnother(name) {
+    await button(page, 'Add participant').click();
+    await field(page, 'Name').fill(name);
+    await field(page, '4-digit PIN').fill('1234');
+    await field(page, 'Repeat the PIN').fill('1234');
+    await button(page, 'Save and add another').click();
+    await expect(shown(page, `${name} is in.`)).toBeVisible();
+  }
+  await addAnother('Gabi');
+  await button(page, 'Save').click();
+  await addAnother('Hugo');
+  await expect(shown(page, 'The free plan has up to 8 participants')).toBeVisible();
+  await expect(field(page, 'Name')).toHaveCount(0);
+  await button(page, 'See Premium').click();
+  await button(page, 'Subscribe (test)').click();
+  await button(page, 'Continue').click();
+  await expect(field(page, 'Name')).toBeVisible();
+  await button(page, 'Done').click();
+  await expect(shown(page, '8 participants')).toBeVisible();
 });
 
 test('after a lapse, a group of 30 says why it is read-only and still reveals', async ({

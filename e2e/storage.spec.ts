@@ -21,10 +21,14 @@ test('damaged data is left alone, can be exported, and the last good copy opens'
     ['1/part/0', '{"format":1,"records":{"lists":[{"name":"Aniv'],
   ]);
   await putRows(page, 'gift-spare', [
-    ['copy', writeSnapshot(stateOf({ lists: [aList({ name: 'Natal' })] }))],
+    [
+      'copy',
+      writeSnapshot(stateOf({ lists: [aList({ name: 'Natal' })] }), new Date('2027-01-04T15:00Z')),
+    ],
   ]);
   await page.goto('./');
   await expect(shown(page, 'The saved data is damaged')).toBeVisible();
+  await expect(shown(page, 'That copy is from 4 January 2027.')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Try again').click();
   const raw = JSON.parse(String(await downloadFrom(page, 'Export the raw data')));

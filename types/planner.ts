@@ -17,6 +17,8 @@ export const plannedGiftSchema = z.object({
   bought: z.boolean(),
   /** `shareId:giftNumber`. Not a reference: the planned gift outlives the saved list. */
   savedListGiftRef: z.optional(field.label),
+  /** The store link that the friend's gift had when it was planned. */
+  link: z.optional(field.webLink),
   createdAt: field.instant,
 });
 export type PlannedGift = z.infer<typeof plannedGiftSchema>;

@@ -23,6 +23,8 @@ export type Preferences = z.infer<typeof preferencesSchema>;
 /** Facts about this install. They never travel in a backup. */
 export const deviceSchema = z.object({
   isPremium: z._default(z.boolean(), false),
+  /** Set when Premium ends, until the user has read that it did. */
+  hasUnreadLapse: z.optional(z.boolean()),
   reminderLog: z._default(reminderLogSchema, {}),
   /** The gift form as it stood when a picker opened, since Android may then kill the app. */
   giftDraft: z.optional(

@@ -38,7 +38,10 @@ export function DateEditor({ route }: ScreenProps<{ dateId?: string }>) {
   const deletion = date && {
     label: t('common.delete'),
     onPress: () =>
-      run(remove('specialDates', id), { undoable: t('dates.deleted', { title: date.title }) }),
+      run(remove('specialDates', id), {
+        undoable: t('dates.deleted', { title: date.title }),
+        deleted: 1,
+      }),
   };
 
   return (

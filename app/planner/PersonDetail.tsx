@@ -1,4 +1,5 @@
 import { BudgetSummary } from '@/components/planner/BudgetSummary';
+import { PersonDates } from '@/components/planner/PersonDates';
 import { PlannedGiftCard } from '@/components/planner/PlannedGiftCard';
 import { Card } from '@/components/ui/Card';
 import { CardList } from '@/components/ui/CardList';
@@ -70,6 +71,7 @@ export function PersonDetail({ route }: ScreenProps<{ personId: string }>) {
             <Card>
               <BudgetSummary person={person} />
             </Card>
+            <PersonDates personId={personId} />
           </>
         }
         empty={

@@ -1,8 +1,10 @@
 import * as z from 'zod/mini';
 import { MoneyField, TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
+import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
 import { useCommand } from '@/hooks/useCommand';
 import { useFieldRules } from '@/hooks/useFieldRules';
+import { useReadOnly } from '@/hooks/useReadOnly';
 import { useRecordId } from '@/hooks/useRecordId';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useStack, type ScreenProps } from '@/hooks/useStack';
@@ -37,6 +39,7 @@ export function PersonEditor({ route }: ScreenProps<Params>) {
       onSave={(fields) => run(savePerson(personId, fields))}
       onSaved={isNew && !forGift ? () => stack.replace('PersonDetail', { personId }) : undefined}
     >
+      <ReadOnlyNotice limit={useReadOnly('people', personId)} />
       <TextField
         control={form.control}
         name="name"

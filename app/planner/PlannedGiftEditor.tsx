@@ -12,6 +12,7 @@ import { useTexts } from '@/hooks/useTexts';
 import { remove } from '@/store/commands/commit';
 import { savePlannedGift } from '@/store/commands/planner';
 import { useAppSelector } from '@/store/hooks';
+import { editablePeople } from '@/store/selectors/planner';
 
 /** A stored gift, a new one for a person, or a copy of a friend's wish. */
 type Params = { giftId?: string; personId?: string; wish?: Wish };
@@ -27,12 +28,16 @@ export function PlannedGiftEditor({ route }: ScreenProps<Params>) {
   const limit = useReadOnly('plannedGifts', giftId);
   const form = usePlannedGiftForm(gift, personId, wish);
   const { control } = form;
-  const savedListGiftRef = wish?.ref ?? gift?.savedListGiftRef;
+  const origin = wish && { savedListGiftRef: wish.ref, link: wish.link };
+  const hasOthers = useAppSelector(editablePeople).length > 1;
 
   const deletion = gift && {
     label: t('common.delete'),
     onPress: () =>
-      run(remove('plannedGifts', id), { undoable: t('planner.gift.deleted', { name: gift.name }) }),
+      run(remove('plannedGifts', id), {
+        undoable: t('planner.gift.deleted', { name: gift.name }),
+        deleted: 1,
+      }),
   };
 
   return (
@@ -41,7 +46,7 @@ export function PlannedGiftEditor({ route }: ScreenProps<Params>) {
       form={form}
       deletion={giftId ? deletion : undefined}
       onSave={({ price = 0, ...fields }) =>
-        run(savePlannedGift(id, { ...fields, price, savedListGiftRef }))
+        run(savePlannedGift(id, { ...fields, price, ...origin }))
       }
       onSaved={() => {
         if (wish) notify(t('planner.gift.planned'));
@@ -71,6 +76,7 @@ export function PlannedGiftEditor({ route }: ScreenProps<Params>) {
           hint={t('planner.gift.boughtHint')}
         />
       )}
+      {giftId && !limit && hasOthers && <PersonChoice form={form} />}
     </FormScreen>
   );
 }

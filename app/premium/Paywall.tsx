@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { Benefits } from '@/components/premium/Benefits';
+import { LapseNotice } from '@/components/premium/LapseNotice';
 import { Offer } from '@/components/premium/Offer';
 import { StoreStatus } from '@/components/premium/StoreStatus';
 import { Row } from '@/components/ui/Flex';
@@ -72,6 +73,7 @@ export function Paywall({ route }: ScreenProps<{ limit?: Limit }>) {
       <TopBar title={t('premium.title')} />
       <Scroll>
         <Txt kind="headline">{isPremium ? t('premium.active') : pitch}</Txt>
+        <LapseNotice />
         <Benefits />
         {billing.sandbox && <Notice kind="warning" text={t('premium.test.notice')} />}
         {isPremium ? <Subscribed /> : <NotSubscribed />}

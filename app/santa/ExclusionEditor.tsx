@@ -7,37 +7,30 @@ import { Chips } from '@/components/ui/Chips';
 import { Row } from '@/components/ui/Flex';
 import { PillButton } from '@/components/ui/PillButton';
 import { Txt } from '@/components/ui/Txt';
-import { excludedBy, findExclusion } from '@/domain/santa/group';
 import { useCommand } from '@/hooks/useCommand';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { ScreenProps } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
-import { setExclusions, type ExclusionFields } from '@/store/commands/santa';
+import { addExclusions } from '@/store/commands/santa';
 import { useAppSelector } from '@/store/hooks';
-import { exclusionsOf, participantsOf } from '@/store/selectors/santa';
-import type { Exclusion } from '@/types/santa';
+import { participantsOf } from '@/store/selectors/santa';
 
-function fieldsOf(exclusions: readonly Exclusion[], giverId: string): ExclusionFields {
-  const receiverIds = excludedBy(exclusions, giverId);
-  const isMutual = (receiverId: string) => findExclusion(exclusions, receiverId, giverId);
-  return { giverId, receiverIds, bothWays: receiverIds.length > 0 && receiverIds.every(isMutual) };
-}
+const BLANK = { giverId: '', receiverIds: [], bothWays: false };
 
-/** Edits all of one giver's exclusions at once, so that a household takes a few taps. */
-export function ExclusionEditor({ route }: ScreenProps<{ santaId: string; giverId?: string }>) {
-  const { santaId, giverId: editedId } = route.params;
+/** Adds several of one giver's exclusions at once, so that a household takes a few taps. */
+export function ExclusionEditor({ route }: ScreenProps<{ santaId: string }>) {
+  const { santaId } = route.params;
   const { run } = useCommand();
   const { t } = useTexts();
   const group = useAppSelector((state) => participantsOf(state, santaId));
-  const exclusions = useAppSelector((state) => exclusionsOf(state, santaId));
   const error = t('santa.exclusion.choose');
   const form = useSchemaForm(
     z.object({
       giverId: z.string().check(z.minLength(1, error)),
-      receiverIds: z.array(z.string()).check(z.minLength(editedId ? 0 : 1, error)),
+      receiverIds: z.array(z.string()).check(z.minLength(1, error)),
       bothWays: z.boolean(),
     }),
-    fieldsOf(exclusions, editedId ?? ''),
+    BLANK,
   );
   const { control } = form;
   const giverField = useController({ control, name: 'giverId' });
@@ -45,21 +38,19 @@ export function ExclusionEditor({ route }: ScreenProps<{ santaId: string; giverI
   const giver = group.find(({ id }) => id === giverField.field.value);
   const choices = group.map(({ id, name }) => ({ value: id, label: name }));
 
-  const chooseGiver = (id: string) => form.reset(fieldsOf(exclusions, id));
+  const chooseGiver = (giverId: string) => form.reset({ ...BLANK, giverId });
   const toggle = (id: string) =>
     receivers.onChange(
       receivers.value.includes(id)
         ? receivers.value.filter((other) => other !== id)
         : [...receivers.value, id],
     );
-  const removeAll = () => run(setExclusions(santaId, { ...form.getValues(), receiverIds: [] }));
 
   return (
     <FormScreen
-      title={t(editedId ? 'santa.exclusion.edit' : 'santa.exclusion.add')}
+      title={t('santa.exclusion.add')}
       form={form}
-      deletion={editedId ? { label: t('santa.exclusion.remove'), onPress: removeAll } : undefined}
-      onSave={(fields) => run(setExclusions(santaId, fields))}
+      onSave={(fields) => run(addExclusions(santaId, fields))}
     >
       {!giver && (
         <Labelled label={t('santa.exclusion.giver')} error={giverField.fieldState.error?.message}>
@@ -77,14 +68,13 @@ export function ExclusionEditor({ route }: ScreenProps<{ santaId: string; giverI
             <Txt kind="headline" fill>
               {giver.name}
             </Txt>
-            {!editedId && (
-              <PillButton
-                small
-                look="soft"
-                label={t('santa.exclusion.change')}
-                onPress={() => chooseGiver('')}
-              />
-            )}
+
+            <PillButton
+              small
+              look="soft"
+              label={t('santa.exclusion.change')}
+              onPress={() => chooseGiver('')}
+            />
           </Row>
           <SwitchField
             control={control}

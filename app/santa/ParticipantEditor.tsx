@@ -2,16 +2,18 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
+import { GroupFull } from '@/components/santa/GroupFull';
 import { PIN_INPUT } from '@/components/santa/pinInput';
 import { Notice } from '@/components/ui/Notice';
 import { PillButton } from '@/components/ui/PillButton';
 import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
+import { hasRoom } from '@/domain/limits';
 import { isParticipantPin } from '@/domain/santa/group';
 import { useCommand } from '@/hooks/useCommand';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useParticipantForm } from '@/hooks/santa/useParticipantForm';
 import { useReadOnly } from '@/hooks/useReadOnly';
-import type { ScreenProps } from '@/hooks/useStack';
+import { useLeave, type ScreenProps } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { newId } from '@/services/ids';
 import { removeParticipant, saveParticipant } from '@/store/commands/santa';
@@ -22,7 +24,8 @@ type Params = { santaId: string; participantId?: string };
 export function ParticipantEditor({ route }: ScreenProps<Params>) {
   const { santaId, participantId } = route.params;
   const dispatch = useAppDispatch();
-  const { run, ensureRoom } = useCommand();
+  const leave = useLeave();
+  const { run } = useCommand();
   const { confirm } = useDialogs();
   const { t } = useTexts();
   const [id, setId] = useState(() => participantId ?? newId());
@@ -30,7 +33,16 @@ export function ParticipantEditor({ route }: ScreenProps<Params>) {
   const name = useAppSelector((state) => state.records.participants[participantId ?? '']?.name);
   const limit = useReadOnly('participants', participantId);
   const form = useParticipantForm(santaId, id, name);
-  const { control } = form;
+  const {
+    control,
+    formState: { isDirty },
+  } = form;
+  const isFull =
+    useAppSelector(
+      ({ records, device }) => !hasRoom(records, device.isPremium, 'participants', santaId),
+    ) &&
+    added !== '' &&
+    !isDirty;
 
   async function save(fields: { name: string; pin?: string }) {
     const outcome = await dispatch(saveParticipant(santaId, id, fields));
@@ -43,7 +55,7 @@ export function ParticipantEditor({ route }: ScreenProps<Params>) {
     setId(newId());
     form.reset();
     // A reset detaches the inputs from the form until the next render.
-    if (ensureRoom('participants', santaId)) setTimeout(() => form.setFocus('name'));
+    setTimeout(() => form.setFocus('name'));
   });
 
   async function askToRemove() {
@@ -56,6 +68,7 @@ export function ParticipantEditor({ route }: ScreenProps<Params>) {
     return isSure && run(removeParticipant(santaId, id));
   }
 
+  if (isFull) return <GroupFull added={added} />;
   return (
     <FormScreen
       title={t(participantId ? 'santa.person.edit' : 'santa.person.add')}
@@ -64,6 +77,7 @@ export function ParticipantEditor({ route }: ScreenProps<Params>) {
         participantId ? { label: t('santa.person.remove'), onPress: askToRemove } : undefined
       }
       onSave={save}
+      isBlankDone={added !== ''}
     >
       {added !== '' && <Notice kind="success" text={t('santa.person.added', { name: added })} />}
       <ReadOnlyNotice limit={limit} />
@@ -99,6 +113,9 @@ export function ParticipantEditor({ route }: ScreenProps<Params>) {
       )}
       {!participantId && (
         <PillButton label={t('santa.person.saveAndNext')} onPress={saveAndAddNext} />
+      )}
+      {added !== '' && !isDirty && (
+        <PillButton look="soft" label={t('santa.person.done')} onPress={leave} />
       )}
     </FormScreen>
   );

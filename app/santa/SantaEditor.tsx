@@ -1,8 +1,10 @@
 import * as z from 'zod/mini';
 import { DateField, TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
+import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
 import { useCommand } from '@/hooks/useCommand';
 import { useFieldRules } from '@/hooks/useFieldRules';
+import { useReadOnly } from '@/hooks/useReadOnly';
 import { useRecordId } from '@/hooks/useRecordId';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useStack, type ScreenProps } from '@/hooks/useStack';
@@ -35,6 +37,7 @@ export function SantaEditor({ route }: ScreenProps<{ santaId?: string }>) {
       onSave={(fields) => run(saveSanta(santaId, fields))}
       onSaved={isNew ? () => stack.replace('SantaDetail', { santaId }) : undefined}
     >
+      <ReadOnlyNotice limit={useReadOnly('santas', santaId)} />
       <TextField
         control={control}
         name="name"

@@ -25,7 +25,13 @@ export function SantaReveal({ route }: ScreenProps<{ participantId: string }>) {
         {phase.step === 'asking' && phase.problem === 'noMatch' && (
           <Notice kind="error" text={t('santa.reveal.noMatch')} />
         )}
-        {phase.step === 'asking' && <PinPrompt participant={participant} onPin={tryPin} />}
+        {phase.step === 'asking' && (
+          <PinPrompt
+            participant={participant}
+            wasWrong={phase.problem === 'wrongPin'}
+            onPin={tryPin}
+          />
+        )}
         {phase.step === 'showing' && (
           <MatchCard name={phase.name} budgetNote={santa?.budgetNote} onHide={hide} />
         )}

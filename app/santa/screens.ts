@@ -1,4 +1,5 @@
 import { ExclusionEditor } from './ExclusionEditor';
+import { PairEditor } from './PairEditor';
 import { ParticipantEditor } from './ParticipantEditor';
 import { SantaDetail } from './SantaDetail';
 import { SantaEditor } from './SantaEditor';
@@ -9,5 +10,6 @@ export const santaScreens = {
   SantaDetail,
   ParticipantEditor,
   ExclusionEditor,
+  PairEditor,
   SantaReveal,
 };

@@ -2,18 +2,20 @@ import { useEffect, useState } from 'react';
 import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
 import { Interruption } from '@/components/shell/Interruption';
 import { PillButton } from '@/components/ui/PillButton';
+import { Txt } from '@/components/ui/Txt';
 import { asRestored } from '@/domain/backup/asRestored';
+import { toCalendarDate } from '@/domain/calendar';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useTexts } from '@/hooks/useTexts';
 import { clearSharedFiles, shareTextFile } from '@/services/files';
 import { EMPTY_STATE, type SavedState } from '@/store/persistence/format';
-import type { LoadFault, StateStorage } from '@/store/persistence/stateStorage';
+import type { LastGoodCopy, LoadFault, StateStorage } from '@/store/persistence/stateStorage';
 import { Shell } from './Shell';
 
 type Props = { stateStorage: StateStorage; fault: LoadFault; onRestart(): Promise<void> };
 
 async function restartWith({ stateStorage, onRestart }: Props, state: Partial<SavedState>) {
-  const lastKnown = (await stateStorage.readLastGoodCopy()) ?? EMPTY_STATE;
+  const lastKnown = (await stateStorage.readLastGoodCopy())?.state ?? EMPTY_STATE;
   const isReplaced = await stateStorage.replace(
     asRestored({ ...EMPTY_STATE, ...state }, lastKnown, new Date()),
   );
@@ -26,8 +28,8 @@ async function restartWith({ stateStorage, onRestart }: Props, state: Partial<Sa
 function Choices(props: Props) {
   const { stateStorage, fault, onRestart } = props;
   const { confirm, notify } = useDialogs();
-  const { t } = useTexts();
-  const [lastGoodCopy, setLastGoodCopy] = useState<SavedState>();
+  const { t, date } = useTexts();
+  const [lastGoodCopy, setLastGoodCopy] = useState<LastGoodCopy>();
   useEffect(() => void stateStorage.readLastGoodCopy().then(setLastGoodCopy), [stateStorage]);
 
   const report = () => notify(t('shell.recovery.failed'), { isError: true });
@@ -60,8 +62,15 @@ function Choices(props: Props) {
             <PillButton
               look="soft"
               label={t('shell.recovery.useLastGoodCopy')}
-              onPress={() => replace('useLastGoodCopy', lastGoodCopy)}
+              onPress={() => replace('useLastGoodCopy', lastGoodCopy.state)}
             />
+          )}
+          {lastGoodCopy?.writtenAt && (
+            <Txt kind="caption" tone="inkSoft" center>
+              {t('shell.recovery.copyOf', {
+                date: date(toCalendarDate(new Date(lastGoodCopy.writtenAt))),
+              })}
+            </Txt>
           )}
           <RestoreBackupButton
             current={EMPTY_STATE}

@@ -1,5 +1,12 @@
 import { useEffect, useState } from 'react';
-import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useTexts } from '@/hooks/useTexts';
 import { appLock } from '@/services/appLock';
@@ -15,6 +22,9 @@ type Props = {
   onRetry?(): Promise<void>;
   onErase(): Promise<boolean>;
 };
+
+/** On a shorter screen the icon would push the way out below the edge. */
+const ROOMY_HEIGHT = 660;
 
 function WayOut({ onErase, onCancel }: Pick<Props, 'onErase'> & { onCancel(): void }) {
   const { t } = useTexts();
@@ -46,6 +56,7 @@ function WayOut({ onErase, onCancel }: Pick<Props, 'onErase'> & { onCancel(): vo
 
 export function LockScreen({ onRetry, onErase }: Props) {
   const { t } = useTexts();
+  const { height } = useWindowDimensions();
   const [hasForgotten, setHasForgotten] = useState(false);
 
   useEffect(() => {
@@ -78,7 +89,7 @@ export function LockScreen({ onRetry, onErase }: Props) {
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>
-        <IconTile name="lock-closed-outline" large />
+        {height >= ROOMY_HEIGHT && <IconTile name="lock-closed-outline" large />}
         <PinCheck prompt={t('lock.enter')} onSubmit={appLock.unlock} />
         {wayOut(t('lock.forgot.action'))}
       </ScrollView>

@@ -4,23 +4,24 @@ import type { PlannedGiftForm } from '@/hooks/planner/usePlannedGiftForm';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
-import { sortedPeople } from '@/store/selectors/planner';
+import { editablePeople, sortedPeople } from '@/store/selectors/planner';
 import { ChoiceField } from '../form/fields';
 import { PillButton } from '../ui/PillButton';
 
-/** Whom a friend's gift is for. Somebody added from here becomes the choice. */
+/** Whom a gift is for. Somebody added from here becomes the choice. */
 export function PersonChoice({ form, ownerName }: { form: PlannedGiftForm; ownerName?: string }) {
   const stack = useStack();
   const { withRoom } = useCommand();
   const { t } = useTexts();
-  const people = useAppSelector(sortedPeople);
-  const known = useRef(people);
+  const people = useAppSelector(editablePeople);
+  const everyone = useAppSelector(sortedPeople);
+  const known = useRef(everyone);
 
   useEffect(() => {
-    const added = people.find((person) => !known.current.includes(person));
-    known.current = people;
+    const added = everyone.find((person) => !known.current.includes(person));
+    known.current = everyone;
     if (added) form.setValue('personId', added.id, { shouldDirty: true, shouldValidate: true });
-  }, [form, people]);
+  }, [form, everyone]);
 
   function addPerson() {
     const name = form.formState.defaultValues?.personId ? '' : ownerName;

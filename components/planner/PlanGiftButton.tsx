@@ -16,7 +16,7 @@ export function PlanGiftButton({ shareId, ownerName, gift }: Props) {
   const planned = useAppSelector(
     (state) => where(state.records.plannedGifts, 'savedListGiftRef', ref)[0],
   );
-  const wish = { name: gift.name, price: gift.price, ref, ownerName };
+  const wish = { name: gift.name, price: gift.price, link: gift.link, ref, ownerName };
 
   return (
     <PillButton

@@ -1,12 +1,19 @@
 import { StyleSheet } from 'react-native';
+import { isSettled } from '@/domain/guest/gift';
+import { wishFor } from '@/domain/planner/budget';
+import { hostOf } from '@/domain/storeLink';
 import { useCommand } from '@/hooks/useCommand';
+import { useHandOff } from '@/hooks/useHandOff';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { patch } from '@/store/commands/commit';
+import { useAppSelector } from '@/store/hooks';
 import type { PlannedGift } from '@/types/planner';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
+import { Notice } from '../ui/Notice';
+import { PillButton } from '../ui/PillButton';
 import { Tappable } from '../ui/Tappable';
 import { Txt } from '../ui/Txt';
 
@@ -14,7 +21,10 @@ export function PlannedGiftCard({ gift }: { gift: PlannedGift }) {
   const stack = useStack();
   const { run } = useCommand();
   const { t, money } = useTexts();
+  const { openLink } = useHandOff();
   const { id, name, price, bought } = gift;
+  const wish = useAppSelector((state) => wishFor(gift, state.records.savedLists));
+  const link = wish?.link ?? gift.link;
 
   return (
     <Card tight>
@@ -45,6 +55,18 @@ export function PlannedGiftCard({ gift }: { gift: PlannedGift }) {
           <Icon name="chevron-forward" size={18} tone="inkHint" />
         </Tappable>
       </Row>
+      {!bought && wish && isSettled(wish) && (
+        <Notice kind="warning" text={t('planner.gift.takenSince')} />
+      )}
+      {link && (
+        <PillButton
+          small
+          look="plain"
+          icon="open-outline"
+          label={t('planner.gift.seeAt', { shop: hostOf(link) ?? '' })}
+          onPress={() => openLink(link)}
+        />
+      )}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useBillingCall, type BillingCall } from '@/hooks/premium/useBillingCall';
 import { useTexts } from '@/hooks/useTexts';
 import { billing } from '@/services/billing';
@@ -15,11 +15,14 @@ export function Offer({ order }: { order: BillingCall<BillingReply> }) {
   const { t } = useTexts();
   const { call, start, retry } = useBillingCall<Answer<Plan[]>>();
   const [chosen, choose] = useState<PlanId>();
-  useEffect(() => void start(billing.getPlans), [start]);
-
   const plans = call.phase === 'done' && call.reply.ok ? call.reply.value : [];
   const planId = chosen ?? plans[0]?.id;
-  if (!planId) return <StoreStatus call={call} retry={retry} />;
+  const hasOrderFailed = order.call.phase === 'done' && typeof order.call.reply !== 'string';
+  const askForPlans = useEffectEvent(() => plans.length === 0 && start(billing.getPlans));
+  // The order's failure speaks for the plans too, so they are asked for again when it is retried.
+  useEffect(() => void askForPlans(), [hasOrderFailed]);
+
+  if (!planId) return hasOrderFailed ? null : <StoreStatus call={call} retry={retry} />;
   return (
     <>
       <PlanPicker plans={plans} chosen={planId} onChoose={choose} />

@@ -1,7 +1,8 @@
+import { useState } from 'react';
 import { useBillingCall } from '@/hooks/premium/useBillingCall';
 import { useTexts } from '@/hooks/useTexts';
 import { restorePurchases, type BillingReply } from '@/store/commands/premium';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { MenuRow } from '../ui/Menu';
 import { StoreStatus } from './StoreStatus';
 
@@ -9,6 +10,12 @@ export function RestorePurchasesRow() {
   const dispatch = useAppDispatch();
   const { t } = useTexts();
   const restoring = useBillingCall<BillingReply>();
+  const isPremium = useAppSelector((state) => state.device.isPremium);
+  const { call } = restoring;
+  // A reply is dropped for good once a later purchase or lapse has overtaken it.
+  const [outdated, setOutdated] = useState<typeof call>();
+  const isOvertaken = call.phase === 'done' && call.reply === (isPremium ? 'none' : 'active');
+  if (isOvertaken && outdated !== call) setOutdated(call);
   return (
     <>
       <MenuRow
@@ -16,7 +23,7 @@ export function RestorePurchasesRow() {
         label={t('premium.restore')}
         onPress={() => restoring.start(() => dispatch(restorePurchases()))}
       />
-      <StoreStatus {...restoring} />
+      {call !== outdated && <StoreStatus {...restoring} />}
     </>
   );
 }

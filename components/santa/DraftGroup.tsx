@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { excludedBy } from '@/domain/santa/group';
+import { useRuleText } from '@/hooks/santa/useRuleText';
 import { useCommand } from '@/hooks/useCommand';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
-import { exclusionsOf, participantsOf } from '@/store/selectors/santa';
+import { pairRulesOf, participantsOf } from '@/store/selectors/santa';
 import { Chips } from '../ui/Chips';
 import { EmptyCard } from '../ui/EmptyCard';
 import { MenuGroup, MenuRow } from '../ui/Menu';
@@ -54,13 +54,8 @@ function Participants({ santaId, canAdd }: Props) {
 function Exclusions({ santaId, canAdd }: Props) {
   const stack = useStack();
   const { t } = useTexts();
-  const group = useAppSelector((state) => participantsOf(state, santaId));
-  const exclusions = useAppSelector((state) => exclusionsOf(state, santaId));
-  const rows = group.flatMap((giver) => {
-    const excluded = excludedBy(exclusions, giver.id);
-    const names = group.filter(({ id }) => excluded.includes(id)).map(({ name }) => name);
-    return names.length > 0 ? { giver, names: names.join(', ') } : [];
-  });
+  const textOf = useRuleText();
+  const rules = useAppSelector((state) => pairRulesOf(state, santaId));
 
   return (
     <>
@@ -72,19 +67,18 @@ function Exclusions({ santaId, canAdd }: Props) {
           onPress={() => stack.navigate('ExclusionEditor', { santaId })}
         />
       )}
-      {rows.length === 0 ? (
+      {rules.length === 0 ? (
         <Txt kind="note" tone="inkSoft" center>
           {t('santa.exclusion.none')}
         </Txt>
       ) : (
         <MenuGroup>
-          {rows.map(({ giver, names }) => (
+          {rules.map((rule) => (
             <MenuRow
-              key={giver.id}
-              icon="ban-outline"
-              label={giver.name}
-              detail={t('santa.exclusion.summary', { names })}
-              onPress={() => stack.navigate('ExclusionEditor', { santaId, giverId: giver.id })}
+              key={rule.giverId + rule.receiverId}
+              icon={rule.bothWays ? 'swap-horizontal' : 'arrow-forward'}
+              label={textOf(rule)}
+              onPress={() => stack.navigate('PairEditor', { santaId, rule })}
             />
           ))}
         </MenuGroup>
@@ -98,7 +92,7 @@ export function DraftGroup(props: Props) {
   const { t } = useTexts();
   const [chosen, choose] = useState<'people' | 'exclusions'>('people');
   const size = useAppSelector((state) => participantsOf(state, props.santaId).length);
-  const count = useAppSelector((state) => exclusionsOf(state, props.santaId).length);
+  const count = useAppSelector((state) => pairRulesOf(state, props.santaId).length);
   if (size < 2) return <Participants {...props} />;
 
   return (

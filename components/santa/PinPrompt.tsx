@@ -9,10 +9,10 @@ import { Notice } from '../ui/Notice';
 import { Txt } from '../ui/Txt';
 import { PIN_INPUT } from './pinInput';
 
-type Props = { participant: Participant; onPin(pin: string): void };
+type Props = { participant: Participant; wasWrong: boolean; onPin(pin: string): void };
 
 /** Hands over the PIN as soon as its last digit is typed. */
-export function PinPrompt({ participant, onPin }: Props) {
+export function PinPrompt({ participant, wasWrong, onPin }: Props) {
   const { t } = useTexts();
   const [typed, setTyped] = useState('');
   const seconds = usePinBlock(participant);
@@ -35,7 +35,7 @@ export function PinPrompt({ participant, onPin }: Props) {
         label={t('santa.reveal.pin')}
         value={typed}
         onChangeText={type}
-        error={participant.failedTries > 0 ? wrongPin : undefined}
+        error={wasWrong && participant.failedTries > 0 ? wrongPin : undefined}
       />
       <Txt kind="caption" tone="inkHint">
         {t('santa.reveal.forgot')}

@@ -1,14 +1,15 @@
 import { addDays } from 'date-fns/addDays';
 import { subDays } from 'date-fns/subDays';
 import type { ReminderLog, SpecialDate } from '../../types/specialDate';
-import { atLocalNoon, toCalendarDate } from '../calendar';
+import { atLocalNoon, daysBetween, toCalendarDate } from '../calendar';
 import { upcomingDays } from './specialDates';
 
 const REMINDER_HOUR = 9;
 /** iOS keeps only 64 pending notifications. The rest wait for a later launch. */
 const MAX_SCHEDULED = 60;
 
-type Reminder = { id: string; fireAt: Date; title: string };
+/** `day` is the date itself, which is `daysLeft` after the reminder. */
+export type Reminder = { id: string; fireAt: Date; title: string; day: string; daysLeft: number };
 
 const morningOf = (day: Date) =>
   new Date(day.getFullYear(), day.getMonth(), day.getDate(), REMINDER_HOUR);
@@ -33,20 +34,29 @@ function timeFor(day: string, noticeDays: number, now: Date): Date | undefined {
   return toCalendarDate(late) <= day ? late : undefined;
 }
 
-/** The reminder that a date gives next, if any. */
-export function nextReminder(date: SpecialDate, log: ReminderLog, now: Date): Reminder | undefined {
-  for (const day of upcomingDays(date, toCalendarDate(now))) {
+function remindersOf(date: SpecialDate, log: ReminderLog, now: Date): Reminder[] {
+  return upcomingDays(date, toCalendarDate(now)).flatMap((day) => {
     const id = reminderId(date, day);
     const fireAt = hasFired(id, log, now) ? undefined : timeFor(day, date.noticeDays, now);
-    if (fireAt) return { id, fireAt, title: date.title };
-  }
-  return undefined;
+    if (!fireAt) return [];
+    return {
+      id,
+      fireAt,
+      title: date.title,
+      day,
+      daysLeft: daysBetween(toCalendarDate(fireAt), day),
+    };
+  });
 }
+
+/** The reminder that a date gives next, if any. */
+export const nextReminder = (date: SpecialDate, log: ReminderLog, now: Date) =>
+  remindersOf(date, log, now).at(0);
 
 /** The reminders that should be with the system now, soonest first. */
 export const remindersToSchedule = (dates: readonly SpecialDate[], log: ReminderLog, now: Date) =>
   dates
-    .flatMap((date) => nextReminder(date, log, now) ?? [])
+    .flatMap((date) => remindersOf(date, log, now))
     .sort((a, b) => a.fireAt.getTime() - b.fireAt.getTime())
     .slice(0, MAX_SCHEDULED);
 

@@ -5,13 +5,16 @@ import { compareText } from '../order';
 
 const yearOf = (date: string) => Number(date.slice(0, 4));
 
-/** The days from `today` on that a date falls on, soonest first. A yearly date looks two years ahead. */
+/** So that a yearly date goes on reminding someone who does not open the app. */
+const YEARS_AHEAD = [0, 1, 2, 3, 4, 5];
+
+/** The days from `today` on that a date falls on, soonest first. */
 export function upcomingDays({ date, yearly }: SpecialDate, today: string): string[] {
   const yearsSince = yearOf(today) - yearOf(date);
   // Counting from the original date brings 29 February back in leap years.
   const inYear = (ahead: number) =>
     yearsSince + ahead > 0 ? toCalendarDate(addYears(atLocalNoon(date), yearsSince + ahead)) : date;
-  const days = yearly ? [...new Set([0, 1, 2].map(inYear))] : [date];
+  const days = yearly ? [...new Set(YEARS_AHEAD.map(inYear))] : [date];
   return days.filter((day) => day >= today);
 }
 

@@ -1,19 +1,19 @@
 import * as z from 'zod/mini';
 import { fold } from '@/domain/text';
 import { useAppSelector } from '@/store/hooks';
-import { sortedPeople } from '@/store/selectors/planner';
+import { editablePeople } from '@/store/selectors/planner';
 import type { PlannedGift } from '@/types/planner';
 import { useFieldRules } from '../useFieldRules';
 import { useSchemaForm } from '../useSchemaForm';
 import { useTexts } from '../useTexts';
 
 /** A gift on a friend's list, to be copied. */
-export type Wish = { name: string; price?: number; ref: string; ownerName?: string };
+export type Wish = { name: string; price?: number; link?: string; ref: string; ownerName?: string };
 
 export function usePlannedGiftForm(gift?: PlannedGift, personId?: string, wish?: Wish) {
   const rules = useFieldRules();
   const { t, amount } = useTexts();
-  const people = useAppSelector(sortedPeople);
+  const people = useAppSelector(editablePeople);
   const owner = people.find(({ name }) => fold(name) === fold(wish?.ownerName ?? ''));
   const source = gift ?? wish;
 

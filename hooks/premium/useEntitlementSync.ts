@@ -1,22 +1,15 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { billing } from '@/services/billing';
 import { refreshEntitlement } from '@/store/commands/premium';
 import { useAppStore } from '@/store/hooks';
-import { useDialogs } from '../useDialogs';
-import { useTexts } from '../useTexts';
 
 /** Keeps the cached Premium flag in step with the store: at launch, on return and on its news. */
 export function useEntitlementSync() {
   const store = useAppStore();
-  const { notify } = useDialogs();
-  const { t } = useTexts();
-
-  const refresh = useEffectEvent(async () => {
-    if (await store.dispatch(refreshEntitlement())) notify(t('premium.ended'));
-  });
 
   useEffect(() => {
+    const refresh = () => store.dispatch(refreshEntitlement());
     // The local store forgets its test purchase at each launch.
     if (store.getState().device.isPremium) billing.sandbox?.grant();
     void refresh();

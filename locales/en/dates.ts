@@ -25,6 +25,12 @@ export const dates = {
   reminds: 'Reminds on {{date}} at 09:00',
   wouldRemind: 'Would remind on {{date}} at 09:00',
   noReminder: 'No reminder: its time has passed',
+  reminder: {
+    untitled: 'Special date',
+    when_zero: 'Today, {{date}}',
+    when_one: 'Tomorrow, {{date}}',
+    when_other: 'In {{count}} days, {{date}}',
+  },
   banner: {
     undetermined: 'Reminders are off until you allow notifications.',
     denied: 'Reminders are off because notifications are not allowed. Your dates are still saved.',

@@ -37,6 +37,8 @@ export const planner = {
     bought: 'Bought',
     notBought: 'Not bought',
     boughtHint: 'Only bought gifts count as spent.',
+    takenSince: 'Their latest link marks this as taken. If that was not you, choose another.',
+    seeAt: 'See at {{shop}}',
     markBought: 'Bought: {{name}}',
     planned: 'Added to the planner.',
     deleted: 'Deleted: {{name}}',

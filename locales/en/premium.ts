@@ -43,9 +43,12 @@ export const premium = {
     none: 'This store account has no active subscription.',
     offline: 'Connection required',
     unavailable: 'The store is not available. Check that you are signed in to it.',
+    onHold:
+      'Your subscription is paused or has a payment problem. Fix it in Google Play, under Subscriptions.',
     refused: 'The store could not complete this.',
   },
   ended: 'Premium has ended. Nothing was deleted, but what is over the free limits is read-only.',
+  understood: 'Got it',
   test: {
     notice: 'Test purchase: nothing is charged in this version.',
     subscribe: 'Subscribe (test)',

@@ -24,6 +24,7 @@ export const shell = {
       'It was saved by a newer version of the app. Update the app to open it. Nothing was changed.',
     exportRaw: 'Export the raw data',
     useLastGoodCopy: 'Use the last good copy',
+    copyOf: 'That copy is from {{date}}.',
     useLastGoodCopyWarning:
       'Changes made after that copy will be lost. Export the raw data first if you may need them.',
     erase: 'Erase and start over',

@@ -28,6 +28,12 @@ export const dates: Translated<typeof english> = {
   reminds: 'Lembrete em {{date}}, às 9h',
   wouldRemind: 'O lembrete seria em {{date}}, às 9h',
   noReminder: 'Sem lembrete: o horário já passou',
+  reminder: {
+    untitled: 'Data especial',
+    when_zero: 'Hoje, {{date}}',
+    when_one: 'Amanhã, {{date}}',
+    when_other: 'Em {{count}} dias, {{date}}',
+  },
   banner: {
     undetermined: 'Os lembretes estão desligados até você permitir as notificações.',
     denied:

@@ -40,6 +40,8 @@ export const planner: Translated<typeof english> = {
     bought: 'Comprado',
     notBought: 'Não comprado',
     boughtHint: 'Só o que foi comprado conta como gasto.',
+    takenSince: 'No link mais recente, este já foi escolhido. Se não foi por você, escolha outro.',
+    seeAt: 'Ver em {{shop}}',
     markBought: 'Comprado: {{name}}',
     planned: 'Adicionado ao planejador.',
     deleted: 'Excluído: {{name}}',

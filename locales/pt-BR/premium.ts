@@ -46,10 +46,13 @@ export const premium: Translated<typeof english> = {
     none: 'Esta conta da loja não tem assinatura ativa.',
     offline: 'É preciso estar conectado à internet',
     unavailable: 'A loja não está disponível. Confira se você entrou na sua conta.',
+    onHold:
+      'Sua assinatura está pausada ou com um problema no pagamento. Resolva no Google Play, em Assinaturas.',
     refused: 'A loja não conseguiu concluir.',
   },
   ended:
     'O Premium acabou. Nada foi apagado, mas o que passa dos limites gratuitos fica só para leitura.',
+  understood: 'Entendi',
   test: {
     notice: 'Compra de teste: nada é cobrado nesta versão.',
     subscribe: 'Assinar (teste)',

@@ -28,6 +28,7 @@ export const shell: Translated<typeof english> = {
       'Eles foram salvos por uma versão mais nova do app. Atualize o app para abrir. Nada foi alterado.',
     exportRaw: 'Exportar os dados brutos',
     useLastGoodCopy: 'Usar a última cópia boa',
+    copyOf: 'Essa cópia é de {{date}}.',
     useLastGoodCopyWarning:
       'O que mudou depois dessa cópia será perdido. Exporte os dados brutos antes, se puder precisar deles.',
     erase: 'Apagar e recomeçar',

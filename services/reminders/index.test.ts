@@ -1,27 +1,51 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { aSpecialDate } from '@/testing/plannerRecords';
+import { storeWith } from '@/testing/store';
+import { syncReminders } from '@/store/commands/dates';
+import { reminderStatus } from './status';
 
+jest.mock('@/services/reminders', () => jest.requireActual('@/services/reminders'));
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/Notifications.types'),
   ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: async () => [],
+  getPermissionsAsync: jest.fn(),
 }));
 
-const { reminders } = jest.requireActual('.');
+const GRANTED = { status: 'granted', canAskAgain: true };
 
-test("a notification holds only the date's title, on the channel that Android was given", async () => {
+async function syncOnAndroid(permission, makeChannel = async () => null) {
+  jest.clearAllMocks();
   jest.replaceProperty(Platform, 'OS', 'android');
-  const fireAt = new Date(2027, 4, 2, 9);
-  await reminders.prepare('Datas especiais');
-  await reminders.schedule('id', fireAt, 'Ana');
+  Notifications.getPermissionsAsync.mockResolvedValue(permission);
+  Notifications.setNotificationChannelAsync.mockImplementation(makeChannel);
+  const store = await storeWith({ specialDates: [aSpecialDate({ title: 'Ana' })] });
+  await store.dispatch(syncReminders('Datas especiais', ({ title }) => ({ title, body: 'Hoje' })));
+  return Notifications.scheduleNotificationAsync.mock.calls[0]?.[0];
+}
 
+test('a notification holds only its two texts, on the channel that Android was given', async () => {
+  const request = await syncOnAndroid(GRANTED);
   const [[channelId, channel]] = Notifications.setNotificationChannelAsync.mock.calls;
   expect(channel.name).toBe('Datas especiais');
-  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
-    identifier: 'id',
-    content: { title: 'Ana', sound: true },
-    trigger: { type: 'date', date: fireAt, channelId },
-  });
+  expect(request.content).toEqual({ title: 'Ana', body: 'Hoje', sound: true });
+  expect(request.trigger).toEqual({ type: 'date', date: expect.any(Date), channelId });
+});
+
+test('in Expo Go, where making a channel throws, reminders go without one', async () => {
+  const request = await syncOnAndroid(GRANTED, () => Promise.reject(new Error('No channels')));
+  expect(request.trigger).toEqual({ type: 'date', date: expect.any(Date) });
+  expect(reminderStatus.get()).toBe('granted');
+});
+
+test.each([
+  [true, 'undetermined'],
+  [false, 'denied'],
+])('Android 13’s "denied" with canAskAgain %s is %s', async (canAskAgain, status) => {
+  expect(await syncOnAndroid({ status: 'denied', canAskAgain })).toBeUndefined();
+  expect(reminderStatus.get()).toBe(status);
 });

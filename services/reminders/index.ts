@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { Reminders } from './types';
+import type { ReminderPermission, Reminders } from './types';
 
 const CHANNEL_ID = 'special-dates';
 
@@ -14,15 +14,24 @@ Notifications.setNotificationHandler({
   }),
 });
 
+let channelId: string | undefined;
+
+/** Android 13 says "denied" before it has ever asked. Only the user's last word is a refusal. */
+const permissionOf = ({
+  status,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): ReminderPermission =>
+  status === 'denied' && canAskAgain ? 'undetermined' : status;
+
 export const reminders: Reminders = {
-  async schedule(id, fireAt, title) {
+  async schedule(id, fireAt, title, body) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, sound: true },
+      content: { title, body, sound: true },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: fireAt,
-        channelId: CHANNEL_ID,
+        channelId,
       },
     });
   },
@@ -31,13 +40,17 @@ export const reminders: Reminders = {
     const requests = await Notifications.getAllScheduledNotificationsAsync();
     return requests.map((request) => request.identifier);
   },
-  permission: async () => (await Notifications.getPermissionsAsync()).status,
-  askPermission: async () => (await Notifications.requestPermissionsAsync()).status,
+  permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
+  askPermission: async () => permissionOf(await Notifications.requestPermissionsAsync()),
   async prepare(name) {
     if (Platform.OS !== 'android') return;
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    // Expo Go refuses to make a channel, and delivers on its own.
+    channelId = await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
       name,
       importance: Notifications.AndroidImportance.DEFAULT,
-    });
+    }).then(
+      () => CHANNEL_ID,
+      () => undefined,
+    );
   },
 };

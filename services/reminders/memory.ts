@@ -5,9 +5,14 @@ export function createMemoryReminders(
   status: ReminderPermission = 'undetermined',
   answer: ReminderPermission = 'granted',
 ) {
-  const system = { status, answer, scheduled: new Map<string, { fireAt: Date; title: string }>() };
+  const system = {
+    status,
+    answer,
+    scheduled: new Map<string, { fireAt: Date; title: string; body: string }>(),
+  };
   const reminders: Reminders = {
-    schedule: async (id, fireAt, title) => void system.scheduled.set(id, { fireAt, title }),
+    schedule: async (id, fireAt, title, body) =>
+      void system.scheduled.set(id, { fireAt, title, body }),
     cancel: async (id) => void system.scheduled.delete(id),
     scheduledIds: async () => [...system.scheduled.keys()],
     permission: async () => system.status,

@@ -1,6 +1,8 @@
-import { firedReminders, remindersToSchedule } from '@/domain/dates/reminders';
+import { firedReminders, remindersToSchedule, type Reminder } from '@/domain/dates/reminders';
 import type { ReminderLog, SpecialDate } from '@/types/specialDate';
 import type { Reminders } from './types';
+
+export type Wording = (reminder: Reminder) => { title: string; body: string };
 
 /**
  * Leaves the system with exactly the reminders that `dates` call for, and returns the new log.
@@ -12,6 +14,7 @@ export async function reconcileReminders(
   dates: readonly SpecialDate[],
   previousLog: ReminderLog,
   now: Date,
+  word: Wording,
 ) {
   const permission = await reminders.permission();
   const wanted = permission === 'granted' ? remindersToSchedule(dates, previousLog, now) : [];
@@ -24,9 +27,11 @@ export async function reconcileReminders(
   }
 
   let hasFailed = false;
-  for (const { id, fireAt, title } of wanted) {
+  for (const reminder of wanted) {
+    const { id, fireAt } = reminder;
+    const { title, body } = word(reminder);
     try {
-      await reminders.schedule(id, fireAt, title);
+      await reminders.schedule(id, fireAt, title, body);
       log[id] = fireAt.toISOString();
     } catch {
       hasFailed = true;

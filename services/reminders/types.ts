@@ -3,7 +3,7 @@ export type ReminderPermission = 'granted' | 'undetermined' | 'denied' | 'unavai
 
 export interface Reminders {
   /** Replaces any reminder that has this id. */
-  schedule(id: string, fireAt: Date, title: string): Promise<void>;
+  schedule(id: string, fireAt: Date, title: string, body: string): Promise<void>;
   cancel(id: string): Promise<void>;
   scheduledIds(): Promise<string[]>;
   /** Tells without asking the user. */

@@ -1,6 +1,6 @@
 import { shallowEqual } from 'react-redux';
 import { reminders } from '@/services/reminders';
-import { reconcileReminders } from '@/services/reminders/reconcile';
+import { reconcileReminders, type Wording } from '@/services/reminders/reconcile';
 import { reminderStatus } from '@/services/reminders/status';
 import type { SpecialDate } from '@/types/specialDate';
 import type { Command } from '..';
@@ -17,14 +17,20 @@ let lastSync = Promise.resolve();
  * `name` is what the system's settings call them. With `ask`, permission is requested first.
  */
 export const syncReminders =
-  (name: string, { ask = false } = {}): Command<Promise<void>> =>
+  (name: string, word: Wording, { ask = false } = {}): Command<Promise<void>> =>
   (dispatch, getState) => {
     async function sync() {
       await reminders.prepare(name);
       if (ask) await reminders.askPermission();
       const { records, device } = getState();
       const dates = Object.values(records.specialDates);
-      const result = await reconcileReminders(reminders, dates, device.reminderLog, new Date());
+      const result = await reconcileReminders(
+        reminders,
+        dates,
+        device.reminderLog,
+        new Date(),
+        word,
+      );
       if (!shallowEqual(result.log, device.reminderLog)) {
         dispatch(deviceSlice.actions.remindersLogged(result.log));
       }

@@ -19,7 +19,8 @@ test.each([
 ])('cached %s and the answer %j give %s', async (cached, answer, expected, hasEnded) => {
   const store = await storeWith({ isPremium: cached });
   billing.getEntitlement.mockResolvedValue(answer);
-  expect(await store.dispatch(refreshEntitlement())).toBe(hasEnded);
+  await store.dispatch(refreshEntitlement());
+  expect(store.getState().device.hasUnreadLapse ?? false).toBe(hasEnded);
   expect(isPremium(store)).toBe(expected);
 });
 
@@ -31,7 +32,7 @@ test('an answer from before a purchase does not end it', async () => {
   const refreshing = store.dispatch(refreshEntitlement());
   await store.dispatch(buyPlan('annual'));
   answer({ ok: true, value: null });
-  expect(await refreshing).toBe(false);
+  await refreshing;
   expect(isPremium(store)).toBe(true);
 });
 
@@ -42,6 +43,7 @@ test.each([
   [OFFLINE, OFFLINE],
 ])('restoring %j', async (answer, reply) => {
   const store = await storeWith({});
+  billing.getEntitlement.mockResolvedValue(answer);
   billing.restore.mockResolvedValue(answer);
   expect(await store.dispatch(restorePurchases())).toEqual(reply);
   expect(isPremium(store)).toBe(reply === 'active');

@@ -13,14 +13,12 @@ const grant = (): Command => (dispatch) => {
   dispatch(setPremium(true));
 };
 
-/** Asks the store, and resolves to whether Premium just ended. A failed query changes nothing. */
-export const refreshEntitlement = (): Command<Promise<boolean>> => async (dispatch, getState) => {
+/** Asks the store. A failed query changes nothing. */
+export const refreshEntitlement = (): Command<Promise<void>> => async (dispatch) => {
   const grantsBefore = grants;
   const answer = await billing.getEntitlement();
   if (answer.ok && answer.value) dispatch(grant());
-  const hasEnded = answer.ok && grants === grantsBefore && getState().device.isPremium;
-  if (hasEnded) dispatch(setPremium(false));
-  return hasEnded;
+  else if (answer.ok && grants === grantsBefore) dispatch(setPremium(false));
 };
 
 /** The purchase counts whenever it completes, even if the paywall has stopped waiting. */
@@ -35,7 +33,10 @@ export const buyPlan =
 export const restorePurchases = (): Command<Promise<BillingReply>> => async (dispatch) => {
   const answer = await billing.restore();
   if (!answer.ok) return answer.reason === 'cancelled' ? 'cancelled' : answer;
-  if (!answer.value) return 'none';
+  if (!answer.value) {
+    await dispatch(refreshEntitlement());
+    return 'none';
+  }
   dispatch(grant());
   return 'active';
 };

@@ -9,7 +9,9 @@ import {
   removeParticipant,
   revealMatch,
   saveParticipant,
-  setExclusions,
+  addExclusions,
+  removePairRule,
+  setPairRule,
 } from './santa';
 import { saveNow } from './wholeState';
 
@@ -64,7 +66,7 @@ test('the group and its PINs cannot change until the draw is discarded', async (
   const edit = async () => [
     await dispatch(saveParticipant(santaId, ids[0], { name: 'Ana', pin: '9999' })),
     await dispatch(saveParticipant(santaId, randomUUID(), { name: 'Eva', pin: '9999' })),
-    dispatch(setExclusions(santaId, { giverId: ids[0], receiverIds: [ids[1]], bothWays: false })),
+    dispatch(addExclusions(santaId, { giverId: ids[0], receiverIds: [ids[1]], bothWays: false })),
     dispatch(removeParticipant(santaId, ids[3])),
   ];
   const { records } = getState();
@@ -101,18 +103,24 @@ test('someone removed during a draw is left out of it', async () => {
   expect((await revealAll()).sort()).toEqual(['Ana', 'Bia', 'Caio', undefined]);
 });
 
-test('"both ways" adds and removes the reverse pairs, and never repeats one', async () => {
-  const { dispatch, getState, santaId, ids } = await setUp(NAMES, { excluded: [['Bia', 'Ana']] });
-  const set = (places, bothWays) => {
-    const receiverIds = places.map((place) => ids[place]);
-    dispatch(setExclusions(santaId, { giverId: ids[0], receiverIds, bothWays }));
+test('each pair is a rule of its own, one way or both', async () => {
+  const { dispatch, getState, santaId, ids } = await setUp(NAMES, { excluded: [['Ana', 'Bia']] });
+  const after = (command) => {
+    dispatch(command);
     return exclusionsOf(getState(), santaId)
       .map(({ giverId, receiverId }) => `${ids.indexOf(giverId)}>${ids.indexOf(receiverId)}`)
       .sort();
   };
-  expect(set([1, 2], true)).toEqual(['0>1', '0>2', '1>0', '2>0']);
-  expect(set([1], true)).toEqual(['0>1', '1>0']);
-  expect(set([], false)).toEqual(['1>0']);
+  const couple = { giverId: ids[0], receiverIds: [ids[2]], bothWays: true };
+  const rule = { giverId: ids[2], receiverId: ids[0] };
+  expect(after(addExclusions(santaId, couple))).toEqual(['0>1', '0>2', '2>0']);
+  expect(after(setPairRule(santaId, { ...rule, bothWays: false }))).toEqual(['0>1', '2>0']);
+  expect(after(addExclusions(santaId, couple))).toEqual(['0>1', '0>2', '2>0']);
+  expect(after(dispatch(removePairRule(santaId, rule)).undo)).toEqual(['0>1', '0>2', '2>0']);
+
+  const { undo } = dispatch(removePairRule(santaId, rule));
+  await dispatch(drawSanta(santaId));
+  expect(after(undo)).toEqual(['0>1']);
 });
 
 test('five wrong PINs block only that person, also after a restart', async () => {

@@ -2,16 +2,16 @@ import { getRandomValues } from 'expo-crypto';
 import { afterWrongPin, NO_WRONG_PINS, secondsBlocked } from '@/domain/pin';
 import { byId } from '@/domain/records/tables';
 import { drawMatches } from '@/domain/santa';
-import { excludedBy, findExclusion, isNameTaken, isParticipantPin } from '@/domain/santa/group';
+import { findExclusion, isNameTaken, isParticipantPin, type PairRule } from '@/domain/santa/group';
 import { openMatch, sealMatch, startKeys } from '@/domain/santa/seal';
 import { newId } from '@/services/ids';
 import { hashNewPin, isRightPin, sha256 } from '@/services/pinHash';
 import type { Change } from '@/types/records';
 import { fail, ok, type Failure, type Result } from '@/types/result';
-import type { Santa } from '@/types/santa';
+import type { Pair, Santa } from '@/types/santa';
 import type { Command, RootState } from '..';
 import { exclusionsOf, participantsOf } from '../selectors/santa';
-import { commit, INVALID, MISSING, patch, remove, type Outcome } from './commit';
+import { CHANGED_SINCE, commit, INVALID, MISSING, patch, remove, type Outcome } from './commit';
 
 const NOT_VIEWED = { viewed: false, ...NO_WRONG_PINS };
 
@@ -63,30 +63,57 @@ export const removeParticipant =
   (dispatch, getState) =>
     isDrawn(getState(), santaId) ? INVALID : dispatch(remove('participants', id));
 
-export type ExclusionFields = { giverId: string; receiverIds: string[]; bothWays: boolean };
+type Direction = [giverId: string, receiverId: string, isExcluded: boolean];
 
-/** Sets all whom a giver must not draw. With `bothWays`, each pair's reverse follows suit. */
-export const setExclusions =
-  (santaId: string, { giverId, receiverIds, bothWays }: ExclusionFields): Command<Outcome> =>
+const setDirections =
+  (santaId: string, directions: Direction[]): Command<Outcome> =>
   (dispatch, getState) => {
-    if (isDrawn(getState(), santaId) || receiverIds.includes(giverId)) return INVALID;
+    if (isDrawn(getState(), santaId)) return INVALID;
     const stored = exclusionsOf(getState(), santaId);
     const exclusions: Change['exclusions'] = {};
-
-    const set = (from: string, to: string, isWanted: boolean) => {
-      const existing = findExclusion(stored, from, to);
-      if (existing && !isWanted) exclusions[existing.id] = null;
-      if (existing || !isWanted) return;
-      const id = newId();
-      exclusions[id] = { id, santaId, giverId: from, receiverId: to };
-    };
-    for (const otherId of new Set([...excludedBy(stored, giverId), ...receiverIds])) {
-      const isWanted = receiverIds.includes(otherId);
-      set(giverId, otherId, isWanted);
-      if (bothWays) set(otherId, giverId, isWanted);
+    for (const [giverId, receiverId, isExcluded] of directions) {
+      const existing = findExclusion(stored, giverId, receiverId);
+      const id = existing?.id ?? newId();
+      if (isExcluded !== Boolean(existing))
+        exclusions[id] = isExcluded ? { id, santaId, giverId, receiverId } : null;
     }
-    return dispatch(commit({ exclusions }));
+    const outcome = dispatch(commit({ exclusions }));
+    if (!outcome.ok) return outcome;
+    // A rule brought back after a draw would not hold for it.
+    return {
+      ok: true,
+      undo: () => (isDrawn(getState(), santaId) ? CHANGED_SINCE : dispatch(outcome.undo)),
+    };
   };
+
+/** Adds a rule for each receiver. Other pairs stay as they are. */
+export const addExclusions = (
+  santaId: string,
+  { giverId, receiverIds, bothWays }: { giverId: string; receiverIds: string[]; bothWays: boolean },
+) =>
+  setDirections(
+    santaId,
+    receiverIds.flatMap((id): Direction[] =>
+      bothWays
+        ? [
+            [giverId, id, true],
+            [id, giverId, true],
+          ]
+        : [[giverId, id, true]],
+    ),
+  );
+
+export const setPairRule = (santaId: string, { giverId, receiverId, bothWays }: PairRule) =>
+  setDirections(santaId, [
+    [giverId, receiverId, true],
+    [receiverId, giverId, bothWays],
+  ]);
+
+export const removePairRule = (santaId: string, { giverId, receiverId }: Pair) =>
+  setDirections(santaId, [
+    [giverId, receiverId, false],
+    [receiverId, giverId, false],
+  ]);
 
 /** Draws, or draws again. A draw that fails leaves everything as it was. */
 export const drawSanta =

@@ -5,6 +5,7 @@ import { NO_RECORDS } from '@/domain/records/tables';
 import { DATA_VERSION, rawRowsSchema, upgrade, versionSchema } from '@/domain/records/upgrades';
 import type { RawRow } from '@/domain/records/upgrades/data';
 import { parseRecords } from '@/domain/records/validate';
+import { instant } from '@/types/fields';
 import { recordSchemas, type Records } from '@/types/records';
 import { fail, ok, type Result } from '@/types/result';
 import { deviceSchema, preferencesSchema, type Device, type Preferences } from '@/types/settings';
@@ -25,7 +26,7 @@ const stepSchema = z.object({
   device: z.optional(z.unknown()),
 });
 
-export function writeStep(before: SavedState, after: SavedState): string {
+export function writeStep(before: SavedState, after: SavedState, writtenAt?: Date): string {
   const tables = Object.entries(changeBetween(before.records, after.records)).map(
     ([name, writes]) => {
       const put = Object.values(writes).filter(Boolean);
@@ -34,13 +35,18 @@ export function writeStep(before: SavedState, after: SavedState): string {
   );
   return JSON.stringify({
     format: DATA_VERSION,
+    writtenAt,
     records: Object.fromEntries(tables),
     preferences: after.preferences === before.preferences ? undefined : after.preferences,
     device: after.device === before.device ? undefined : after.device,
   });
 }
 
-export const writeSnapshot = (state: SavedState) => writeStep(EMPTY_STATE, state);
+export const writeSnapshot = (state: SavedState, writtenAt?: Date) =>
+  writeStep(EMPTY_STATE, state, writtenAt);
+
+export const writtenAtOf = (snapshot: string) =>
+  z.object({ writtenAt: instant }).safeParse(JSON.parse(snapshot)).data?.writtenAt;
 
 export const isNewerFormat = (json: unknown) =>
   z.object({ format: z.int().check(z.gt(DATA_VERSION)) }).safeParse(json).success;

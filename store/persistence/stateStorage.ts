@@ -1,9 +1,11 @@
 import type { DeviceStorage } from '@/services/storage/types';
 import { fail, ok, type Result } from '@/types/result';
-import { replay, writeSnapshot, writeStep, type SavedState } from './format';
+import { replay, writeSnapshot, writeStep, writtenAtOf, type SavedState } from './format';
 import { Journal, ROW_LENGTH } from './journal';
 
 export type LoadFault = 'unreadable' | 'corrupt' | 'newer';
+/** Release 1 did not date its copies. */
+export type LastGoodCopy = { state: SavedState; writtenAt: string | undefined };
 export type Loaded = { state: SavedState; origin: 'rows' | 'lastGoodCopy' | 'firstRun' };
 
 const isSame = (a: SavedState, b: SavedState) =>
@@ -93,7 +95,7 @@ export class StateStorage {
 
   private async writeLastGoodCopy() {
     if (!this.saved || this.saved === this.inLastGoodCopy) return;
-    await this.storage.lastGoodCopy.write(writeSnapshot(this.saved));
+    await this.storage.lastGoodCopy.write(writeSnapshot(this.saved, new Date()));
     this.inLastGoodCopy = this.saved;
   }
 
@@ -102,10 +104,11 @@ export class StateStorage {
     return this.storage.lastGoodCopy.remove();
   }
 
-  async readLastGoodCopy(): Promise<SavedState | undefined> {
+  async readLastGoodCopy(): Promise<LastGoodCopy | undefined> {
     const text = await this.storage.lastGoodCopy.read().catch(() => undefined);
-    const state = text === undefined ? undefined : replay([text]);
-    return state?.ok ? state.value : undefined;
+    if (text === undefined) return undefined;
+    const state = replay([text]);
+    return state.ok ? { state: state.value, writtenAt: writtenAtOf(text) } : undefined;
   }
 
   /** Everything that can be read, as it lies, for someone to repair by hand. */

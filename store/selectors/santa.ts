@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { readOnlyLimit } from '@/domain/limits';
 import { byName, oldestFirst } from '@/domain/order';
 import { where } from '@/domain/records/tables';
+import { pairRules } from '@/domain/santa/group';
 import type { RootState } from '..';
 
 export const sortedSantas = createSelector([(state: RootState) => state.records.santas], (santas) =>
@@ -15,6 +16,8 @@ export const participantsOf = createSelector(
 
 export const exclusionsOf = (state: RootState, santaId: string) =>
   where(state.records.exclusions, 'santaId', santaId);
+
+export const pairRulesOf = createSelector([participantsOf, exclusionsOf], pairRules);
 
 /** After a lapse, the limit that makes the event or any of its participants read-only. */
 export function groupLimit(state: RootState, santaId: string) {

@@ -8,6 +8,10 @@ export const deviceSlice = createSlice({
   reducers: {
     premiumChanged(device, action: PayloadAction<boolean>) {
       device.isPremium = action.payload;
+      device.hasUnreadLapse = !action.payload;
+    },
+    lapseRead(device) {
+      device.hasUnreadLapse = false;
     },
     remindersLogged(device, action: PayloadAction<Device['reminderLog']>) {
       device.reminderLog = action.payload;

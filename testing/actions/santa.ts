@@ -6,7 +6,9 @@ export function santaActions({ any, roll, name, idOrNew, removeOne }) {
     const { id: giverId, santaId } = any('participants');
     const receiver = any('participants');
     const receiverIds = receiver.santaId === santaId ? [receiver.id] : [];
-    return santa.setExclusions(santaId, { giverId, receiverIds, bothWays: !roll(2) });
+    const rule = { giverId, receiverId: receiver.id, bothWays: !roll(2) };
+    if (roll(2)) return santa.addExclusions(santaId, { ...rule, receiverIds });
+    return (roll(2) ? santa.setPairRule : santa.removePairRule)(santaId, rule);
   }
   const withSanta = (command) => () => command(any('santas').id);
 
