@@ -1,1 +1,4 @@
-export const giverScreens = {};
+import { GiverEditor } from './GiverEditor';
+import { Givers } from './Givers';
+
+export const giverScreens = { Givers, GiverEditor };

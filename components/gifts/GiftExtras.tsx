@@ -1,4 +1,5 @@
 import { barcodeSearchUrl } from '@/domain/barcode/search';
+import { shopNameOf } from '@/domain/shops';
 import { hostOf } from '@/domain/storeLink';
 import { useHandOff } from '@/hooks/useHandOff';
 import { useTexts } from '@/hooks/useTexts';
@@ -9,7 +10,7 @@ import { Txt } from '../ui/Txt';
 
 /** Notes, store link and barcode: what a gift's sheet adds to its card. */
 export function GiftExtras({ gift }: { gift: Pick<SharedGift, 'notes' | 'link' | 'barcode'> }) {
-  const { t } = useTexts();
+  const { t, guest } = useTexts();
   const { openLink } = useHandOff();
   const { notes, link, barcode } = gift;
   return (
@@ -25,15 +26,15 @@ export function GiftExtras({ gift }: { gift: Pick<SharedGift, 'notes' | 'link' |
             <MenuRow
               icon="storefront-outline"
               label={t('gifts.openStore')}
-              detail={hostOf(link)}
+              detail={shopNameOf(link) ?? hostOf(link)}
               onPress={() => openLink(link)}
             />
           )}
           {barcode && (
             <MenuRow
               icon="barcode-outline"
-              label={barcode}
-              detail={t('gifts.searchBarcode')}
+              label={guest.gift.searchProduct}
+              detail={barcode}
               onPress={() => openLink(barcodeSearchUrl(barcode))}
             />
           )}

@@ -1,15 +1,16 @@
 import { useCommand } from '@/hooks/useCommand';
+import { useMoneyWarning } from '@/hooks/givers/useMoneyWarning';
 import { useStanding } from '@/hooks/givers/useStanding';
 import { useGroupTally } from '@/hooks/payments/useGroupTally';
 import { useReadOnly } from '@/hooks/useReadOnly';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { remove } from '@/store/commands/commit';
-import { setTaken } from '@/store/commands/givers';
 import { releasePhotos } from '@/store/commands/photos';
-import { useAppStore } from '@/store/hooks';
+import { useAppSelector, useAppStore } from '@/store/hooks';
+import { contributionsOf } from '@/store/selectors/payments';
 import type { Gift } from '@/types/gift';
-import { SwitchRow } from '../form/SwitchRow';
+import { GiftGivers } from '../givers/GiftGivers';
 import { GiftExtras } from './GiftExtras';
 import { GiftFacts } from './GiftFacts';
 import { GiftPhoto } from './GiftPhoto';
@@ -26,15 +27,19 @@ export function GiftSheet({ gift, onClose }: { gift: Gift; onClose(): void }) {
   const { t } = useTexts();
   const group = useGroupTally(gift);
   const standing = useStanding(gift);
+  const hasMoney = useAppSelector((state) => contributionsOf(state, gift.id).length > 0);
+  const mayDelete = useMoneyWarning();
   const limit = useReadOnly('gifts', gift.id);
   const { id: giftId, listId } = gift;
 
-  function deleteGift() {
+  async function deleteGift() {
+    if (!(await mayDelete(gift))) return;
     onClose();
     // The sheet takes taps while it slides away.
     if (!store.getState().records.gifts[giftId]) return;
     run(remove('gifts', giftId), {
       undoable: t('gifts.deleted', { name: gift.name }),
+      deleted: 1,
       onSettled: () => store.dispatch(releasePhotos([gift.photoPath])),
     });
   }
@@ -44,11 +49,11 @@ export function GiftSheet({ gift, onClose }: { gift: Gift; onClose(): void }) {
       <Row gap="cardGap">
         {gift.photoPath && <GiftPhoto name={gift.photoPath} size={128} />}
         <Column fill>
-          <GiftFacts gift={{ ...gift, ...standing }} group={group} />
+          <GiftFacts isOwn gift={{ ...gift, ...standing }} group={group} />
         </Column>
       </Row>
       <GiftExtras gift={gift} />
-      {group && (
+      {(group || hasMoney) && (
         <MenuRow
           icon="cash-outline"
           label={t('payments.contributions')}
@@ -56,14 +61,7 @@ export function GiftSheet({ gift, onClose }: { gift: Gift; onClose(): void }) {
         />
       )}
       <ReadOnlyNotice limit={limit} />
-      {!limit && (
-        <SwitchRow
-          label={t('gifts.markTaken')}
-          hint={t('gifts.takenHint')}
-          value={standing.taken}
-          onChange={(taken) => run(setTaken(giftId, taken))}
-        />
-      )}
+      <GiftGivers gift={gift} isReadOnly={limit !== undefined} />
       <Row wrap>
         <PillButton
           grow

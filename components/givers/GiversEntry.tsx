@@ -1,28 +1,32 @@
-import { useState } from 'react';
+import { entriesOfList } from '@/domain/givers/byPerson';
+import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
-import { PasteLinkSheet } from '../sheets/PasteLinkSheet';
+import { Row } from '../ui/Flex';
 import { PillButton } from '../ui/PillButton';
+import { PasteRepliesButton } from './PasteRepliesButton';
 
-/** A list's way to its replies. A list that nobody has been sent shows nothing. */
+/** A list's way to its replies and givers. It shows once the list is shared or has a giver. */
 export function GiversEntry({ listId }: { listId: string }) {
+  const stack = useStack();
   const { t } = useTexts();
-  const isShared = useAppSelector(
-    ({ records }) => records.lists[listId]?.sharedVersion !== undefined,
+  const isInUse = useAppSelector(
+    ({ records }) =>
+      records.lists[listId]?.sharedVersion !== undefined ||
+      entriesOfList(records, listId).length > 0,
   );
-  const [isPasting, setIsPasting] = useState(false);
-  if (!isShared) return null;
+  if (!isInUse) return null;
   return (
-    <>
+    <Row wrap>
+      <PasteRepliesButton />
       <PillButton
+        grow
+        small
         look="soft"
-        icon="chatbubbles-outline"
-        label={t('givers.paste')}
-        onPress={() => setIsPasting(true)}
+        icon="people-outline"
+        label={t('givers.title')}
+        onPress={() => stack.navigate('Givers', { listId })}
       />
-      {isPasting && (
-        <PasteLinkSheet title={t('givers.paste')} onClose={() => setIsPasting(false)} />
-      )}
-    </>
+    </Row>
   );
 }

@@ -1,48 +1,60 @@
 import { getStringAsync } from 'expo-clipboard';
-import * as z from 'zod/mini';
-import { readLink } from '@/domain/share';
-import { useFieldRules } from '@/hooks/useFieldRules';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useState } from 'react';
+import { sortPaste } from '@/domain/givers/replies/sortPaste';
+import { pasteProblem } from '@/hooks/givers/giverWords';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
-import { fail, ok } from '@/types/result';
-import { TextField } from '../form/fields';
+import { useAppStore } from '@/store/hooks';
+import { TextBox } from '../form/TextBox';
 import { Row } from '../ui/Flex';
 import { PillButton } from '../ui/PillButton';
 import { RoundButton } from '../ui/RoundButton';
 import { Sheet } from '../ui/Sheet';
 
-type Props = { title: string; onClose(): void };
+/** `forReplies` only changes the words: either sheet takes both lists and replies. */
+type Props = { title: string; forReplies?: boolean; onClose(): void };
 
-/** Takes a friend's list or a guest's reply, as a link or as the whole chat message. */
-export function PasteLinkSheet({ title, onClose }: Props) {
+/** More than this would make the box slow, and nobody corrects it there. */
+const MAX_SHOWN = 10_000;
+
+/** Takes friends' lists and guests' replies, as links or as whole chat messages. */
+export function PasteLinkSheet({ title, forReplies, onClose }: Props) {
   const stack = useStack();
-  const rules = useFieldRules();
-  const { t } = useTexts();
-  const link = rules.required((typed) => {
-    const content = readLink(typed);
-    return content.ok ? ok(typed) : fail(t(`saved.linkErrors.${content.reason}`));
-  });
-  const form = useSchemaForm(z.object({ text: link }), { text: '' });
-  const open = form.handleSubmit(({ text }) => {
-    if (stack.isFocused()) stack.navigate('OpenLink', { text });
-  });
+  const store = useAppStore();
+  const texts = useTexts();
+  const { t } = texts;
+  const [typed, setTyped] = useState('');
+  const [error, setError] = useState<string>();
+
+  function type(text: string) {
+    setTyped(text);
+    setError(undefined);
+  }
+
+  function open(text: string) {
+    if (!text.trim()) return setError(t('fields.required'));
+    const paste = sortPaste(text, store.getState().records.lists);
+    if (paste.kind === 'refused') setError(pasteProblem(paste.reason, texts));
+    else if (stack.isFocused()) stack.navigate('OpenLink', { text });
+  }
 
   async function paste() {
-    form.setValue('text', await getStringAsync().catch(() => ''));
-    await open();
+    const text = await getStringAsync().catch(() => '');
+    type(text.length > MAX_SHOWN ? '' : text);
+    open(text);
   }
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <TextField
-        control={form.control}
-        name="text"
+      <TextBox
+        value={typed}
+        onChangeText={type}
+        error={error}
         label={t('saved.paste.label')}
-        hint={t('saved.paste.hint')}
+        hint={t(forReplies ? 'givers.pasteHint' : 'saved.paste.hint')}
         autoCapitalize="none"
         autoCorrect={false}
-        onSubmitEditing={() => open()}
+        onSubmitEditing={() => open(typed)}
         trailing={
           <RoundButton
             icon="clipboard-outline"
@@ -53,14 +65,22 @@ export function PasteLinkSheet({ title, onClose }: Props) {
         }
       />
       <Row wrap>
+        {!forReplies && (
+          <PillButton
+            grow
+            look="soft"
+            icon="qr-code-outline"
+            label={t('saved.scan')}
+            onPress={() => stack.navigate('Scanner', {})}
+          />
+        )}
         <PillButton
           grow
-          look="soft"
-          icon="qr-code-outline"
-          label={t('saved.scan')}
-          onPress={() => stack.navigate('Scanner', {})}
+          label={t(
+            !forReplies ? 'saved.paste.open' : typed ? 'givers.read' : 'givers.pasteAndRead',
+          )}
+          onPress={() => (forReplies && !typed ? paste() : open(typed))}
         />
-        <PillButton grow label={t('saved.paste.open')} onPress={open} />
       </Row>
     </Sheet>
   );

@@ -26,3 +26,9 @@ export const surplusOf = (
   gift: Pick<Standing, 'quantity'>,
   claims: readonly Pick<Claim, 'quantity'>[],
 ) => Math.max(givenBy(claims) - quantityOf(gift), 0);
+
+/** What turning "taken" off removes: the one giver who has it all, or else those without a name. */
+export function freedBySwitch(gift: Pick<Standing, 'quantity'>, claims: readonly Claim[]) {
+  if (!standingOf(gift, claims).taken) return [];
+  return claims.length === 1 ? claims : claims.filter(({ giver }) => !giver);
+}

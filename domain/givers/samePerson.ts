@@ -68,3 +68,6 @@ export function compareNames(a: string, b: string): 'same' | 'alike' | 'differen
   if (personKey(a) === personKey(b)) return 'same';
   return arePartsAlike(partsOf(a), partsOf(b)) ? 'alike' : 'different';
 }
+
+/** A name as one would greet the person: without a note in brackets, or a namesake's number. */
+export const greetingName = (name: string) => name.replace(/\s?\([^()]*\)$/, '') || name;

@@ -1,8 +1,9 @@
 import { deflateSync, inflateSync } from 'node:zlib';
 import fc from 'fast-check';
 import { sampleList } from '../../bench/sampleList';
+import { aGuest } from '../../testing/replies';
 import { sharedListSchema } from '../../types/sharedList';
-import { decodeShareLink, encodeShareLink, readLink, toAppLink, toSharedList } from '.';
+import { decodeShareLink, encodeShareLink, readLink, readLinks, toAppLink, toSharedList } from '.';
 import { pack } from './envelope';
 import { writeList } from './listMessage';
 
@@ -21,6 +22,8 @@ test.each([
   ['invisible marks', url.replace(/.{50}/g, '$&\u200b')],
   ['a query added on the way', url.replace('#', '?fbclid=1#')],
   ['other links before it', `https://loja.example/#topo ${url.slice(0, 99)} ${url}`],
+  ['an escaped #', url.replace('#', '%23')],
+  ['a reply before it', `${aGuest('Ana')(list)} ${url}`],
   ['the deep link', toAppLink(url)],
   ['only the fragment', url.slice(fragmentStart)],
 ])('finds the list despite %s', (_, text) => {
@@ -108,4 +111,38 @@ test('a link in which two gifts share a number is damaged', () => {
   const list = toSharedList(sampleList(2));
   const gifts = list.gifts.map((gift) => ({ ...gift, number: 1 }));
   expect(readLink(pack(writeList({ ...list, gifts })))).toEqual({ ok: false, reason: 'damaged' });
+});
+
+test('of several links to one list the newest wins, and of one version the fullest', () => {
+  const link = (fields) => `https://listas.example/#${pack(writeList({ ...list, ...fields }))}`;
+  const version = list.version + 1;
+  const light = link({ version, omitted: { ...list.omitted, notes: true } });
+  const links = [url, light, link({ version })];
+  for (const order of [links, [...links].reverse()]) {
+    expect(decodeShareLink(order.join('\n')).value).toEqual({ ...list, version });
+    expect(readLinks(order.join('\n')).value).toHaveLength(1);
+  }
+});
+
+test('every reply in a text is read, whatever lies between them, and a cut one is told', () => {
+  const between = fc.oneof(
+    fc.constantFrom('', '\n', '\r\n', '_', '#'),
+    fc.string({ unit: 'binary' }),
+  );
+  const messages = fc.array(fc.tuple(between, fc.boolean()), { minLength: 1 });
+  fc.assert(
+    fc.property(messages, (messages) => {
+      const text = messages.map(
+        ([gap, isCut], index) => gap + aGuest(`G${index}`)(list).slice(0, isCut ? -20 : undefined),
+      );
+      const read = readLinks(text.join('')).value.map((link) => link.value?.choices.guest);
+      expect(read).toEqual(messages.map(([, isCut], index) => (isCut ? undefined : `G${index}`)));
+    }),
+    { seed: 1 },
+  );
+});
+
+test('refuses more links than the limit, and many that inflate past the cap', () => {
+  expect(readLinks('#eNq '.repeat(5001)).reason).toBe('tooLarge');
+  expect(readLinks(`${deflated(' '.repeat(5_000_000))} `.repeat(200)).reason).toBe('tooLarge');
 });

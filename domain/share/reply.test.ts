@@ -1,6 +1,5 @@
-import fc from 'fast-check';
 import { id } from '../../types/fields';
-import { decodeShareLink, encodeReplyLink, readLink, replyMatchesGift } from '.';
+import { decodeShareLink, encodeReplyLink, readLink } from '.';
 import { pack } from './envelope';
 
 const VIEWER = 'https://listas.example/';
@@ -44,32 +43,4 @@ test.each([
 ])('refuses an amount of %d from "%s"', (amount, guest) => {
   const message = [1, pledge.shareId.replace(/-/g, ''), 7, amount, guest, 'Fogão'];
   expect(readLink(pack(message)).reason).toBe('damaged');
-});
-
-test.each([
-  ['Geladeira frost free', 'Geladeira Frost Free, 400 L', true],
-  ['Geladeira frost free', 'Geladeira', true],
-  [
-    'Jogo de panelas antiaderente com tampa de vidro',
-    'Jogo de panelas antiaderente com tampa',
-    true,
-  ],
-  ['Jogo de panelas', 'Jogo de cama', false],
-  ['Livro 1', 'Livro 12', false],
-  ['🎁', '🎸', false],
-])('a reply about "%s", for a gift now called "%s": %s', (giftName, name, matches) => {
-  expect(replyMatchesGift(received({ giftName }), { number: 7, name })).toBe(matches);
-});
-
-test('a reply matches its own gift, whatever the name, and no other number', () => {
-  const anyName = fc.string({ unit: 'binary', minLength: 1, maxLength: 100, size: 'max' });
-  fc.assert(
-    fc.property(anyName, (name) => {
-      const reply = received({ giftName: name });
-      return (
-        replyMatchesGift(reply, { number: 7, name }) &&
-        !replyMatchesGift(reply, { number: 8, name })
-      );
-    }),
-  );
 });

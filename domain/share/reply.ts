@@ -51,25 +51,3 @@ export function readReply([, shareId, giftNumber, amount, guest, giftName]: unkn
   };
   return { id: idOf(reply), ...reply };
 }
-
-const wordsOf = (name: string): string[] => fold(name).match(/[^\s,.;:!()-]+/g) ?? [name];
-
-const hasEveryWord = (name: string, part: string) =>
-  wordsOf(part).every((word) => wordsOf(name).includes(word));
-
-/**
- * Whether the reply is about this gift. Restoring an old backup can hand a number out again, so
- * the name must agree too; words added to it or taken from it since the link was sent are fine.
- */
-export function replyMatchesGift(
-  reply: Pick<Reply, 'giftNumber' | 'giftName'>,
-  gift: { number: number; name: string },
-): boolean {
-  if (reply.giftNumber !== gift.number) return false;
-  const uncut = reply.giftName.replace(/ \S*…$/, '');
-  return (
-    reply.giftName === abridge(gift.name) ||
-    hasEveryWord(gift.name, uncut) ||
-    hasEveryWord(reply.giftName, gift.name)
-  );
-}

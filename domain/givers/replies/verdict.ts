@@ -59,6 +59,11 @@ export type Query = Facts & {
 
 export type Question = Query & { id: string; answer: Option | undefined };
 
+export const questionId = (replyIndex: number, giftNumber: number, kind: Query['kind']) =>
+  `${replyIndex} ${giftNumber} ${kind}`;
+
+export const replyIndexOf = (id: string) => parseInt(id, 10);
+
 /** The owner's picks: an option's `valueOf`, by question id. */
 export type Answers = Record<string, string>;
 

@@ -1,7 +1,7 @@
 import type { Choices } from '../../share/choices';
 import type { Entry } from '../entry';
 import type { Draft } from './draft';
-import { valueOf, type Answers, type Query, type Verdict } from './verdict';
+import { questionId, valueOf, type Answers, type Query, type Verdict } from './verdict';
 
 export type Setting = {
   draft: Draft;
@@ -41,7 +41,7 @@ export class Worksheet {
 
   /** Puts a question to the owner, and gives the answer if there is one yet. */
   ask(query: Query, giftNumber = 0) {
-    const id = `${this.verdict.index} ${giftNumber} ${query.kind}`;
+    const id = questionId(this.verdict.index, giftNumber, query.kind);
     const answer =
       query.options.find((option) => valueOf(option) === this.setting.answers[id]) ??
       query.options.find(({ kind }) => kind === query.assumed);
