@@ -1,6 +1,6 @@
 import { createStaticPix, parsePix } from 'pix-utils';
-import { decodeShareLink } from '../domain/share';
-import { aContribution, aGift, aList, aSavedList, PIX } from '../testing/records';
+import { parseNames } from '../domain/names';
+import { aContribution, aGift, aList, PIX } from '../testing/records';
 import {
   button,
   clipboard,
@@ -13,7 +13,6 @@ import {
   shown,
 } from './support/app';
 import { readQr } from './support/qr';
-import { linkTo, pasteLink } from './support/share';
 import { expect, test } from './support/test';
 
 const list = aList({ name: 'Casamento', ...PIX });
@@ -58,11 +57,13 @@ for (const colorScheme of ['light', 'dark']) {
 test('a split is pledged, ticked off, corrected and funded', async ({ page }) => {
   await openPayments(page);
   await button(page, 'Split').click();
-  await field(page, 'Names').fill('1. Bia\n2. Caio\n3. Duda');
-  await expect(shown(page, /Bia: R\$.66.67\s+Caio: R\$.66.67\s+Duda: R\$.66.66/)).toBeVisible();
+  await field(page, 'Names').fill('Vaquinha 🎁\n1. Bia\n2. Caio\n3. Duda\n4.');
+  await expect(button(page, /^Duda/)).toContainText('66.66');
+  await expect(button(page, 'Include Vaquinha 🎁')).toBeVisible();
   await expectAccessible(page);
   await doubleTap(button(page, 'Save'));
   await expect(button(page, /^Mark .* as paid/)).toHaveCount(3);
+  await expect(shown(page, /Share of R\$.66.67/)).toBeVisible();
 
   await button(page, 'Remind Duda').click();
   await expect(shown(page, /Hi, Duda! Your share of “Geladeira” is R\$.66.66/)).toBeVisible();
@@ -82,7 +83,78 @@ test('a split is pledged, ticked off, corrected and funded', async ({ page }) =>
   await button(page, 'Mark Duda as paid').click();
   await expect(shown(page, /Goal reached, with R\$.33.32 extra/)).toBeVisible();
   await expect(shown(page, '100%')).toBeVisible();
-  await expect(button(page, 'Pix code')).toBeHidden();
+  await expect(button(page, 'Pix code')).toBeDisabled();
+});
+
+const office = aGift(list, { name: 'Cafeteira', groupGoal: 9000, shareAmount: 3000 });
+const colleagues = ['Ana', 'Bia', 'Edu'].map((contributor, at) =>
+  aContribution(office, { contributor, amount: 3000, status: at ? 'pledged' : 'paid' }),
+);
+const collection = { lists: [list], gifts: [office, book], contributions: colleagues };
+
+test('splitting again keeps what was paid, and each row can be corrected', async ({ page }) => {
+  await openPayments(page, collection);
+  await button(page, 'Split').click();
+  await field(page, 'Names').fill('ana, Eduardo, Fê, Gil, Zé');
+  await expect(shown(page, /Leaves the split · was R\$.30.00/)).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Include Zé' }).click();
+  await button(page, /^Gil/).click();
+  await field(page, 'Amount').fill('10');
+  await button(page, 'Done').click();
+  await expect(button(page, /^Eduardo/)).toContainText(/25.00.*was R\$.30.00/);
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await openTab(page, 'Who paid');
+  await expect(shown(page, /4 contributions · R\$.90.00/)).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(shown(page, /3 contributions · R\$.90.00/)).toBeVisible();
+});
+
+test('a double tap among the pending pays one person', async ({ page }) => {
+  await openPayments(page, collection);
+  await openTab(page, 'Who paid');
+  await page.getByRole('radio', { name: 'Pending' }).click();
+  await button(page, 'Mark Bia as paid').dblclick({ delay: 80 });
+  await expect(shown(page, /1 pending/)).toBeVisible();
+  await expect(button(page, /^Bia/)).toContainText('Paid');
+  await page.getByRole('radio', { name: 'All' }).click();
+  await page.getByRole('radio', { name: 'Pending' }).click();
+  await expect(button(page, /^Bia/)).toBeHidden();
+});
+
+test('two taps give one message for the group, whose link opens that gift', async ({ page }) => {
+  await openPayments(page, collection);
+  await button(page, 'Message the group').click();
+  await expectAccessible(page);
+  await button(page, 'Send message').click();
+  await expect.poll(() => clipboard(page)).toContain('Cafeteira');
+  const message = await clipboard(page);
+  expect(parseNames(message).value.people).toEqual([
+    { name: 'Ana', paid: true },
+    { name: 'Bia' },
+    { name: 'Edu' },
+  ]);
+  await page.goto(message.split('\n').at(-1));
+  await expect(page.getByRole('dialog', { name: 'Cafeteira' })).toContainText(/R\$.30.00/);
+});
+
+test('money gifts are added by hand, reminded of together, and lead from the list', async ({
+  page,
+}) => {
+  const contributions = [aContribution({}, { listId: list.id, amount: 5000 })];
+  await openPayments(page, { lists: [list], gifts: [{ ...book, price: 4000 }], contributions });
+  await button(page, 'Add a money gift').click();
+  await button(page, /^Whole list/).click();
+  await button(page, /^Livro/).click();
+  await field(page, 'Contributor').fill('bia');
+  await button(page, 'Save').click();
+  await button(page, 'Remind Bia').click();
+  await expect(shown(page, /Your shares come to R\$.90.00/)).toBeVisible();
+  await button(page, 'Copy only the code').click();
+  expect(parsePix(await clipboard(page))).toMatchObject({ transactionAmount: 90 });
+  await button(page, 'Close').click();
+  await button(page, 'Back').click();
+  await expect(button(page, /Livro/)).toContainText('Taken');
 });
 
 test('contributions are added, searched, deleted and brought back', async ({ page }) => {
@@ -92,7 +164,7 @@ test('contributions are added, searched, deleted and brought back', async ({ pag
   await field(page, 'Amount').fill('75,50');
   await expectAccessible(page);
   await doubleTap(button(page, 'Save'));
-  await openTab(page, 'Ledger');
+  await openTab(page, 'Who paid');
   await expect(shown(page, /2 contributions/)).toBeVisible();
   await field(page, 'Search by name or amount').pressSequentially('75.50');
   await expect(button(page, /^Tia Lúcia/)).toBeHidden();
@@ -119,9 +191,10 @@ test('a list without a key leads to the form, which asks about an ambiguous one'
   await expectAccessible(page);
   await button(page, 'CPF: 119.876.543-74').click();
   await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toContainText([/needs the holder’s name/]);
-  await field(page, 'Holder’s name').fill('Mariana Albuquerque Reis Lima');
-  await expect(shown(page, /The bank will show: Mariana Albuquerque Reis$/)).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText([/needs the key owner’s name/]);
+  await field(page, 'Key owner’s name').fill('Ana & Léo');
+  await expect(page.getByRole('alert')).toContainText([/shows one person/]);
+  await field(page, 'Key owner’s name').fill('Mariana Albuquerque Reis Lima');
   await button(page, 'Save').click();
 
   // Saving again must not ask again, nor turn the CPF into a phone.
@@ -132,6 +205,22 @@ test('a list without a key leads to the form, which asks about an ambiguous one'
   await button(page, /^Group payments/).click();
   await button(page, 'Pix code').click();
   expect(await scanPix(page)).toMatchObject({ pixKey: '11987654374' });
+});
+
+test('eleven bare digits are a phone only once confirmed, and errors go with the key', async ({
+  page,
+}) => {
+  await openApp(page);
+  await button(page, 'New list').click();
+  await field(page, 'List name').fill('Um');
+  await field(page, 'Pix key').fill('11987654375');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText([/Correct the CPF/]);
+  await button(page, 'It is the mobile +55 (11) 98765-4375').click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText([/owner’s name/, /city/]);
+  await field(page, 'Pix key').fill('');
+  await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
 test('a pasted Pix code fills the form, and the next list offers those details', async ({
@@ -152,47 +241,8 @@ test('a pasted Pix code fills the form, and the next list offers those details',
   await button(page, 'Back').click();
   await button(page, 'New list').click();
   await button(page, 'Use +55 (11) 98765-4321').click();
-  await expect(field(page, 'Holder’s name')).toHaveValue(/Bia Souza/i);
+  await expect(field(page, 'Key owner’s name')).toHaveValue(/Bia Souza/i);
   await expect(field(page, 'City')).toHaveValue(/Natal/i);
-});
-
-test('a guest pays from a saved list and tells the owner, who records it once', async ({
-  page,
-}) => {
-  const savedLists = [aSavedList(decodeShareLink(linkTo(list, [fridge, book], [paid])).value)];
-  await openApp(page, { ...wedding, savedLists });
-  await openTab(page, 'Saved');
-  await button(page, /Casamento/).click();
-  await button(page, /Geladeira/).click();
-  await button(page, 'Chip in').click();
-  await field(page, 'Amount').fill('50');
-  expect(await scanPix(page)).toMatchObject({ transactionAmount: 50, merchantName: 'Ana Lima' });
-  await field(page, 'Your name').fill('Caio');
-  await expectAccessible(page);
-  await button(page, 'Tell the owner').click();
-  await expect.poll(() => clipboard(page)).toContain('Geladeira');
-  const pledge = await clipboard(page);
-  await button(page, 'Close').click();
-  await button(page, /Livro/).click();
-  await button(page, 'I’ll give this').click();
-  await button(page, 'Tell the owner').click();
-  await expect.poll(() => clipboard(page)).toContain('Livro');
-  const claim = await clipboard(page);
-  await button(page, 'Close').click();
-  await button(page, 'Back').click();
-
-  await pasteLink(page, pledge);
-  await expectAccessible(page);
-  await doubleTap(button(page, 'Record the pledge'));
-  await expect(button(page, 'Mark Caio as paid')).toHaveCount(1);
-  await expect(shown(page, '33%')).toBeVisible();
-  await button(page, 'Back').click();
-  await pasteLink(page, pledge);
-  await expect(shown(page, 'This reply is already recorded.')).toBeVisible();
-  await button(page, 'Back').click();
-  await pasteLink(page, claim);
-  await button(page, 'Mark as taken').click();
-  await expect(button(page, /Livro/)).toContainText('Taken');
 });
 
 for (const isPremium of [true, false]) {

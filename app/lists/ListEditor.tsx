@@ -2,8 +2,10 @@ import { ChoiceField, DateField, TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { OCCASION_ICONS } from '@/components/lists/occasionIcons';
 import { PixFields } from '@/components/payments/PixFields';
+import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
 import { useCommand } from '@/hooks/useCommand';
 import { useListForm } from '@/hooks/lists/useListForm';
+import { useReadOnly } from '@/hooks/useReadOnly';
 import { useRecordId } from '@/hooks/useRecordId';
 import { useStack, type ScreenProps } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
@@ -27,6 +29,7 @@ export function ListEditor({ route }: ScreenProps<{ listId?: string }>) {
       onSave={(fields) => run(saveList(listId, fields))}
       onSaved={isNew ? () => stack.replace('ListDetail', { listId }) : undefined}
     >
+      <ReadOnlyNotice limit={useReadOnly('lists', listId)} />
       <TextField
         control={control}
         name="name"

@@ -1,72 +1,55 @@
 import { useState } from 'react';
-import * as z from 'zod/mini';
 import { ChoiceField, DateField, MoneyField, TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
+import { PurposeField } from '@/components/payments/PurposeField';
 import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
-import { Txt } from '@/components/ui/Txt';
+import { useContributionForm } from '@/hooks/payments/useContributionForm';
 import { useCommand } from '@/hooks/useCommand';
-import { useFieldRules } from '@/hooks/useFieldRules';
 import { useReadOnly } from '@/hooks/useReadOnly';
 import { useRecordId } from '@/hooks/useRecordId';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { ScreenProps } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
-import { useToday } from '@/hooks/useToday';
-import { remove } from '@/store/commands/commit';
-import { saveContribution } from '@/store/commands/payments';
-import { useAppSelector, useAppStore } from '@/store/hooks';
-import { contributionSchema } from '@/types/contribution';
+import { deleteContribution, saveContribution } from '@/store/commands/payments';
+import { useAppStore } from '@/store/hooks';
 
-const { status } = contributionSchema.shape;
+type Params = { listId: string; giftId?: string; contributionId?: string };
 
-export function ContributionEditor({
-  route,
-}: ScreenProps<{ giftId: string; contributionId?: string }>) {
-  const { giftId } = route.params;
-  const id = useRecordId(route.params.contributionId);
+/** Adds or edits any money of a list. A new contribution starts out for `giftId`, or for the list. */
+export function ContributionEditor({ route }: ScreenProps<Params>) {
+  const { listId, giftId, contributionId } = route.params;
+  const id = useRecordId(contributionId);
   const store = useAppStore();
   const [stored] = useState(() => store.getState().records.contributions[id]);
-  const giftName = useAppSelector((state) => state.records.gifts[giftId]?.name);
   const { run } = useCommand();
-  const rules = useFieldRules();
-  const { t, amount } = useTexts();
-  const today = useToday();
-  const schema = z.object({
-    contributor: rules.required(rules.label),
-    amount: rules.required(rules.positiveMoney),
-    status,
-    date: rules.required(rules.date),
-  });
-  const form = useSchemaForm(schema, {
-    contributor: stored?.contributor ?? '',
-    amount: amount(stored?.amount),
-    status: stored?.status ?? 'pledged',
-    date: stored?.date ?? today,
-  });
+  const { t } = useTexts();
+  const { form, gift, chooseGift } = useContributionForm(stored, giftId);
   const { control } = form;
+  const storedLimit = useReadOnly('contributions', id);
+  const limit = useReadOnly(gift ? 'gifts' : 'lists', gift?.id ?? listId) ?? storedLimit;
 
   return (
     <FormScreen
       title={t(stored ? 'payments.editTitle' : 'payments.addTitle')}
       form={form}
       onSave={(fields) =>
-        run(saveContribution({ id, giftId, ...fields }), { undoable: t('payments.saved') })
+        run(saveContribution({ id, listId, ...fields }), { undoable: t('payments.saved') })
       }
       deletion={
         stored && {
           label: t('payments.delete'),
-          onPress: () => run(remove('contributions', id), { undoable: t('payments.deleted') }),
+          onPress: () =>
+            run(deleteContribution(id), { undoable: t('payments.deleted'), deleted: 1 }),
         }
       }
     >
-      <Txt tone="inkSoft">{giftName}</Txt>
-      <ReadOnlyNotice limit={useReadOnly('gifts', giftId)} />
+      <ReadOnlyNotice limit={limit} />
+      <PurposeField listId={listId} gift={gift} onChange={chooseGift} />
       <TextField
         control={control}
         name="contributor"
         label={t('payments.contributor')}
         autoCapitalize="words"
-        autoFocus={!stored}
+        autoFocus={!stored && !limit}
       />
       <MoneyField control={control} name="amount" label={t('payments.amount')} />
       <ChoiceField

@@ -1,99 +1,85 @@
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
-import * as z from 'zod/mini';
-import { MoneyField, TextField } from '@/components/form/fields';
-import { FormScreen } from '@/components/form/FormScreen';
-import { Quote } from '@/components/ui/Quote';
+import { useRef, useState } from 'react';
+import { CorrectionSheet } from '@/components/payments/split/CorrectionSheet';
+import { rowsOf } from '@/components/payments/split/rows';
+import { SplitFields } from '@/components/payments/split/SplitFields';
+import { SplitRow } from '@/components/payments/split/SplitRow';
+import { CardList } from '@/components/ui/CardList';
+import { Gone } from '@/components/ui/Gone';
+import { Page } from '@/components/ui/Page';
+import { PillButton } from '@/components/ui/PillButton';
+import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
+import { TopBar } from '@/components/ui/TopBar';
 import { Txt } from '@/components/ui/Txt';
-import { progressOf, tally } from '@/domain/payments/groupGift';
-import { MAX_SPLIT_PEOPLE, parseNames, splitEvenly } from '@/domain/payments/split';
+import type { Candidate } from '@/domain/payments/split';
+import { useSplit } from '@/hooks/payments/useSplit';
 import { useCommand } from '@/hooks/useCommand';
-import { typedAs, useFieldRules } from '@/hooks/useFieldRules';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import type { ScreenProps } from '@/hooks/useStack';
+import { useDialogs } from '@/hooks/useDialogs';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useReadOnly } from '@/hooks/useReadOnly';
+import { useLeave, type ScreenProps } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { splitAmong } from '@/store/commands/payments';
-import { useAppStore } from '@/store/hooks';
-import { contributionsOf } from '@/store/selectors/payments';
-import { fail } from '@/types/result';
+import { useAppSelector } from '@/store/hooks';
+import type { Gift } from '@/types/gift';
 
-function useSplitForm(uncovered: number) {
-  const rules = useFieldRules();
-  const { t, amount } = useTexts();
-  const names = typedAs((typed) => {
-    const read = parseNames(typed);
-    if (read.ok) return read;
-    return fail(
-      t(`payments.split.errors.${read.reason}`, {
-        name: 'name' in read ? read.name : '',
-        max: MAX_SPLIT_PEOPLE,
-      }),
-    );
-  });
-  const schema = z.object({ names, total: rules.required(rules.positiveMoney) }).check(
-    z.refine(({ names, total }) => !(total < names.length), {
-      path: ['total'],
-      error: t('payments.split.errors.tooSmall'),
-    }),
-  );
-  return {
-    schema,
-    form: useSchemaForm(schema, { names: '', total: amount(uncovered || undefined) }),
-  };
-}
+function Editor({ gift }: { gift: Gift }) {
+  const leave = useLeave();
+  const { run } = useCommand();
+  const { notify, absorbSecondTap } = useDialogs();
+  const { t } = useTexts();
+  const split = useSplit(gift);
+  const limit = useReadOnly('gifts', gift.id);
+  const [corrected, correct] = useState<Candidate>();
+  const [wasTried, setWasTried] = useState(false);
+  const isSaved = useRef(false);
+  useLeaveGuard(split.names !== '', isSaved);
 
-function Preview({ schema, form }: ReturnType<typeof useSplitForm>) {
-  const { t, money } = useTexts();
-  const { data } = schema.safeParse(useWatch({ control: form.control }));
-  if (!data) return null;
-  const shares = splitEvenly(data.total, data.names.length);
+  function save() {
+    if (isSaved.current) return;
+    setWasTried(true);
+    const { request, namesFault, totalFault } = split;
+    const count = request.people.length;
+    const fault = namesFault ?? (count === 0 ? t('payments.split.errors.noNames') : totalFault);
+    // The fields may be scrolled out of sight.
+    if (fault) return notify(fault, { isError: true });
+    isSaved.current = run(splitAmong(gift.id, request), {
+      undoable: t('payments.split.done', { count }),
+    });
+    if (!isSaved.current) return;
+    absorbSecondTap();
+    leave();
+  }
+
   return (
-    <>
-      <Txt kind="label">{t('payments.split.count', { count: shares.length })}</Txt>
-      <Quote>
-        {data.names.map((name, index) => `${name}: ${money(shares[index] ?? 0)}`).join('\n')}
-      </Quote>
-    </>
+    <Page>
+      <TopBar title={t('payments.split.title')}>
+        <PillButton look="plain" label={t('common.save')} onPress={save} />
+      </TopBar>
+      <CardList
+        items={rowsOf(split)}
+        keyOf={({ key }) => key}
+        kindOf={({ kind }) => kind}
+        render={(row) => <SplitRow row={row} split={split} onCorrect={correct} />}
+        header={
+          <>
+            <ReadOnlyNotice limit={limit} />
+            <Txt tone="inkSoft">{gift.name}</Txt>
+            <SplitFields split={split} wasTried={wasTried} autoFocus={!limit} />
+          </>
+        }
+      />
+      {corrected && (
+        <CorrectionSheet
+          person={corrected.person}
+          onDone={(fields) => split.correct(corrected.key, fields)}
+          onClose={() => correct(undefined)}
+        />
+      )}
+    </Page>
   );
 }
 
 export function SplitEditor({ route }: ScreenProps<{ giftId: string }>) {
-  const { giftId } = route.params;
-  const store = useAppStore();
-  const [state] = useState(store.getState);
-  const { run } = useCommand();
-  const { t } = useTexts();
-  const gift = state.records.gifts[giftId];
-  const sums = tally(gift?.groupGoal ?? 0, contributionsOf(state, giftId));
-  const split = useSplitForm(Math.max(progressOf(sums).remaining - sums.pledged, 0));
-  const { control } = split.form;
-  return (
-    <FormScreen
-      title={t('payments.split.title')}
-      form={split.form}
-      onSave={({ names, total }) =>
-        run(splitAmong(giftId, names, total), {
-          undoable: t('payments.split.done', { count: names.length }),
-        })
-      }
-    >
-      <Txt tone="inkSoft">{gift?.name}</Txt>
-      <TextField
-        control={control}
-        name="names"
-        label={t('payments.split.names')}
-        hint={t('payments.split.namesHint')}
-        multiline
-        autoFocus
-        autoCapitalize="words"
-      />
-      <MoneyField
-        control={control}
-        name="total"
-        label={t('payments.split.total')}
-        hint={t('payments.split.totalHint')}
-      />
-      <Preview {...split} />
-    </FormScreen>
-  );
+  const gift = useAppSelector((state) => state.records.gifts[route.params.giftId]);
+  return gift ? <Editor gift={gift} /> : <Gone />;
 }

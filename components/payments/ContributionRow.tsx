@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Entry } from '@/domain/payments/ledger';
+import { isDue, type Entry } from '@/domain/payments/ledger';
 import { useCommand } from '@/hooks/useCommand';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
@@ -8,28 +8,35 @@ import { markPaid } from '@/store/commands/payments';
 import { useAppStore } from '@/store/hooks';
 import { size } from '@/theme/metrics';
 import { Row } from '../ui/Flex';
+import { Icon } from '../ui/Icon';
 import { RoundButton } from '../ui/RoundButton';
 import { Tappable } from '../ui/Tappable';
 import { Txt } from '../ui/Txt';
 
-type Props = { entry: Entry; namesGift: boolean; onRemind(entry: Entry): void };
+type Props = {
+  listId: string;
+  entry: Entry;
+  namesGift: boolean;
+  onRemind(person: string): void;
+  /** Called with the row's id just before it is marked as paid. */
+  onTick?(id: string): void;
+};
 
-export const ContributionRow = memo(function ContributionRow({
-  entry,
-  namesGift,
-  onRemind,
-}: Props) {
+/** Its height is the same paid or not, so a tick never moves the rows below it. */
+export const ContributionRow = memo(function ContributionRow(props: Props) {
+  const { listId, entry, namesGift, onRemind, onTick } = props;
   const stack = useStack();
   const store = useAppStore();
   const { run } = useCommand();
   const { t, money, date } = useTexts();
   const { id, contributor: name, amount, status } = entry.contribution;
-  const giftId = entry.gift.id;
   const isPaid = status === 'paid';
-  const edit = () => stack.navigate('ContributionEditor', { giftId, contributionId: id });
+  const purpose = entry.gift?.name ?? t('payments.wholeList');
+  const edit = () => stack.navigate('ContributionEditor', { listId, contributionId: id });
 
   function tick() {
     if (store.getState().records.contributions[id]?.status === 'paid') return;
+    onTick?.(id);
     run(markPaid(id), {
       undoable: t('payments.markedPaid', { name, amount: money(amount) }),
       secondAction: { label: t('payments.correct'), onPress: edit },
@@ -39,12 +46,10 @@ export const ContributionRow = memo(function ContributionRow({
   return (
     <Row gap="hair">
       {isPaid ? (
-        <RoundButton
-          icon="checkmark-circle"
-          tone="success"
-          label={t('payments.editOf', { name })}
-          onPress={edit}
-        />
+        // Not a button, so the second tap of a double tap does nothing.
+        <View style={styles.slot}>
+          <Icon name="checkmark-circle" size={24} tone="success" />
+        </View>
       ) : (
         <RoundButton
           icon="ellipse-outline"
@@ -60,24 +65,20 @@ export const ContributionRow = memo(function ContributionRow({
             {money(amount)}
           </Txt>
         </Row>
-        <Txt kind="caption" tone="inkHint">
-          {[
-            t(`payments.statuses.${status}`),
-            date(entry.contribution.date),
-            namesGift && entry.gift.name,
-          ]
+        <Txt kind="caption" tone="inkHint" numberOfLines={1}>
+          {[t(`payments.statuses.${status}`), namesGift && purpose, date(entry.contribution.date)]
             .filter(Boolean)
             .join(' · ')}
         </Txt>
       </Tappable>
-      {isPaid || entry.isFunded ? (
-        <View style={styles.spacer} />
+      {!isDue(entry) ? (
+        <View style={styles.slot} />
       ) : (
         <RoundButton
           icon="paper-plane-outline"
           tone="brand"
           label={t('payments.remind.title', { name })}
-          onPress={() => onRemind(entry)}
+          onPress={() => onRemind(entry.person)}
         />
       )}
     </Row>
@@ -86,5 +87,5 @@ export const ContributionRow = memo(function ContributionRow({
 
 const styles = StyleSheet.create({
   body: { flex: 1, justifyContent: 'center' },
-  spacer: { width: size.touch },
+  slot: { width: size.touch, alignItems: 'center' },
 });

@@ -12,14 +12,19 @@ import { PixBackdrop } from './PixBackdrop';
 import { PixCharge } from './PixCharge';
 import { PixCode } from './PixCode';
 
-type Props = { account: PixAccount; isPremium: boolean };
+type Props = {
+  account: PixAccount;
+  isPremium: boolean;
+  /** In place of opening the code. */
+  onPress?(): void;
+};
 
 /** The Pix of a list as a whole: the plain code, or Premium's panel for any amount. */
-export function ListPix({ account, isPremium }: Props) {
+export function ListPix({ account, isPremium, onPress }: Props) {
   const styles = useStyles();
   const { t } = useTexts();
   const [isOpen, setIsOpen] = useState(false);
-  const open = () => setIsOpen(true);
+  const open = onPress ?? (() => setIsOpen(true));
   const title = t(isPremium ? 'payments.panel.title' : 'payments.code.title');
   return (
     <>

@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
 import { totalsOfList } from '@/store/selectors/payments';
@@ -6,23 +5,32 @@ import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
 import { Txt } from '../ui/Txt';
 
-const FIGURES = [
-  ['goal', 'ink'],
+const HEADLINES = [
   ['paid', 'success'],
   ['pledged', 'amber'],
-  ['remaining', 'brand'],
 ] as const;
 
+/** What has come in and what is awaited, then the parts that add up to what has come in. */
 export function PaymentTotals({ listId }: { listId: string }) {
   const { t, money } = useTexts();
   const totals = useAppSelector((state) => totalsOfList(state, listId));
+  const { goal, mayExceed, hasMoneyGifts } = totals;
+  const isMixed = goal > 0 && (mayExceed || hasMoneyGifts);
+  const lines = (
+    [
+      ['towardGoals', isMixed],
+      ['excess', mayExceed],
+      ['moneyGifts', isMixed && hasMoneyGifts],
+    ] as const
+  ).flatMap(([name, isShown]) => (isShown ? name : []));
+
   return (
     <Card>
-      <Row wrap gap="cardGap">
-        {FIGURES.map(([name, tone]) => (
-          <Column key={name} accessible style={styles.figure}>
+      <Row gap="cardGap">
+        {HEADLINES.map(([name, tone]) => (
+          <Column key={name} accessible fill>
             <Txt kind="caption" tone="inkHint">
-              {t(`payments.totals.${name}`)}
+              {t(`payments.statuses.${name}`)}
             </Txt>
             <Txt kind="strong" tone={tone}>
               {money(totals[name])}
@@ -30,8 +38,18 @@ export function PaymentTotals({ listId }: { listId: string }) {
           </Column>
         ))}
       </Row>
+      {goal > 0 && (
+        <Column gap="hair">
+          {[...lines, 'remaining' as const].map((name) => (
+            <Row key={name} accessible spread>
+              <Txt kind="note" tone="inkSoft" fill>
+                {t(`payments.totals.${name}`, { goal: money(goal) })}
+              </Txt>
+              <Txt kind="label">{money(totals[name])}</Txt>
+            </Row>
+          ))}
+        </Column>
+      )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ figure: { minWidth: '46%' } });

@@ -4,6 +4,7 @@ import { useTexts } from '@/hooks/useTexts';
 import { ok } from '@/types/result';
 import type { PixAccount } from '@/types/wishList';
 import { TextBox } from '../form/TextBox';
+import { Chips } from '../ui/Chips';
 import { Notice } from '../ui/Notice';
 import { PixCode } from './PixCode';
 
@@ -11,6 +12,10 @@ type Props = {
   account: PixAccount | undefined;
   /** Without one, the amount may stay blank, for the payer to type at the bank. */
   suggested?: number;
+  /** The gift's own share, offered beside the suggestion. */
+  share?: number;
+  /** An amount above this gets a warning. */
+  remaining?: number;
   /** Shown in place of the code when there is no account. */
   noKeyText?: string;
   /** What follows the code, given the amount. */
@@ -18,7 +23,7 @@ type Props = {
 };
 
 /** An amount that can be edited, and its Pix code. A mistyped amount shows no code at all. */
-export function PixCharge({ account, suggested, noKeyText, children }: Props) {
+export function PixCharge({ account, suggested, share, remaining, noKeyText, children }: Props) {
   const rules = useFieldRules();
   const { t, amount: shown, money } = useTexts();
   const [typed, setTyped] = useState(shown(suggested));
@@ -38,6 +43,20 @@ export function PixCharge({ account, suggested, noKeyText, children }: Props) {
         }
         error={amount.ok ? undefined : amount.reason}
       />
+      {share && suggested && Math.abs(share - suggested) > 1 && (
+        <Chips
+          label={t('payments.amount')}
+          value={typed}
+          onChange={setTyped}
+          choices={[
+            { value: shown(suggested), label: money(suggested) },
+            { value: shown(share), label: t('payments.shareOf', { amount: money(share) }) },
+          ]}
+        />
+      )}
+      {remaining !== undefined && amount.ok && (amount.value ?? 0) > remaining && (
+        <Notice kind="warning" text={t('payments.tooMuch', { amount: money(remaining) })} />
+      )}
       {account && amount.ok && <PixCode account={account} amount={amount.value} />}
       {!account && noKeyText && <Notice text={noKeyText} />}
       {amount.ok && amount.value !== undefined && children?.(amount.value)}

@@ -1,5 +1,11 @@
 import { useWatch } from 'react-hook-form';
-import { formatPixKey, parsePixCode, parsePixKey, toBankCity, toBankName } from '@/domain/pix';
+import {
+  formatPixKey,
+  parsePixCode,
+  parsePixKey,
+  unconfirmedPhoneIn,
+  withPastedCode,
+} from '@/domain/pix';
 import type { ListForm } from '@/hooks/lists/useListForm';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
@@ -11,20 +17,40 @@ import { Txt } from '../ui/Txt';
 
 type Props = { form: ListForm };
 
+const HOLDER_FIELDS = ['pixName', 'pixCity'] as const;
+
 function KeyField({ form }: Props) {
   const { t } = useTexts();
   const lastPix = useAppSelector((state) => state.preferences.lastPix);
   const typed = useWatch({ control: form.control, name: 'pixKey' });
   const reading = parsePixKey(typed);
-  const kind = reading.ok ? t(`payments.kinds.${reading.value.kind}`) : undefined;
+  const phone = unconfirmedPhoneIn(typed);
+  const hint =
+    reading.ok && !phone
+      ? `${t(`payments.kinds.${reading.value.kind}`)}: ${formatPixKey(reading.value.key)}`
+      : t('payments.form.keyHint');
 
-  function set(name: 'pixKey' | 'pixName' | 'pixCity', value: string) {
-    form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
+  const setKey = (key: string) =>
+    form.setValue('pixKey', formatPixKey(key), { shouldDirty: true, shouldValidate: true });
+
+  /** Name and city are required only with a key, so their errors follow it. */
+  function recheckHolder() {
+    const faulty = HOLDER_FIELDS.filter((name) => form.getFieldState(name).error);
+    if (faulty.length > 0) void form.trigger(faulty);
   }
+
   function fill({ key, name, city }: PixAccount) {
-    set('pixKey', formatPixKey(key));
-    set('pixName', name);
-    set('pixCity', city);
+    form.setValue('pixName', name, { shouldDirty: true });
+    form.setValue('pixCity', city, { shouldDirty: true });
+    setKey(key);
+    recheckHolder();
+  }
+
+  function readKey(text: string) {
+    const code = parsePixCode(text);
+    if (!code.ok) return recheckHolder();
+    const { pixName: name, pixCity: city } = form.getValues();
+    fill(withPastedCode({ name, city }, code.value));
   }
 
   return (
@@ -33,15 +59,10 @@ function KeyField({ form }: Props) {
         control={form.control}
         name="pixKey"
         label={t('payments.form.key')}
-        hint={
-          reading.ok ? `${kind}: ${formatPixKey(reading.value.key)}` : t('payments.form.keyHint')
-        }
+        hint={hint}
         autoCapitalize="none"
         autoCorrect={false}
-        onChangeText={(text) => {
-          const code = parsePixCode(text);
-          if (code.ok) fill(code.value);
-        }}
+        onChangeText={readKey}
       />
       {'candidates' in reading && (
         <>
@@ -52,9 +73,20 @@ function KeyField({ form }: Props) {
               small
               look="soft"
               label={`${t(`payments.kinds.${kind}`)}: ${formatPixKey(key)}`}
-              onPress={() => set('pixKey', formatPixKey(key))}
+              onPress={() => setKey(key)}
             />
           ))}
+        </>
+      )}
+      {phone && (
+        <>
+          <Txt kind="label">{t('payments.form.isPhone')}</Txt>
+          <PillButton
+            small
+            look="soft"
+            label={t('payments.form.confirmPhone', { key: formatPixKey(phone) })}
+            onPress={() => setKey(phone)}
+          />
         </>
       )}
       {lastPix && !typed && (
@@ -70,21 +102,6 @@ function KeyField({ form }: Props) {
   );
 }
 
-function HolderField({ form, name }: Props & { name: 'pixName' | 'pixCity' }) {
-  const { t } = useTexts();
-  const typed = useWatch({ control: form.control, name });
-  const text = name === 'pixName' ? toBankName(typed) : toBankCity(typed);
-  return (
-    <TextField
-      control={form.control}
-      name={name}
-      label={t(`payments.form.${name}`)}
-      hint={text && t('payments.form.bankShows', { text })}
-      autoCapitalize="words"
-    />
-  );
-}
-
 export function PixFields({ form }: Props) {
   const { t } = useTexts();
   return (
@@ -96,8 +113,19 @@ export function PixFields({ form }: Props) {
         </Txt>
       </Column>
       <KeyField form={form} />
-      <HolderField form={form} name="pixName" />
-      <HolderField form={form} name="pixCity" />
+      <TextField
+        control={form.control}
+        name="pixName"
+        label={t('payments.form.pixName')}
+        hint={t('payments.form.pixNameHint')}
+        autoCapitalize="words"
+      />
+      <TextField
+        control={form.control}
+        name="pixCity"
+        label={t('payments.form.pixCity')}
+        autoCapitalize="words"
+      />
     </>
   );
 }

@@ -1,37 +1,68 @@
-import type { Entry } from '@/domain/payments/ledger';
+import { duesOf, type Entry } from '@/domain/payments/ledger';
+import { sumOf } from '@/domain/payments/listMoney';
 import { buildPixCode } from '@/domain/pix';
 import { useHandOff } from '@/hooks/useHandOff';
-import { useTexts } from '@/hooks/useTexts';
-import type { PixAccount } from '@/types/wishList';
-import { NoKeyNotice } from './NoKeyNotice';
+import { useTexts, type Texts } from '@/hooks/useTexts';
+import { useAppSelector } from '@/store/hooks';
+import { ledgerOfList } from '@/store/selectors/payments';
+import { pixOf, type WishList } from '@/types/wishList';
+import { Notice } from '../ui/Notice';
 import { PillButton } from '../ui/PillButton';
 import { Quote } from '../ui/Quote';
 import { Sheet } from '../ui/Sheet';
 import { Txt } from '../ui/Txt';
+import { KeyNotice } from './KeyNotice';
 
-type Props = { entry: Entry; account: PixAccount | undefined; onClose(): void };
+type Props = { list: WishList; person: string; onClose(): void };
 
-/** A ready message for someone who has pledged, with the code for their amount. */
-export function RemindSheet({ entry: { contribution, gift }, account, onClose }: Props) {
-  const { t, money } = useTexts();
+/** "Ana (mãe do João)" is how the owner tells her apart, and no way to greet her. */
+const withoutNotes = (name: string) => name.replace(/ \([^()]*\)/g, '');
+
+function duesText(dues: readonly Entry[], list: WishList, { t, money }: Texts) {
+  const amount = money(sumOf(dues.map(({ contribution }) => contribution)));
+  const purposeOf = ({ gift }: Entry) => gift?.name ?? list.name;
+  const [first] = dues;
+  if (first && dues.every(({ gift }) => gift === first.gift)) {
+    return t('payments.remind.one', { gift: purposeOf(first), amount });
+  }
+  const lines = dues.map((due) => `• ${purposeOf(due)}: ${money(due.contribution.amount)}`);
+  return [t('payments.remind.several', { amount }), ...lines].join('\n');
+}
+
+/** A ready message with all that one person has yet to pay, and one code for the sum. */
+export function RemindSheet({ list, person, onClose }: Props) {
+  const texts = useTexts();
+  const { t } = texts;
   const { send, copy } = useHandOff();
-  const { contributor: name, amount } = contribution;
+  const dues = duesOf(
+    useAppSelector((state) => ledgerOfList(state, list.id)),
+    person,
+  );
+  const name = dues[0]?.contribution.contributor;
+  if (!name) return null;
+
+  const account = pixOf(list);
+  const amount = sumOf(dues.map(({ contribution }) => contribution));
   const code = account && buildPixCode({ ...account, amount });
-  const greeting = t('payments.remind.message', {
-    name,
-    amount: money(amount),
-    gift: gift.name,
-    holder: account?.name ?? '',
-  });
+  const message =
+    code?.ok &&
+    [
+      `${t('payments.remind.greeting', { name: withoutNotes(name) })} ${duesText(dues, list, texts)}`,
+      t('payments.remind.how', { holder: account?.name ?? '' }),
+      code.value,
+    ].join('\n\n');
+
   return (
     <Sheet title={t('payments.remind.title', { name })} onClose={onClose}>
-      {code?.ok ? (
+      <KeyNotice list={list} />
+      {code && !code.ok && <Notice kind="error" text={t('payments.code.unusable')} />}
+      {message && (
         <>
-          <Quote>{`${greeting}\n\n${code.value}`}</Quote>
+          <Quote>{message}</Quote>
           <PillButton
             icon="paper-plane-outline"
             label={t('payments.remind.send')}
-            onPress={() => send(`${greeting}\n\n${code.value}`)}
+            onPress={() => send(message)}
           />
           <PillButton
             look="soft"
@@ -43,8 +74,6 @@ export function RemindSheet({ entry: { contribution, gift }, account, onClose }:
             {t('payments.remind.tip')}
           </Txt>
         </>
-      ) : (
-        <NoKeyNotice listId={gift.listId} />
       )}
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { progressOf, tally } from './groupGift';
+import { progressOf, shareCountOf, tally } from './groupGift';
 
 test('sums by status, and counts a pending person once however the name is spelled', () => {
   const contributions = [
@@ -32,4 +32,13 @@ test('paying each suggested share in turn reaches the goal exactly', () => {
       return paid === goal;
     }),
   );
+});
+
+test.each([
+  [600_000, 20_000, 30],
+  [50_000, 7143, 7],
+  [50_000, 4762, undefined],
+  [100, 900, undefined],
+])('a goal of %d in shares of %d is %s shares', (goal, share, count) => {
+  expect(shareCountOf(goal, share)).toBe(count);
 });

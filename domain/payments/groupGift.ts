@@ -1,5 +1,5 @@
 import type { Contribution } from '../../types/contribution';
-import { fold } from '../text';
+import { personKey } from '../givers/samePerson';
 
 type Share = Pick<Contribution, 'contributor' | 'amount' | 'status'>;
 
@@ -9,7 +9,7 @@ export function tally(goal: number, contributions: readonly Share[]) {
   const people = new Set<string>();
   for (const { contributor, amount, status } of contributions) {
     sums[status] += amount;
-    if (status === 'pledged') people.add(fold(contributor));
+    if (status === 'pledged') people.add(personKey(contributor));
   }
   return { goal, ...sums, pending: people.size };
 }
@@ -27,4 +27,10 @@ export function progressOf(totals: { goal: number; paid: number; pending: number
     funded,
     suggested: Math.ceil(remaining / Math.max(pending, 1)),
   };
+}
+
+/** How many shares make up a goal, give or take a split's odd centavos. None if no number does. */
+export function shareCountOf(goal: number, share: number): number | undefined {
+  const count = Math.round(goal / share);
+  return Math.abs(count * share - goal) < Math.min(count, share / 2) ? count : undefined;
 }

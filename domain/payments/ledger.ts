@@ -1,66 +1,76 @@
 import type { Contribution } from '../../types/contribution';
 import type { Language } from '../../types/fields';
 import type { Gift } from '../../types/gift';
-import { progressOf, tally } from './groupGift';
+import type { Records } from '../../types/records';
+import { personKey } from '../givers/samePerson';
 import { parseMoney } from '../money';
-import { inWishOrder, compareText } from '../order';
+import { compareText, inWishOrder } from '../order';
 import { where } from '../records/tables';
-import { fold } from '../text';
+import { progressOf, tally } from './groupGift';
 
 export type Entry = {
   contribution: Contribution;
-  gift: Gift;
+  /** None for money to the list as a whole. */
+  gift: Gift | undefined;
   isFunded: boolean;
   person: string;
   giftName: string;
 };
 export type Group = { gift: Gift; sums: ReturnType<typeof tally>; entries: Entry[] };
 
+/** Each contribution of a list is in one of these two, once. */
+export type Accounts = { groups: Group[]; moneyGifts: Entry[] };
+
 const byPerson = (a: Entry, b: Entry) =>
   compareText(a.person, b.person) || compareText(a.contribution.id, b.contribution.id);
 
-const sumsOf = ({ id, groupGoal = 0 }: Gift, contributions: Record<string, Contribution>) =>
-  tally(groupGoal, where(contributions, 'giftId', id));
+function entriesOf(money: readonly Contribution[], gift?: Gift, isFunded = false): Entry[] {
+  if (money.length === 0) return [];
+  const facts = { gift, isFunded, giftName: personKey(gift?.name ?? '') };
+  return money.map((contribution) => ({
+    ...facts,
+    contribution,
+    person: personKey(contribution.contributor),
+  }));
+}
 
-/** A list's group gifts, each with its sums and its contributions. */
-export function groupsOf(
+/** A list's group gifts with their contributions, and the money that no goal awaits. */
+export function accountsOf(
+  listId: string,
   gifts: readonly Gift[],
-  contributions: Record<string, Contribution>,
-): Group[] {
-  return inWishOrder(gifts.filter((gift) => gift.groupGoal)).map((gift) => {
-    const shares = where(contributions, 'giftId', gift.id);
-    const sums = sumsOf(gift, contributions);
-    const facts = { gift, isFunded: progressOf(sums).funded, giftName: fold(gift.name) };
-    const entries = shares.map((contribution) => ({
-      ...facts,
-      contribution,
-      person: fold(contribution.contributor),
-    }));
+  contributions: Records['contributions'],
+): Accounts {
+  const moneyOf = ({ id }: Gift) => where(contributions, 'giftId', id);
+  const groups = inWishOrder(gifts.filter(({ groupGoal }) => groupGoal)).map((gift) => {
+    const sums = tally(gift.groupGoal ?? 0, moneyOf(gift));
+    const entries = entriesOf(moneyOf(gift), gift, progressOf(sums).funded);
     return { gift, sums, entries: entries.sort(byPerson) };
   });
+  const moneyGifts = gifts
+    .flatMap((gift) => (gift.groupGoal ? [] : entriesOf(moneyOf(gift), gift)))
+    .concat(entriesOf(where(contributions, 'listId', listId)));
+  return { groups, moneyGifts: moneyGifts.sort(byPerson) };
 }
 
-/** One gift's excess does not pay for another, so `remaining` and `percent` go gift by gift. */
-export function totalsOf(gifts: readonly Gift[], contributions: Record<string, Contribution>) {
-  const totals = { goal: 0, paid: 0, pledged: 0, remaining: 0 };
-  for (const gift of gifts) {
-    if (!gift.groupGoal) continue;
-    const sums = sumsOf(gift, contributions);
-    totals.goal += sums.goal;
-    totals.paid += sums.paid;
-    totals.pledged += sums.pledged;
-    totals.remaining += progressOf(sums).remaining;
-  }
-  const { percent } = progressOf({
-    goal: totals.goal,
-    paid: totals.goal - totals.remaining,
-    pending: 0,
-  });
-  return { ...totals, percent };
-}
+export const ledgerOf = ({ groups, moneyGifts }: Accounts) =>
+  [...groups.flatMap(({ entries }) => entries), ...moneyGifts].sort(byPerson);
 
-export const ledgerOf = (groups: readonly Group[]) =>
-  groups.flatMap(({ entries }) => entries).sort(byPerson);
+/** A pledge to a gift that has reached its goal is no longer asked for. */
+export const isDue = ({ contribution, isFunded }: Entry) =>
+  contribution.status === 'pledged' && !isFunded;
+
+/** All that one person has yet to pay on the list. */
+export const duesOf = (ledger: readonly Entry[], person: string) =>
+  ledger.filter((entry) => entry.person === person && isDue(entry));
+
+/** An amount matches as far as it is typed: "71" and "71,4" both find 71,43. */
+function amountMatcher(query: string, language: Language) {
+  const typed = parseMoney(query, language);
+  if (!typed.ok || typed.value === null) return undefined;
+  const decimals = /[.,](\d\d?)\D*$/.exec(query)?.[1]?.length ?? 0;
+  const unit = 10 ** (2 - decimals);
+  return (amount: number) => Math.floor(amount / unit) * unit === typed.value;
+}
 
 /**
  * Finds entries by amount, person or gift. A bank statement gives full names, so "MARIA DA SILVA"
@@ -71,15 +81,14 @@ export function searchLedger(
   query: string,
   language: Language,
 ): readonly Entry[] {
-  const wanted = fold(query);
+  const wanted = personKey(query).trim();
   if (!wanted) return ledger;
-  const amount = parseMoney(query, language);
-  if (amount.ok && amount.value !== null) {
-    const { value } = amount;
-    // "33" finds 33,34 too, until centavos are typed.
-    const unit = /[.,]\d\d?$/.test(wanted) ? 1 : 100;
+  const isAmount = amountMatcher(query, language);
+  if (isAmount) {
+    // A number may also be part of a name, such as "Apto 101".
+    const hasNumber = (person: string) => person.split(' ').includes(wanted);
     return ledger.filter(
-      ({ contribution }) => Math.floor(contribution.amount / unit) * unit === value,
+      ({ contribution, person }) => isAmount(contribution.amount) || hasNumber(person),
     );
   }
   const words = wanted.split(' ');

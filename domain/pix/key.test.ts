@@ -2,7 +2,7 @@ import { isValidMobilePhone } from '@brazilian-utils/brazilian-utils';
 import fc from 'fast-check';
 import { cases } from '../../testing/cases/pix-keys.json';
 import { anyPixKey } from '../../testing/pixKeys';
-import { buildPixCode, formatPixKey, kindOfPixKey, parsePixKey } from '.';
+import { buildPixCode, formatPixKey, kindOfPixKey, parsePixKey, unconfirmedPhoneIn } from '.';
 
 const REASONS = {
   cpf_repeated: 'cpfCheckDigits',
@@ -44,6 +44,17 @@ test.each(['119876543-21', '119 876 543 21', '119.876.54321', '119.8765.43-21', 
   'the mistyped CPF %s does not become a phone',
   (input) => expect(parsePixKey(input).ok).toBe(false),
 );
+
+test.each([
+  ['11987654375', '+5511987654375'],
+  [' Pix: 11987654375', '+5511987654375'],
+  ['Celular: 11987654375', undefined],
+  ['(11) 98765-4375', undefined],
+  ['5511987654375', undefined],
+  ['12345678909', undefined],
+])('%s needs confirming as %s', (input, phone) => {
+  expect(unconfirmedPhoneIn(input)).toBe(phone);
+});
 
 test('accepts the same area codes as brazilian-utils', () => {
   for (let area = 10; area < 100; area++) {

@@ -22,6 +22,7 @@ const MAX_TYPED_LENGTH = 200;
 /** What people and banks write before a key: "Chave Pix (CPF): ". */
 const LABEL =
   /^(?:chave|pix|cpf|cnpj|celular|telefone|tel|e-?mail|mailto|aleat[oó]ria|[ ()])+[: ] ?/i;
+const PHONE_LABEL = /cel|tel/i;
 const CPF = /^\d{3}[. ]?\d{3}[. ]?\d{3}[-./ ]?\d{2}$/;
 const CNPJ = /^[0-9A-Z]{2}[. ]?[0-9A-Z]{3}[. ]?[0-9A-Z]{3}[./ ]?[0-9A-Z]{4}[-. ]?\d{2}$/i;
 const RANDOM_KEY = /^([0-9a-f]{8})-?([0-9a-f]{4})-?([0-9a-f]{4})-?([0-9a-f]{4})-?([0-9a-f]{12})$/i;
@@ -52,18 +53,22 @@ function readElevenDigits(digits: string, label: string): Reading | Ambiguous {
   const cpf = readCpf(digits);
   const phone = readPhone(digits);
   if (/cpf/i.test(label)) return cpf;
-  if (/cel|tel/i.test(label)) return phone;
+  if (PHONE_LABEL.test(label)) return phone;
   if (cpf.ok && phone.ok) return { ...fail('ambiguous'), candidates: [cpf.value, phone.value] };
   return phone.ok ? phone : cpf;
+}
+
+function labelled(text: string) {
+  const pasted = tidy(stripInvisible(text)).replace(/[\u2010-\u2015\u2212]/g, '-');
+  const label = LABEL.exec(pasted)?.[0] ?? '';
+  return { label, typed: pasted.slice(label.length) };
 }
 
 /** Recognises a key as typed or pasted, and gives it in the form that banks look up. */
 export function parsePixKey(text: string): Reading | Ambiguous {
   if (text.length > MAX_TYPED_LENGTH) return fail('unrecognized');
-  const pasted = tidy(stripInvisible(text)).replace(/[\u2010-\u2015\u2212]/g, '-');
-  if (!pasted) return fail('empty');
-  const label = LABEL.exec(pasted)?.[0] ?? '';
-  const typed = pasted.slice(label.length);
+  const { label, typed } = labelled(text);
+  if (!label && !typed) return fail('empty');
 
   if (typed.includes('@')) {
     const mistake = typed.length > MAX_EMAIL_LENGTH ? 'emailTooLong' : 'emailFormat';
@@ -79,4 +84,15 @@ export function parsePixKey(text: string): Reading | Ambiguous {
   }
   const beginsLikeCpf = /^\d{3}\.\d{3}/.test(typed);
   return PHONE.test(typed) && !beginsLikeCpf ? readPhone(typed) : fail('unrecognized');
+}
+
+/**
+ * The phone that eleven bare digits were read as. They may just as well be a CPF with one wrong
+ * digit, and the money would then go to a stranger, so a form asks before it saves them.
+ */
+export function unconfirmedPhoneIn(text: string): string | undefined {
+  const reading = parsePixKey(text);
+  if (!reading.ok || reading.value.kind !== 'phone') return undefined;
+  const { label, typed } = labelled(text);
+  return /^\d{11}$/.test(typed) && !PHONE_LABEL.test(label) ? reading.value.key : undefined;
 }

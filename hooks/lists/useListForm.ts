@@ -1,5 +1,13 @@
 import * as z from 'zod/mini';
-import { formatPixKey, parsePixCode, parsePixKey, toBankCity, toBankName } from '@/domain/pix';
+import {
+  formatPixKey,
+  namesTwoPeople,
+  parsePixCode,
+  parsePixKey,
+  toBankCity,
+  toBankName,
+  unconfirmedPhoneIn,
+} from '@/domain/pix';
 import { OCCASIONS } from '@/types/fields';
 import { fail, ok } from '@/types/result';
 import type { WishList } from '@/types/wishList';
@@ -7,13 +15,14 @@ import { useFieldRules } from '../useFieldRules';
 import { useSchemaForm } from '../useSchemaForm';
 import { useTexts } from '../useTexts';
 
-const AS_THE_BANK_SHOWS = { pixName: toBankName, pixCity: toBankCity };
+const AS_IN_A_CODE = { pixName: toBankName, pixCity: toBankCity };
 
 export function useListForm(list: WishList | undefined) {
   const rules = useFieldRules();
   const { t } = useTexts();
 
   function pixKey(typed: string) {
+    if (unconfirmedPhoneIn(typed)) return fail(t('payments.keyErrors.unconfirmedPhone'));
     const key = parsePixKey(typed);
     if (key.ok) return ok(key.value.key);
     const code = parsePixCode(typed);
@@ -33,16 +42,17 @@ export function useListForm(list: WishList | undefined) {
       pixCity: rules.optional(rules.label),
     })
     .check(({ value, issues }) => {
+      // A field that failed its own rule holds no text here.
+      const textOf = (field: keyof typeof value) =>
+        typeof value[field] === 'string' ? value[field] : '';
+      const refuse = (field: string, message: string) =>
+        issues.push({ code: 'custom', path: [field], input: value, message, continue: true });
       if (!value.pixKey) return;
       for (const field of ['pixName', 'pixCity'] as const) {
-        if (AS_THE_BANK_SHOWS[field](String(value[field] ?? ''))) continue;
-        issues.push({
-          code: 'custom',
-          path: [field],
-          input: value,
-          message: t(`payments.form.${field}Required`),
-          continue: true,
-        });
+        if (!AS_IN_A_CODE[field](textOf(field))) refuse(field, t(`payments.form.${field}Required`));
+      }
+      if (namesTwoPeople({ key: textOf('pixKey'), name: textOf('pixName') })) {
+        refuse('pixName', t('payments.form.twoPeople'));
       }
     });
 

@@ -1,12 +1,41 @@
 import { toCalendarDate } from '@/domain/calendar';
-import { splitEvenly } from '@/domain/payments/split';
+import { deletionOf, savingOf, type MoneyFields } from '@/domain/payments/editMoney';
+import { changeOf, planSplit, type SplitRequest } from '@/domain/payments/split';
 import { byId } from '@/domain/records/tables';
 import type { Reply } from '@/domain/share';
 import { newId } from '@/services/ids';
 import type { Contribution } from '@/types/contribution';
-import { commit, patch } from './commit';
+import type { Command } from '..';
+import { contributionsOf } from '../selectors/payments';
+import { commit, INVALID, MISSING, patch, type Outcome } from './commit';
 
 const today = () => toCalendarDate(new Date());
+
+export const saveContribution =
+  (fields: MoneyFields): Command<Outcome> =>
+  (dispatch, getState) => {
+    const stamp = { id: newId(), createdAt: new Date().toISOString() };
+    return dispatch(commit(savingOf(getState().records, fields, stamp)));
+  };
+
+export const deleteContribution =
+  (id: string): Command<Outcome> =>
+  (dispatch, getState) =>
+    dispatch(commit(deletionOf(getState().records, id)));
+
+export const markPaid = (id: string) =>
+  patch('contributions', id, { status: 'paid', date: today() });
+
+/** Plans from the records as they are now, so the same request twice adds nobody twice. */
+export const splitAmong =
+  (giftId: string, request: SplitRequest): Command<Outcome> =>
+  (dispatch, getState) => {
+    const gift = getState().records.gifts[giftId];
+    if (!gift) return MISSING;
+    const plan = planSplit(gift, contributionsOf(getState(), giftId), request);
+    if (!plan.isEnough) return INVALID;
+    return dispatch(commit(changeOf(gift, plan, { today: today(), newId })));
+  };
 
 const pledge = (id: string, giftId: string, contributor: string, amount: number): Contribution => ({
   id,
@@ -16,18 +45,6 @@ const pledge = (id: string, giftId: string, contributor: string, amount: number)
   status: 'pledged',
   date: today(),
 });
-
-export const saveContribution = (contribution: Contribution) =>
-  commit({ contributions: byId([contribution]) });
-
-export const markPaid = (id: string) =>
-  patch('contributions', id, { status: 'paid', date: today() });
-
-export function splitAmong(giftId: string, names: string[], total: number) {
-  const shares = splitEvenly(total, names.length);
-  const pledges = names.map((name, index) => pledge(newId(), giftId, name, shares[index] ?? 0));
-  return commit({ contributions: byId(pledges) });
-}
 
 /** Always a pledge: only the owner's bank can say that money arrived. The reply's id stops a repeat. */
 export function recordPledge(

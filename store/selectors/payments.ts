@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { groupsOf, totalsOf } from '@/domain/payments/ledger';
+import { accountsOf, ledgerOf } from '@/domain/payments/ledger';
+import { totalsOf } from '@/domain/payments/totals';
 import { where } from '@/domain/records/tables';
 import type { RootState } from '..';
 import { giftsOf } from './gifts';
@@ -7,8 +8,11 @@ import { giftsOf } from './gifts';
 export const contributionsOf = (state: RootState, giftId: string) =>
   where(state.records.contributions, 'giftId', giftId);
 
+const theList = (_: RootState, listId: string) => listId;
 const allContributions = (state: RootState) => state.records.contributions;
 
-export const groupsOfList = createSelector([giftsOf, allContributions], groupsOf);
+export const accountsOfList = createSelector([theList, giftsOf, allContributions], accountsOf);
 
-export const totalsOfList = createSelector([giftsOf, allContributions], totalsOf);
+export const ledgerOfList = createSelector([accountsOfList], (accounts) => ledgerOf(accounts));
+
+export const totalsOfList = createSelector([theList, giftsOf, allContributions], totalsOf);

@@ -1,0 +1,43 @@
+import { useWatch } from 'react-hook-form';
+import * as z from 'zod/mini';
+import { useAppSelector, useAppStore } from '@/store/hooks';
+import { contributionSchema, type Contribution } from '@/types/contribution';
+import type { Gift } from '@/types/gift';
+import { useFieldRules } from '../useFieldRules';
+import { useSchemaForm } from '../useSchemaForm';
+import { useTexts } from '../useTexts';
+import { useToday } from '../useToday';
+
+const usualAmountFor = (gift: Gift | undefined) =>
+  (gift?.groupGoal ? gift.shareAmount : gift?.price) || undefined;
+
+export function useContributionForm(stored: Contribution | undefined, giftId = '') {
+  const store = useAppStore();
+  const rules = useFieldRules();
+  const { amount } = useTexts();
+  const today = useToday();
+  const schema = z.object({
+    giftId: rules.optional(rules.label),
+    contributor: rules.required(rules.label),
+    amount: rules.required(rules.positiveMoney),
+    status: contributionSchema.shape.status,
+    date: rules.required(rules.date),
+  });
+  const form = useSchemaForm(schema, {
+    giftId: stored ? (stored.giftId ?? '') : giftId,
+    contributor: stored?.contributor ?? '',
+    amount: amount(stored?.amount ?? usualAmountFor(store.getState().records.gifts[giftId])),
+    status: stored?.status ?? 'pledged',
+    date: stored?.date ?? today,
+  });
+  const chosenId = useWatch({ control: form.control, name: 'giftId' });
+  const gift = useAppSelector((state) => state.records.gifts[chosenId]);
+
+  function chooseGift(chosen: Gift | undefined) {
+    const isUntyped = !stored && form.getValues('amount') === amount(usualAmountFor(gift));
+    if (isUntyped) form.setValue('amount', amount(usualAmountFor(chosen)));
+    form.setValue('giftId', chosen?.id ?? '', { shouldDirty: true });
+  }
+
+  return { form, gift, chooseGift };
+}
