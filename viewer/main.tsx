@@ -2,6 +2,12 @@ import { render } from 'preact';
 import { afterPaint } from './afterPaint';
 import { Viewer } from './components/Viewer';
 import { FONTS } from './fonts';
+import { firstAddress } from './links';
+import { loadLater, type Later } from './loadLater';
+import * as shell from './shell';
+import { readStored, seenKey } from './storage';
+
+const MAX_WAIT_MS = 1000;
 
 /** All faces switch at once, so the text moves once. If one is missing, the system's stay. */
 async function loadFonts() {
@@ -14,10 +20,22 @@ async function loadFonts() {
   document.body.classList.add('with-fonts');
 }
 
-const root = document.createElement('div');
-document.querySelector('.placeholder')?.replaceWith(root);
-render(<Viewer />, root);
-afterPaint(() => {
-  document.body.classList.add('painted');
-  void loadFonts();
-});
+function start(later?: Later) {
+  const root = document.createElement('div');
+  document.querySelector('.placeholder')?.replaceWith(root);
+  render(<Viewer loaded={later} />, root);
+  afterPaint(() => {
+    document.body.classList.add('painted');
+    void loadFonts();
+  });
+}
+
+Object.assign(window, { giftShell: shell });
+
+const { read } = firstAddress;
+if (read.ok && read.value.kind === 'list' && !readStored(seenKey(read.value.list.shareId))) start();
+else {
+  // A returning guest has the later script cached, and should not see their own gift as taken.
+  const patience = new Promise<undefined>((resolve) => setTimeout(resolve, MAX_WAIT_MS));
+  void Promise.race([loadLater(), patience]).then(start);
+}

@@ -1,4 +1,4 @@
-import { MAX_CENTAVOS } from '../../types/fields';
+import { MAX_CENTAVOS, MAX_QUANTITY } from '../../types/fields';
 import type { GuestMemory } from '../../types/guestMemory';
 import type { SharedGift } from '../../types/sharedList';
 import { progressOf } from '../payments/groupGift';
@@ -34,12 +34,18 @@ export function valueOf({ price, group }: SharedGift, quantity: number) {
 
 /**
  * What a gift's form opens with. Its amount is the guest's own or one share that the owner set,
- * and never a guess. Without a gift, it is money for the list as a whole.
+ * and never a guess. Without a gift, it is money for the list as a whole. `most` is `mostOf` it.
  */
-export function openingChoice(memory: GuestMemory, gift: SharedGift | undefined): Choice {
+export function openingChoice(
+  memory: GuestMemory,
+  gift: SharedGift | undefined,
+  most = MAX_QUANTITY,
+): Choice {
   const own = draftFor(memory, gift) ?? choiceFor(memory.items, gift);
   if (!gift) return { amount: own?.amount };
   const named = { gift: { number: gift.number, name: gift.name } };
   if (gift.group) return { ...named, amount: own ? own.amount : gift.shareAmount };
-  return { ...named, quantity: own?.quantity ?? 1, amount: own?.amount };
+  if (!own?.quantity) return { ...named, quantity: 1 };
+  if (own.quantity <= most) return { ...own, ...named };
+  return { ...named, quantity: most, amount: own.amount && valueOf(gift, most) };
 }

@@ -18,6 +18,10 @@ export type Arrangement = {
 
 export const UNFILTERED = { search: '', category: '', cap: 0, groupOnly: false };
 
+/** A shorter list is quicker to read than to narrow. */
+export const CHIPS_FROM = 4;
+export const SEARCH_FROM = 8;
+
 /** The budgets that people think in, likeliest first. */
 const CAPS = [100, 50, 200, 500, 30, 1000, 20, 2000, 5000, 10].map((reais) => reais * 100);
 const MAX_CAPS = 3;

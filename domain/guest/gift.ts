@@ -21,3 +21,6 @@ export function sharesOf({ group, shareAmount }: Pick<SharedGift, 'group' | 'sha
     left: count(progressOf(group).remaining),
   };
 }
+
+/** `R$ 100,00` as a chip says it: `R$ 100`. */
+export const withoutZeroCentavos = (money: string) => money.replace(/\D00$/, '');

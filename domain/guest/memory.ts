@@ -36,7 +36,7 @@ export const hasRoomFor = ({ items }: GuestMemory, target: Target) =>
 export const draftFor = ({ draft }: GuestMemory, target: Target) =>
   draft && isFor(draft, target) ? draft : undefined;
 
-const withoutDraftFor = (memory: GuestMemory, target: Target): GuestMemory =>
+export const dropDraft = (memory: GuestMemory, target: Target): GuestMemory =>
   draftFor(memory, target) ? { ...memory, draft: undefined } : memory;
 
 /** Adds a choice, or changes the one for that gift. It needs a quantity or an amount, and room. */
@@ -46,11 +46,11 @@ export function choose(memory: GuestMemory, list: Versioned, choice: Choice): Gu
     ? memory.items.map((item) => (isFor(item, choice.gift) ? choice : item))
     : [...memory.items, choice];
   const version = Math.max(memory.version, list.version);
-  return { ...withoutDraftFor(memory, choice.gift), version, items };
+  return { ...dropDraft(memory, choice.gift), version, items };
 }
 
 export const giveUp = (memory: GuestMemory, target: Target): GuestMemory => ({
-  ...withoutDraftFor(memory, target),
+  ...dropDraft(memory, target),
   items: memory.items.filter((item) => !isFor(item, target)),
 });
 

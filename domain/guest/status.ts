@@ -70,6 +70,12 @@ function receiptsFor({ mark, replies }: GuestMemory, list: SharedList) {
 export const mostOf = (memory: GuestMemory, list: SharedList, gift: SharedGift) =>
   stillWanted(gift) + (receiptsFor(memory, list).found.get(gift.number)?.quantity ?? 0);
 
+/** Whether this guest can choose the gift, or change what they chose. A pledge can still be paid. */
+export function canGive(memory: GuestMemory, list: SharedList, gift: SharedGift) {
+  if (!gift.group) return mostOf(memory, list, gift) > 0;
+  return !gift.taken && (!isSettled(gift) || choiceFor(memory.items, gift) !== undefined);
+}
+
 /** What the guest gives or has just given up, and how each stands in this link. */
 export function commitmentsOf(memory: GuestMemory, list: SharedList): Commitment[] {
   const { gifts, found } = receiptsFor(memory, list);
@@ -129,3 +135,9 @@ export const needsTelling = (commitments: readonly Commitment[]) =>
 /** For a colour and an icon: all is well, the guest has something to do, or nothing is known yet. */
 export const toneOf = ({ status }: Pick<Commitment, 'status'>) =>
   status === 'recorded' ? 'done' : status === 'told' || status === 'withdrawn' ? 'waiting' : 'act';
+
+/** The numbers of the gifts that show as this guest's, and not as taken. */
+export const ownGifts = (commitments: readonly Commitment[]) =>
+  commitments.flatMap((row) =>
+    row.gift && !isGivenUp(row) && row.status !== 'lost' ? row.gift.number : [],
+  );

@@ -1,20 +1,28 @@
 import { createHash } from 'node:crypto';
 import { palettes } from '../../theme/colors';
 
-const hashOf = (source: string) =>
-  `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
+const digestOf = (source: string) => createHash('sha256').update(source).digest();
+const hashOf = (source: string) => `sha256-${digestOf(source).toString('base64')}`;
+const allow = (sources: string[]) => sources.map((source) => `'${hashOf(source)}'`).join(' ');
+
+/** Named by its content, so that no cache can pair a page with another version's script. */
+export const fileNameOf = (script: string) => `later-${digestOf(script).toString('hex', 0, 5)}.js`;
 
 const ICON = `<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 9 9'><text y='7.5' font-size='7.5'>🎁</text></svg>`;
 
 /** An empty hero. Its unseen text has the browser ready its fonts while the scripts download. */
 const PLACEHOLDER = `<div class="hero placeholder"><p>á <b>á</b> 🎁</p><h1>á</h1></div>`;
 
-/** The whole viewer as one document, which may load its fonts and nothing else. */
-export function pageOf(scripts: string[], style: string): string {
+/** The viewer's one document, which may load its later script and its fonts, and nothing else. */
+export function pageOf(
+  { scripts, style }: { scripts: string[]; style: string },
+  later: { script: string; style: string },
+): string {
   const policy = [
     `default-src 'none'`,
-    `script-src ${scripts.map(hashOf).join(' ')}`,
-    `style-src ${hashOf(style)}`,
+    // `file:` is for a copy opened from a disk. No page on the web can reach it.
+    `script-src ${allow([...scripts, later.script])} file:`,
+    `style-src ${allow([style, later.style])}`,
     `font-src 'self'`,
     `img-src data:`,
     `base-uri 'none'`,
@@ -41,7 +49,7 @@ export function pageOf(scripts: string[], style: string): string {
 <link rel="icon" href="data:image/svg+xml,${encodeURI(ICON)}">
 <style>${style}</style>
 </head>
-<body><noscript>Ative o JavaScript para ver a lista. Turn on JavaScript to see the list.</noscript>${PLACEHOLDER}${scripts.map((script) => `<script>${script}</script>`).join('')}</body>
+<body><noscript>Ative o JavaScript para ver a lista. Turn on JavaScript to see the list.</noscript>${PLACEHOLDER}<template><script src="${fileNameOf(later.script)}" integrity="${hashOf(later.script)}" charset="utf-8"></script></template>${scripts.map((script) => `<script>${script}</script>`).join('')}</body>
 </html>
 `;
 }

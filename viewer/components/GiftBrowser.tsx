@@ -1,20 +1,20 @@
 import { useEffect, useMemo, useState } from 'preact/hooks';
-import { categoriesOf } from '../../domain/lists/categories';
-import type { SharedGift } from '../../types/sharedList';
-import { afterPaint } from '../afterPaint';
 import { arrangeGifts, ORDERS, UNFILTERED, type Arrangement } from '../../domain/guest/arrange';
-import { useTexts } from '../texts';
+import type { SharedGift, SharedList } from '../../types/sharedList';
+import { afterPaint } from '../afterPaint';
+import { usePageTexts } from '../texts';
+import type { Sheets } from '../useSheet';
+import { Filters } from './Filters';
 import { GiftCard } from './GiftCard';
-import { Icon } from './Icon';
 
-const SEARCH_FROM = 12;
 const FIRST_BATCH = 30;
 const LATER_BATCH = 300;
 
-type Props = { gifts: SharedGift[]; onChoose: (gift: SharedGift) => void };
+/** `own` holds the numbers of the gifts that this guest gives. */
+type Props = { own: number[]; onChoose: Sheets['show'] };
 
 /** A long list paints its top at once, and the rest in batches that leave the page responsive. */
-function GiftCards({ gifts, onChoose }: Props) {
+function GiftCards({ gifts, own, onChoose }: Props & { gifts: SharedGift[] }) {
   const [drawn, setDrawn] = useState({ gifts, count: FIRST_BATCH });
   const count = drawn.gifts === gifts ? drawn.count : FIRST_BATCH;
   useEffect(() => {
@@ -23,36 +23,28 @@ function GiftCards({ gifts, onChoose }: Props) {
   }, [gifts, count]);
   // Preact skips an element that it has already drawn, so each batch costs only itself.
   const cards = useMemo(
-    () => gifts.map((gift) => <GiftCard key={gift} gift={gift} onChoose={onChoose} />),
-    [gifts, onChoose],
+    () =>
+      gifts.map((gift) => (
+        <GiftCard key={gift} gift={gift} isOwn={own.includes(gift.number)} onChoose={onChoose} />
+      )),
+    [gifts, own, onChoose],
   );
   return <ul className="gifts">{cards.slice(0, count)}</ul>;
 }
 
-export function GiftBrowser({ gifts, onChoose }: Props) {
-  const words = useTexts().t.gifts;
+export function GiftBrowser({ list: { gifts, asOf }, ...props }: Props & { list: SharedList }) {
+  const { t, date } = usePageTexts();
+  const words = t.gifts;
   const [arrangement, setArrangement] = useState<Arrangement>({ ...UNFILTERED, order: 'priority' });
-  const categories = useMemo(() => categoriesOf(gifts), [gifts]);
   const shown = useMemo(() => arrangeGifts(gifts, arrangement), [gifts, arrangement]);
   const change = (part: Partial<Arrangement>) => setArrangement({ ...arrangement, ...part });
 
   if (gifts.length === 0) return <p className="empty">{words.none}</p>;
   return (
     <>
+      <Filters gifts={gifts} arrangement={arrangement} onChange={change} />
       <div className="toolbar">
         <h2 aria-live="polite">{words.count(shown.length)}</h2>
-        {gifts.length >= SEARCH_FROM && (
-          <label className="input search screen-only">
-            <Icon name="search" />
-            <input
-              type="search"
-              aria-label={words.search}
-              placeholder={words.search}
-              value={arrangement.search}
-              onInput={(event) => change({ search: event.currentTarget.value })}
-            />
-          </label>
-        )}
         <select
           className="chip screen-only"
           aria-label={words.sort}
@@ -68,22 +60,8 @@ export function GiftBrowser({ gifts, onChoose }: Props) {
           ))}
         </select>
       </div>
-      {categories.length > 0 && (
-        <div role="group" aria-label={words.category} className="chips categories screen-only">
-          {['', ...categories].map((category) => (
-            <button
-              key={category}
-              className="chip"
-              aria-pressed={category === arrangement.category}
-              onClick={() => change({ category })}
-            >
-              {category || words.all}
-            </button>
-          ))}
-        </div>
-      )}
       {shown.length > 0 ? (
-        <GiftCards gifts={shown} onChoose={onChoose} />
+        <GiftCards gifts={shown} {...props} />
       ) : (
         <div className="empty">
           <p>{words.noMatch}</p>
@@ -92,6 +70,7 @@ export function GiftBrowser({ gifts, onChoose }: Props) {
           </button>
         </div>
       )}
+      <p className="hint">{t.asOf(date(asOf))}</p>
     </>
   );
 }

@@ -1,66 +1,45 @@
-import { barcodeSearchUrl } from '../../domain/barcode/search';
-import { hostOf } from '../../domain/storeLink';
+import { isSettled } from '../../domain/guest/gift';
 import type { SharedGift } from '../../types/sharedList';
-import { costOf, isSettled } from '../../domain/guest/gift';
-import { useTexts } from '../texts';
-import { Progress } from './Progress';
+import { usePageTexts } from '../texts';
+import type { Sheets } from '../useSheet';
+import { Details, Price, ProductSearch, Progress, ShopLink } from './GiftParts';
 
-const LEAVES_NO_TRACE = { target: '_blank', rel: 'noopener noreferrer' };
+type Props = { gift: SharedGift; isOwn: boolean; onChoose: Sheets['show'] };
 
-type Props = { gift: SharedGift; onChoose: (gift: SharedGift) => void };
-
-export function GiftCard({ gift, onChoose }: Props) {
-  const { t, money } = useTexts();
-  const { name, link, barcode, group } = gift;
-  const settled = isSettled(gift);
-  const cost = costOf(gift);
-  const details = [gift.category, gift.store].filter(Boolean).join(' · ');
-  // The store's name is anybody's to type, so the link is labelled with where it really leads.
-  const host = link && hostOf(link);
-  const action = group ? t.gift.chipIn : t.gift.give;
+export function GiftCard({ gift, isOwn, onChoose }: Props) {
+  const words = usePageTexts().t.gift;
+  const settled = !isOwn && isSettled(gift);
+  const action = isOwn ? words.change : gift.group ? words.chipIn : words.give;
+  const parts = [
+    <Details key="details" gift={gift}>
+      {isOwn ? (
+        <b className="badge own">{words.yours}</b>
+      ) : (
+        settled && <b className="badge">{gift.taken ? words.taken : words.funded}</b>
+      )}
+    </Details>,
+    gift.notes && <p className="typed notes folded">{gift.notes}</p>,
+    gift.group && <Progress gift={gift} />,
+    !settled &&
+      (gift.link ? <ShopLink gift={gift} /> : gift.barcode && <ProductSearch gift={gift} />),
+  ].filter(Boolean);
+  // The last part shares a line with the button, which keeps the row compact.
+  const last = parts.pop();
 
   return (
     <li className={settled ? 'card gift settled' : 'card gift'}>
       <div className="headline">
-        <h3>{name}</h3>
-        {cost !== undefined && <b className="price">{money(cost)}</b>}
+        <h3>{gift.name}</h3>
+        <Price gift={gift} />
       </div>
-      <p className="hint details">
-        {settled ? (
-          <b className="badge done">{gift.taken ? t.gift.taken : t.gift.funded}</b>
-        ) : (
-          <b className={`badge ${gift.priority}`}>{t.gift.priorities[gift.priority]}</b>
-        )}
-        {details && <span>{details}</span>}
-      </p>
-      {gift.notes && <p className="typed notes">{gift.notes}</p>}
-      {group && <Progress group={group} />}
-      {barcode && (
-        <a
-          className="plain barcode"
-          href={barcodeSearchUrl(barcode)}
-          aria-label={`${t.gift.searchProduct} ${barcode}`}
-          {...LEAVES_NO_TRACE}
-        >
-          {barcode}
-        </a>
-      )}
+      {parts}
       <div className="actions">
-        {host && (
-          <a
-            className="plain store"
-            href={link}
-            aria-label={`${t.gift.store} ${host}: ${name}`}
-            {...LEAVES_NO_TRACE}
-          >
-            {host}
-          </a>
-        )}
+        {last}
         {!settled && (
           <button
-            className={group ? 'button solid' : 'button'}
-            aria-label={`${action}: ${name}`}
-            onClick={() => onChoose(gift)}
+            className="button"
+            aria-label={`${action}: ${gift.name}`}
+            onClick={() => onChoose({ gift: gift.number })}
           >
             {action}
           </button>

@@ -1,43 +1,61 @@
 import type { ComponentChildren } from 'preact';
+import { useState } from 'preact/hooks';
 import { daysBetween, toCalendarDate } from '../../domain/calendar';
+import { ART_STYLE, OCCASION_ART } from '../../theme/occasionArt';
 import type { SharedList } from '../../types/sharedList';
-import { useTexts } from '../texts';
+import { usePageTexts } from '../texts';
+
+/** Surely more than the three lines that a folded description shows on a phone. */
+const LONG_TEXT = /[^]{150}|(\n.*){3}/;
 
 function Countdown({ to }: { to: string }) {
-  const { t, date } = useTexts();
+  const { t, date } = usePageTexts();
   const days = daysBetween(toCalendarDate(new Date()), to);
   return (
     <p className="countdown">
-      {days >= 0 && <b>{days || t.today}</b>}
-      <span>
-        {days > 0 && <span> {t.daysToGo(days)} </span>}
-        <time dateTime={to}>{date(to)}</time>
-      </span>
+      {days >= 0 && <b>{t.daysToGo(days)} </b>}
+      <time dateTime={to}>{date(to)}</time>
     </p>
   );
 }
 
-function Presents() {
+function Description({ text }: { text: string }) {
+  const { t } = usePageTexts();
+  const [isOpen, setIsOpen] = useState(false);
+  const isLong = LONG_TEXT.test(text);
   return (
-    <svg className="presents" viewBox="0 0 260 170" aria-hidden="true">
-      <path d="M128 82h96v88h-96zM121 62h110v20H121zM169 62v108m14 0V62m-7 0c-8-40-44-40-40-16 2 14 24 16 40 16s38-2 40-16c4-24-32-24-40 16M48 124h68v46H48zM43 110h78v14H43zM82 170v-60c-5-26-28-26-26-10 2 9 16 10 26 10s24-1 26-10c2-16-21-16-26 10M82 40v16m-8-8h16M238 14v12m-6-6h12M22 84v10m-5-5h10M120 14h.1M248 110h.1M44 52h.1" />
-    </svg>
+    <div className="description">
+      <p className={isLong && !isOpen ? 'typed folded' : 'typed'}>{text}</p>
+      {isLong && (
+        <button
+          className="plain screen-only"
+          aria-expanded={isOpen}
+          onClick={() => setIsOpen(!isOpen)}
+        >
+          {isOpen ? t.readLess : t.readMore}
+        </button>
+      )}
+    </div>
   );
 }
 
 export function Hero({ list, children }: { list: SharedList; children: ComponentChildren }) {
-  const { t } = useTexts();
+  const { t } = usePageTexts();
+  const { wash, line } = OCCASION_ART[list.occasion];
   return (
     <header className="hero">
       <div className="page">
-        <Presents />
+        <svg className="art" viewBox={ART_STYLE.viewBox} aria-hidden="true">
+          <path d={wash} opacity={ART_STYLE.washOpacity} stroke="none" />
+          <path d={line} fill="none" style={{ strokeWidth: ART_STYLE.strokeWidth }} />
+        </svg>
         <p className="eyebrow">
           {t.occasions[list.occasion]}
           {list.ownerName && ` · ${t.listOf(list.ownerName)}`}
         </p>
         <h1>{list.name}</h1>
-        {list.description && <p className="typed">{list.description}</p>}
         {list.eventDate && <Countdown to={list.eventDate} />}
+        {list.description && <Description text={list.description} />}
         {children}
       </div>
     </header>

@@ -1,19 +1,17 @@
+import type { ComponentChildren } from 'preact';
 import { useEffect, useState } from 'preact/hooks';
-import { payableAccount } from '../../domain/guest/payee';
-import type { SharedGift, SharedList } from '../../types/sharedList';
-import { afterPaint } from '../afterPaint';
-import type { PixAccount } from '../../types/wishList';
-import { useTexts } from '../texts';
+import type { SharedList } from '../../types/sharedList';
+import { ALERT, PIX } from '../icons';
+import type { Later } from '../loadLater';
+import { usePageTexts } from '../texts';
+import { useSheet } from '../useSheet';
 import { useTitle } from '../useTitle';
 import { GiftBrowser } from './GiftBrowser';
-import { GiftSheet } from './GiftSheet';
 import { Hero } from './Hero';
 import { Icon } from './Icon';
-import { OpenInApp } from './OpenInApp';
-import { PixPanel, PixShortcut } from './PixPanel';
 
 function OmittedNotice({ omitted }: Pick<SharedList, 'omitted'>) {
-  const words = useTexts().t.omitted;
+  const words = usePageTexts().t.omitted;
   const missing = [
     omitted.gifts > 0 && words.gifts(omitted.gifts),
     omitted.links && words.links,
@@ -21,59 +19,52 @@ function OmittedNotice({ omitted }: Pick<SharedList, 'omitted'>) {
   ].filter(Boolean);
   return missing.length === 0 ? null : (
     <p className="notice">
-      <Icon name="alert" />
+      <Icon path={ALERT} />
       {words.intro} {missing.join(', ')}.
     </p>
   );
 }
 
-/** Beside or below the gifts, and drawn a frame after them. */
-function Sidebar({ account, premium }: { account: PixAccount | undefined; premium: boolean }) {
-  const { t } = useTexts();
-  const [isDue, setIsDue] = useState(false);
-  useEffect(() => afterPaint(() => setIsDue(true)), []);
-  if (!isDue) return null;
-  return (
-    <div className="stack">
-      {account && <PixPanel account={account} premium={premium} />}
-      <section className="card stack screen-only">
-        <h2>{t.app.keep}</h2>
-        <OpenInApp />
-      </section>
-      <button className="plain screen-only" onClick={() => print()}>
-        {t.print}
-      </button>
-    </div>
-  );
-}
+type Props = {
+  list: SharedList;
+  later: Later | undefined;
+  /** Shown after a tap that needs `later`. */
+  waiting: ComponentChildren;
+};
 
-export function ListPage({ list }: { list: SharedList }) {
-  const { t, date } = useTexts();
-  const [chosen, setChosen] = useState<SharedGift>();
-  const [guest, setGuest] = useState('');
+export function ListPage({ list, later, waiting }: Props) {
+  const { t } = usePageTexts();
+  const sheets = useSheet();
+  const [own, setOwn] = useState<number[]>([]);
+  // A link to `#pix` would replace the list in the address, so a button asks for the jump.
+  const [pixJumps, setPixJumps] = useState(0);
+  useEffect(() => {
+    if (pixJumps) later?.jumpToPix();
+  }, [pixJumps, later]);
   useTitle(list.name);
-  const account = payableAccount(list);
 
   return (
     <>
-      <Hero list={list}>{account && <PixShortcut />}</Hero>
+      <Hero list={list}>
+        {(later ? later.payableAccount(list) : list.pix) && (
+          <button className="button shortcut" onClick={() => setPixJumps(pixJumps + 1)}>
+            <Icon path={PIX} />
+            {t.byPix}
+          </button>
+        )}
+      </Hero>
       <main className="page columns">
         <div className="stack">
-          <p className="hint">{t.asOf(date(list.asOf))}</p>
+          {later && <later.Giving list={list} sheets={sheets} own={own} onOwn={setOwn} />}
           <OmittedNotice omitted={list.omitted} />
-          <GiftBrowser gifts={list.gifts} onChoose={setChosen} />
+          <GiftBrowser list={list} own={own} onChoose={sheets.show} />
         </div>
-        <Sidebar account={account} premium={list.premium} />
+        {later ? (
+          <later.Sidebar list={list} sheets={sheets} />
+        ) : (
+          (sheets.sheet || pixJumps > 0) && waiting
+        )}
       </main>
-      {chosen && (
-        <GiftSheet
-          list={list}
-          gift={chosen}
-          account={account}
-          guest={{ name: guest, setName: setGuest }}
-          onClose={() => setChosen(undefined)}
-        />
-      )}
     </>
   );
 }

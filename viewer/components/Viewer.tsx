@@ -1,9 +1,11 @@
-import { useLayoutEffect, useState } from 'preact/hooks';
+import { useEffect, useLayoutEffect, useState } from 'preact/hooks';
+import { afterPaint } from '../afterPaint';
 import { firstAddress, readAddress } from '../links';
+import { loadLater, type Later } from '../loadLater';
+import { LANGUAGE_KEY, writeStored } from '../storage';
 import { LanguageContext, readersLanguage, TEXTS } from '../texts';
 import { ListPage } from './ListPage';
-import { ProblemPage } from './ProblemPage';
-import { asChoices, ReplyPage } from './ReplyPage';
+import { Waiting } from './Waiting';
 
 /** Another link opened in the same tab changes only the fragment, and reloads nothing. */
 function useAddress() {
@@ -19,35 +21,35 @@ function useAddress() {
   return address;
 }
 
-function Page({ fragment, read }: typeof firstAddress) {
-  if (read.ok) {
-    const content = read.value;
-    return content.kind === 'list' ? (
-      <ListPage list={content.list} />
-    ) : (
-      <ReplyPage {...(content.kind === 'choices' ? content.choices : asChoices(content.reply))} />
-    );
-  }
-  if (read.reason !== 'notALink') return <ProblemPage problem={read.reason} />;
-  if (!fragment) return <ProblemPage problem="empty" />;
-  // Whoever is on this page was sent one of our links, even if too little is left to tell.
-  return <ProblemPage problem={'#eN'.startsWith(fragment) ? 'incomplete' : 'damaged'} />;
-}
-
-export function Viewer() {
+export function Viewer({ loaded }: { loaded: Later | undefined }) {
   const [language, setLanguage] = useState(readersLanguage);
+  const [later, setLater] = useState(loaded);
   const address = useAddress();
+  useEffect(() => afterPaint(() => void loadLater().then(setLater)), []);
   useLayoutEffect(() => {
     document.documentElement.lang = language;
   }, [language]);
 
   const other = language === 'en' ? 'pt-BR' : 'en';
+  function switchLanguage() {
+    setLanguage(other);
+    writeStored(LANGUAGE_KEY, other);
+  }
+
+  const { read } = address;
+  const waiting = <Waiting onLoad={setLater} />;
   return (
     <LanguageContext.Provider value={language}>
-      <Page key={address.fragment} {...address} />
+      {read.ok && read.value.kind === 'list' ? (
+        <ListPage key={address} list={read.value.list} later={later} waiting={waiting} />
+      ) : later ? (
+        <later.OtherPage {...address} />
+      ) : (
+        waiting
+      )}
       <footer className="screen-only">
-        <p className="hint">{TEXTS[language].privacy}</p>
-        <button className="plain" lang={other} onClick={() => setLanguage(other)}>
+        {later && <later.Privacy />}
+        <button className="plain" lang={other} onClick={switchLanguage}>
           {TEXTS[other].languageName}
         </button>
       </footer>

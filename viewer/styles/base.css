@@ -7,6 +7,8 @@
 html {
   -webkit-text-size-adjust: 100%;
   -webkit-tap-highlight-color: transparent;
+  /* The page holds its own place, since Safari does not. */
+  overflow-anchor: none;
 }
 
 body {
@@ -36,9 +38,6 @@ h2 {
   outline: 2px solid var(--ink);
   outline-offset: 2px;
 }
-[tabindex='-1'] {
-  outline: 0;
-}
 
 .page {
   max-width: 76rem;
@@ -47,8 +46,7 @@ h2 {
 }
 
 .stack,
-.columns,
-.message {
+.columns {
   display: grid;
   gap: var(--cardGap);
   align-content: start;
@@ -75,6 +73,13 @@ h2 {
   white-space: pre-line;
 }
 
+.folded {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
 .icon {
   flex: none;
   width: 1.25em;
@@ -86,32 +91,15 @@ h2 {
   stroke-linejoin: round;
 }
 
-.notice,
-.error,
-.success {
+.notice {
   display: flex;
   gap: var(--tight);
-  font-size: 0.875rem;
-}
-.notice {
   padding: var(--cardGap);
   border-radius: var(--fieldRadius);
   background: var(--tile);
   color: var(--amber);
+  font-size: 0.875rem;
 }
-.error {
-  color: var(--error);
-}
-.success {
-  color: var(--success);
-}
-
-/* An empty live region must stay in the page, or its first words are not announced. */
-.error:empty,
-.success:empty {
-  position: absolute;
-}
-
 .headline {
   display: flex;
   align-items: baseline;
@@ -119,42 +107,29 @@ h2 {
   gap: var(--cardGap);
 }
 
-.empty,
-.message {
+.empty {
   padding: 2rem var(--gutter);
   border: 1.5px dashed var(--outline);
   border-radius: var(--emptyRadius);
   text-align: center;
 }
 
-.message {
-  width: min(28rem, 100% - 2 * var(--gutter));
-  margin: 10vh auto 0;
-  gap: var(--fieldGap);
-}
-.message h1 {
-  font-size: 1.5rem;
-}
-
-.emblem {
-  display: flex;
+.awaited {
+  position: fixed;
+  inset: auto var(--gutter) var(--gutter);
+  display: grid;
+  gap: var(--tight);
+  max-width: 24rem;
   margin: auto;
-  padding: var(--gutter);
-  border-radius: 50%;
-  background: var(--brandTint);
-  color: var(--brand);
-  font-size: 1.6rem;
-}
-
-.quote {
   padding: var(--fieldGap);
   border-radius: var(--cardRadius);
-  background: var(--tile);
-  font-size: 1.125rem;
+  background: var(--ink);
+  color: var(--page);
+  text-align: center;
 }
 
 footer {
-  padding: 2rem var(--gutter);
+  padding: 2rem var(--gutter) 6rem;
   text-align: center;
 }
 footer .plain {
@@ -166,12 +141,8 @@ footer .plain {
   body:not(.painted) .gift,
   .gift:nth-child(n + 200) {
     content-visibility: auto;
-    contain-intrinsic-size: auto 10rem;
+    contain-intrinsic-size: auto 7rem;
   }
-}
-
-.print-only {
-  display: none;
 }
 
 @media (min-width: 56rem) {

@@ -21,6 +21,7 @@ select {
   font-size: 0.875rem;
   text-decoration: none;
   cursor: pointer;
+  touch-action: manipulation;
 }
 
 .button {
@@ -28,11 +29,6 @@ select {
   background: var(--brandTint);
   color: var(--brand);
   font-weight: 700;
-}
-.stack > .button,
-.copyable > .button {
-  min-height: 3rem;
-  font-size: 1rem;
 }
 .plain {
   color: var(--inkSoft);
@@ -47,12 +43,8 @@ select {
   gap: var(--tight);
 }
 .chip {
-  padding: 0 var(--fieldGap);
+  padding: 0 0.875rem;
   background: var(--tile);
-}
-.round {
-  flex: none;
-  padding: 0;
 }
 .solid,
 .chip[aria-pressed='true'] {
@@ -69,16 +61,6 @@ select.chip {
       var(--tile);
 }
 
-.field,
-.copyable {
-  display: grid;
-  gap: var(--tight);
-}
-.field label {
-  font-size: 0.875rem;
-  font-weight: 700;
-}
-
 .input {
   display: flex;
   align-items: center;
@@ -89,15 +71,12 @@ select.chip {
   background: var(--tile);
 }
 .input:focus-within {
-  outline: 2px solid var(--brand);
+  outline: 2px solid var(--ink);
   outline-offset: -1px;
-}
-.input span {
-  flex: none;
 }
 input {
   width: 100%;
-  height: var(--field);
+  height: var(--touch);
   padding-right: var(--tight);
 }
 input:focus-visible {
@@ -106,17 +85,6 @@ input:focus-visible {
 ::placeholder {
   color: var(--inkHint);
   opacity: 1;
-}
-
-.selectable {
-  padding: var(--tight) var(--cardGap);
-  border-radius: var(--fieldRadius);
-  background: var(--tile);
-  color: var(--inkSoft);
-  font-size: 0.75rem;
-  white-space: pre-wrap;
-  overflow-wrap: anywhere;
-  user-select: all;
 }
 
 @media (hover: hover) {

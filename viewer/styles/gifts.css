@@ -1,55 +1,62 @@
-.toolbar {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  gap: var(--cardGap) var(--tight);
+.filters {
+  display: grid;
+  gap: var(--tight);
 }
-.toolbar h2 {
-  flex: 1 5rem;
-  font-size: min(1.25rem, 5.2vw);
+.filters:empty,
+.chips:empty,
+.details:empty {
+  display: none;
 }
-
 .search {
-  order: 1;
-  width: 100%;
   border-color: var(--divider);
   border-radius: var(--pillRadius);
   background: var(--card);
 }
-.search input {
-  height: var(--touch);
+
+.toolbar {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: var(--tight);
+}
+.toolbar h2 {
+  font-size: min(1.25rem, 5.2vw);
 }
 
 .gifts {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(20rem, 100%), 1fr));
-  gap: var(--cardGap);
+  gap: var(--tight);
   padding: 0;
 }
 
 .gift {
   display: flex;
   flex-direction: column;
-  gap: var(--tight);
+  gap: var(--hair);
+  padding-block: var(--cardGap);
+  border: 1px solid var(--divider);
 }
-
-@media screen {
-  .gift {
-    box-shadow: 0 0 0 1px color-mix(in srgb, var(--divider) 55%, transparent);
-  }
-}
-
 .gift .headline {
   flex-wrap: wrap;
-  row-gap: var(--hair);
+  row-gap: 0;
 }
 .gift h3 {
   flex: 1 8rem;
+  font-size: 1.0625rem;
 }
 
 .price {
   flex: none;
   color: var(--brand);
+}
+.price small {
+  color: var(--inkHint);
+  font-weight: 400;
+}
+.settled {
+  background: none;
 }
 .settled h3,
 .settled .price {
@@ -63,38 +70,36 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: var(--hair) var(--tight);
+  gap: 2px var(--tight);
+}
+.details b {
+  color: var(--inkSoft);
 }
 .badge {
   padding: 2px 10px;
   border-radius: var(--pillRadius);
   background: var(--tile);
-  color: var(--inkSoft);
-  font-size: 0.75rem;
+  font-size: 0.8125rem;
 }
-.high {
+.badge.high {
   background: var(--brandTint);
   color: var(--brand);
 }
-.medium {
-  color: var(--amber);
-}
-.done {
+.badge.own {
   background: var(--success);
   color: var(--card);
 }
 
 .notes {
-  padding-left: 10px;
-  border-left: 2px solid var(--divider);
   color: var(--inkSoft);
   font-size: 0.875rem;
+  line-height: 1.43;
 }
 
 .progress {
   display: grid;
   grid-template-columns: 1fr auto;
-  gap: 6px;
+  gap: var(--hair);
   margin-top: var(--hair);
   font-size: 0.875rem;
 }
@@ -115,44 +120,38 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 0 var(--cardGap);
+  gap: var(--hair) var(--cardGap);
   margin-top: auto;
 }
-.actions:empty {
-  display: none;
+.actions > :not(a) {
+  flex: 1 7rem;
 }
-.actions .plain {
-  justify-content: start;
-  line-height: 1.25;
-}
-.actions .button {
+.actions > .button {
   flex: none;
   margin-left: auto;
 }
+.store,
 .barcode {
-  align-self: start;
-  margin-block: calc(-1 * var(--tight));
-  color: var(--inkHint);
+  justify-content: start;
+  border-radius: 0;
+  line-height: 1.25;
+  text-align: start;
+}
+.barcode {
+  flex-direction: column;
+  align-items: start;
+  justify-content: center;
+  gap: 2px;
+  text-decoration: none;
+}
+.barcode u {
+  text-decoration-color: var(--outline);
 }
 
 /* Drawn here, since an SVG in every card delays the first paint. */
-.barcode::before,
 .store::after {
   content: '';
   flex: none;
-}
-.barcode::before {
-  width: 16px;
-  height: 12px;
-  background: repeating-linear-gradient(
-    90deg,
-    currentColor 0 1px,
-    transparent 0 3px,
-    currentColor 0 5px,
-    transparent 0 6px
-  );
-}
-.store::after {
   width: 7px;
   height: 7px;
   border: solid;
@@ -161,22 +160,16 @@
 }
 
 @media (max-width: 36rem) {
-  .categories {
+  .filters .chips {
     flex-wrap: nowrap;
+    gap: 6px;
     overflow-x: auto;
     margin: -4px calc(-1 * var(--gutter));
     padding: 4px var(--gutter);
     scrollbar-width: none;
   }
-  .categories .chip {
+  .filters .chip {
     flex: none;
     max-width: 80vw;
-  }
-}
-
-@media (min-width: 36rem) {
-  .search {
-    order: 0;
-    width: 14rem;
   }
 }

@@ -1,99 +1,83 @@
 .hero {
-  overflow: hidden;
   border-radius: 0 0 var(--heroRadius) var(--heroRadius);
   background: var(--brand);
   color: var(--onBrand);
 }
+.hero :focus-visible {
+  outline-color: currentColor;
+}
 
 .placeholder {
-  height: 14rem;
+  height: 11rem;
 }
 .placeholder * {
   visibility: hidden;
 }
 
 .hero .page {
-  position: relative;
-  display: grid;
-  justify-items: start;
-  gap: var(--tight);
-  padding-block: 2rem var(--section);
-}
-
-.hero .page > * {
-  max-width: min(44rem, 100%);
+  display: flow-root;
+  padding-block: var(--gutter);
 }
 .hero h1 {
-  font-size: 2rem;
-  line-height: 1.2;
+  margin-block: 2px 6px;
+  font-size: 1.75rem;
+  line-height: 1.15;
+}
+.eyebrow,
+.countdown {
+  font-size: 0.875rem;
 }
 .eyebrow {
-  font-size: 0.875rem;
   font-weight: 700;
-}
-
-.countdown {
-  display: flex;
-  align-items: center;
-  gap: var(--cardGap);
-  margin-top: var(--tight);
-  font-size: 0.875rem;
-  line-height: 1.3;
 }
 .countdown b {
-  flex: none;
-  font: 700 2.5rem/1 var(--headingFont);
+  margin-right: var(--hair);
 }
 .countdown time {
-  display: block;
+  display: inline-block;
+}
+
+/* It floats, so that text flows round it and never over it. */
+.art {
+  float: right;
+  width: clamp(64px, 22vw, 11rem);
+  margin: 0 -4px 0 var(--tight);
+  fill: currentColor;
+  stroke: currentColor;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
+.description {
+  max-width: 44rem;
+  margin-top: var(--tight);
+}
+.description .folded {
+  -webkit-line-clamp: 3;
+}
+.description .plain {
+  margin-block: -8px -12px;
+  color: inherit;
   font-weight: 700;
+  text-decoration-color: currentColor;
 }
 
 .shortcut {
-  position: relative;
   margin-top: var(--cardGap);
   background: var(--onBrand);
 }
-.shortcut:focus-visible {
+.hero .shortcut:focus-visible {
   outline-color: var(--onBrand);
-}
-
-.presents {
-  position: absolute;
-  right: 0;
-  bottom: -2px;
-  width: calc(100vw - 14rem);
-  fill: currentColor;
-  fill-opacity: 0.25;
-  stroke: currentColor;
-  stroke-width: 3;
-  stroke-linecap: round;
-  stroke-linejoin: round;
-  opacity: 0.25;
-}
-
-@media (min-width: 36rem) {
-  .presents {
-    width: 15rem;
-  }
 }
 
 @media (min-width: 56rem) {
   .hero .page {
-    padding-block: 3rem 2.5rem;
-    padding-right: 22rem;
+    padding-block: 2.5rem;
   }
   .hero h1 {
     font-size: 3rem;
   }
   .shortcut {
     display: none;
-  }
-  .presents {
-    right: 2.5rem;
-    width: 19rem;
-    fill-opacity: 0.12;
-    stroke-width: 2;
-    opacity: 0.8;
   }
 }

@@ -3,6 +3,3 @@
 @import './controls.css';
 @import './hero.css';
 @import './gifts.css';
-@import './pix.css';
-@import './sheet.css';
-@import './print.css';

@@ -89,7 +89,7 @@ export const giving = {
         `This browser would not copy it. Copy the text below, and send it to ${who(owner)}.`,
       ],
     },
-    toBuy: 'Buying the gift is up to you: this page orders nothing.',
+    toBuy: 'Buying the gift is up to you: the message orders nothing.',
     toPay: 'The message does not pay: make the Pix at your bank, if you haven’t.',
     copy: 'Copy message',
     show: 'Show the message',
@@ -111,6 +111,7 @@ export const giving = {
   },
   mine: {
     title: 'You’re giving',
+    none: 'You haven’t chosen anything',
     statuses,
     change: 'Change',
     pay: 'Pay or change',

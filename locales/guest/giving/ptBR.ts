@@ -72,7 +72,7 @@ export const giving: GivingTexts = {
         `Este navegador não deixou copiar. Copie o texto abaixo e envie para ${who(owner)}.`,
       ],
     },
-    toBuy: 'A compra é com você: esta página não faz nenhum pedido.',
+    toBuy: 'A compra é com você: a mensagem não faz nenhum pedido.',
     toPay: 'A mensagem não paga nada: faça o Pix no seu banco, se ainda não fez.',
     copy: 'Copiar mensagem',
     show: 'Ver a mensagem',
@@ -94,6 +94,7 @@ export const giving: GivingTexts = {
   },
   mine: {
     title: 'Você vai dar',
+    none: 'Você ainda não escolheu nada',
     // The owner may be a couple, so no verb here has them as its subject.
     statuses: {
       unsent: (owner) => `Falta avisar ${toWhom(owner)}.`,

@@ -1,11 +1,13 @@
-import type { InputHTMLAttributes } from 'preact';
+import type { InputHTMLAttributes, Ref } from 'preact';
 import { useId } from 'preact/hooks';
-import { Icon } from './Icon';
+import { ALERT } from '../../icons';
+import { Icon } from '../../shell';
 
 type Props = Pick<
   InputHTMLAttributes,
-  'inputMode' | 'autocomplete' | 'maxLength' | 'placeholder'
+  'inputMode' | 'autocomplete' | 'autocapitalize' | 'maxLength' | 'placeholder'
 > & {
+  inputRef: Ref<HTMLInputElement>;
   label: string;
   value: string;
   onChange: (value: string) => void;
@@ -13,7 +15,7 @@ type Props = Pick<
   error?: string | undefined;
 };
 
-export function Field({ label, onChange, prefix, error, ...input }: Props) {
+export function Field({ inputRef, label, onChange, prefix, error, ...input }: Props) {
   const id = useId();
   return (
     <div className="field">
@@ -22,6 +24,7 @@ export function Field({ label, onChange, prefix, error, ...input }: Props) {
         {prefix && <span aria-hidden="true">{prefix}</span>}
         <input
           {...input}
+          ref={inputRef}
           id={id}
           aria-invalid={Boolean(error)}
           aria-describedby={`${id}-error`}
@@ -29,7 +32,7 @@ export function Field({ label, onChange, prefix, error, ...input }: Props) {
         />
       </div>
       <p id={`${id}-error`} className="error" aria-live="polite">
-        {error && <Icon name="alert" />}
+        {error && <Icon path={ALERT} />}
         {error}
       </p>
     </div>

@@ -1,4 +1,4 @@
-import { toAppLink } from '../links';
+import { toAppLink } from '../../../domain/share/readLink';
 import { useTexts } from '../texts';
 import { Copyable } from './Copyable';
 
@@ -9,7 +9,7 @@ export function OpenInApp({ prominent }: { prominent?: boolean }) {
       <a className={prominent ? 'button solid' : 'button'} href={toAppLink(location.href)}>
         {t.app.open}
       </a>
-      <Copyable text={location.href} label={t.app.copy} hideText />
+      <Copyable text={location.href} label={t.app.copy} />
       <p className="hint">{t.app.paste}</p>
     </div>
   );

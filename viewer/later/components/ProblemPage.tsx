@@ -1,16 +1,17 @@
+import { ALERT, GIFT } from '../../icons';
+import { Icon } from '../../shell';
+import { useTitle } from '../../useTitle';
 import { useTexts } from '../texts';
-import type { Texts } from '../texts/en';
-import { useTitle } from '../useTitle';
-import { Icon } from './Icon';
+import type { LaterTexts } from '../texts/en';
 import { OpenInApp } from './OpenInApp';
 
-export function ProblemPage({ problem }: { problem: keyof Texts['problems'] }) {
+export function ProblemPage({ problem }: { problem: keyof LaterTexts['problems'] }) {
   const [title, advice] = useTexts().t.problems[problem];
   useTitle(title);
   return (
     <main className="message">
       <span className="emblem">
-        <Icon name={problem === 'empty' ? 'gift' : 'alert'} />
+        <Icon path={problem === 'empty' ? GIFT : ALERT} />
       </span>
       <h1>{title}</h1>
       <p>{advice}</p>

@@ -1,3 +1,7 @@
+.print-only {
+  display: none;
+}
+
 @media print {
   html {
     font-size: 75%;
@@ -9,8 +13,9 @@
   .screen-only,
   .button,
   .store::after,
-  .barcode::before,
-  .presents,
+  .barcode u,
+  .field,
+  .sheet-actions,
   figcaption,
   dialog {
     display: none !important;
@@ -19,9 +24,13 @@
     display: block;
   }
 
+  .folded {
+    display: block;
+  }
+
   .hero,
   .backdrop,
-  .badge {
+  .details .badge {
     background: none;
     color: var(--ink);
   }
@@ -73,16 +82,13 @@
     margin: 0;
     padding: 0;
   }
-  .barcode {
-    margin: 0;
+  .art {
+    width: 6rem;
+    color: var(--brand);
   }
-  .pix-code {
-    grid-template-rows: auto 1fr;
-    grid-template-columns: 1fr auto;
-    align-content: start;
-  }
-  figure {
-    grid-area: 1 / 2 / 3;
+  .raw-pix {
+    grid-template-columns: auto 1fr;
+    align-items: center;
   }
   .selectable {
     padding: 0;

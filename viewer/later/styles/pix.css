@@ -1,22 +1,12 @@
 .pix,
-.pix > div,
-.pix-code {
+.raw-pix {
   display: grid;
   gap: var(--cardGap);
 }
 .pix {
   scroll-margin-top: var(--fieldGap);
 }
-.pix h2 {
-  display: flex;
-  align-items: center;
-  gap: var(--tight);
-}
-.pix.card > h2 .icon {
-  color: var(--brand);
-}
-
-.pix-code .selectable {
+.raw-pix .selectable {
   word-break: break-all;
 }
 
@@ -24,7 +14,7 @@
   display: grid;
 }
 .holder b {
-  font-size: 1.125rem;
+  font-size: 1.0625rem;
 }
 
 figure {
@@ -70,11 +60,8 @@ figure {
   color: var(--ink);
 }
 
-/* A reader at a desk has a phone to scan with, so there the QR code comes first. */
+/* A reader at a desk scans with their own phone. */
 @media (min-width: 56rem) {
-  figure {
-    order: -1;
-  }
   figcaption {
     display: none;
   }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'preact/hooks';
 import { encode } from 'uqr';
-import { afterPaint } from '../afterPaint';
+import { afterPaint } from '../../afterPaint';
 
 const QUIET_ZONE = 4;
 /** Roughly: each square gets a whole number of pixels, so that all are the same size. */

@@ -1,0 +1,5 @@
+export function jumpToPix() {
+  const panel = document.querySelector<HTMLElement>('.pix');
+  panel?.focus({ preventScroll: true });
+  panel?.scrollIntoView();
+}

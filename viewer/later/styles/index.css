@@ -1,0 +1,6 @@
+@import './forms.css';
+@import './mine.css';
+@import './message.css';
+@import './pix.css';
+@import './sheet.css';
+@import './print.css';
