@@ -9,7 +9,10 @@ const yearOf = (date: string) => Number(date.slice(0, 4));
 const YEARS_AHEAD = [0, 1, 2, 3, 4, 5];
 
 /** The days from `today` on that a date falls on, soonest first. */
-export function upcomingDays({ date, yearly }: SpecialDate, today: string): string[] {
+export function upcomingDays(
+  { date, yearly }: Pick<SpecialDate, 'date' | 'yearly'>,
+  today: string,
+): string[] {
   const yearsSince = yearOf(today) - yearOf(date);
   // Counting from the original date brings 29 February back in leap years.
   const inYear = (ahead: number) =>
