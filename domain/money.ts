@@ -9,11 +9,19 @@ const MARKS = { 'pt-BR': { group: '.', decimal: ',' }, en: { group: ',', decimal
 /** Whole digits, plain or in groups of three with one kind of mark, then up to two decimals. */
 const AMOUNT = /^(\d*|[1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:([.,])(\d{0,2}))?$/;
 
+/** What shops write around a price without changing it. Instalments are not among these. */
+const LEAD = /^(?:(?:preço|valor|price|por|apenas|somente|só|only):? )+/i;
+const TERMS =
+  /(?:,? ?[(/]?(?:[àa] vista|(?:no|via|com|pelo) (?:pix|boleto|cartão|débito)|pix|cada|each|un(?:idade)?)\)?)*[.!;*]?$/i;
+
+const MAX_TYPED_LENGTH = 100;
+
 /** Reads an amount as people type or paste it, into centavos. Blank means no amount. */
 export function parseMoney(text: string, language: Language): Result<number | null, MoneyRefusal> {
   const typed = stripInvisible(text).replace(/\s+/g, ' ').trim();
   if (!typed) return ok(null);
-  const bare = typed.replace(/^(R ?\$|BRL) ?| ?(reais|real|R\$|BRL)$/gi, '');
+  if (typed.length > MAX_TYPED_LENGTH) return fail('notAnAmount');
+  const bare = typed.replace(LEAD, '').replace(TERMS, '').replace(/^(R ?\$|BRL) ?| ?(reais|real|R\$|BRL)$/gi, '');
   if (/^[-−–]/.test(bare) && /\d/.test(bare)) return fail('negative');
 
   const [matched, whole = '', group, decimal, cents = ''] = AMOUNT.exec(bare) ?? [];

@@ -55,3 +55,9 @@ export function shopNameOf(link: string): string | undefined {
     NAME_BY_DOMAIN.get(labels.slice(-3).join('.')) ?? NAME_BY_DOMAIN.get(labels.slice(-2).join('.'))
   );
 }
+
+const NAMES = SHOPS.map(([name]) => name.toLowerCase());
+
+/** Whether the text is just a well-known shop's name. Brands that run a shop do not count. */
+export const isShopName = (text: string) =>
+  NAMES.includes(text.toLowerCase()) && !/^(?:tramontina|natura|o boticário|ponto)$/i.test(text);

@@ -13,13 +13,13 @@ const LETTER = /^[a-z]\)\s+/;
 const KEYCAPS = /^(?:\d\ufe0f?\u20e3|🔟)+\s*[-–—.):]?\s*/u;
 /** Not `1.5 L`, `2–3 toucas`, `10:00` or `3-em-1`. */
 const PUNCTUATED =
-  /^[(#]?(\d{1,4})[º°ª]?(?:\s*(?:\.?\)|\.-|[.:]|([-–—]))(?!\d|(?:em|in)-\d)|\)|[º°ª](?= ))\s*(?:[-–—]\s+)?/;
+  /^[(#]?(\d{1,4})[º°ª]?(?:\s*(?:\.?\)|\.-|[.:–—-])(?!\d|(?:em|in)-\d)|\)|[º°ª](?= ))\s*(?:[-–—]\s+)?/;
 const BARE = /^#?(\d{1,4})(?:\s+|$)/;
 
 export type Numbering = {
   value: number;
-  /** `2 - Toalhas` and `2 Toalhas` may be counts; `2. Toalhas` is not. */
-  style: 'plain' | 'dash' | 'bare';
+  /** `2 - Toalhas`, `(2) Toalhas` and `2 Toalhas` may be counts; `2. Toalhas` is not. */
+  style: 'plain' | 'loose' | 'bare';
   rest: string;
 };
 
@@ -30,9 +30,9 @@ export function readNumbering(text: string): Numbering | undefined {
     return { value, style: 'plain', rest: text.slice(keycaps.length) };
   }
   const punctuated = PUNCTUATED.exec(text);
-  const [marker, digits, dash] = punctuated ?? BARE.exec(text) ?? [];
+  const [marker, digits] = punctuated ?? BARE.exec(text) ?? [];
   if (!marker) return undefined;
-  const style = !punctuated ? 'bare' : dash ? 'dash' : 'plain';
+  const style = !punctuated ? 'bare' : /^\(|^\d+\s*[:–—-]/.test(marker) ? 'loose' : 'plain';
   return { value: Number(digits), style, rest: text.slice(marker.length) };
 }
 

@@ -66,7 +66,12 @@ function isRun(numbers: readonly (Numbering & { index: number })[]): boolean {
     return !isRestart && (now.value <= before.value || now.value > before.value + 3);
   }).length;
   const isPunctuated = numbers.some(({ style }) => style !== 'bare');
-  const needed = isPunctuated ? 1 : numbers[0]?.value === 1 ? 2 : 4;
+  // What is left of a numbered list still ascends.
+  const ascends = steps.every(({ now, before }) => now.value > before.value);
+  if (steps.length > 0 && ascends && numbers.every(({ style }) => style !== 'bare')) return true;
+  // "1 Panela, 2 Jarra" is numbered, and "1 berço, 2 lençóis" is counted.
+  const isShortRun = numbers.length === 2 && /^\p{Lu}\p{L}*[^s ](?: |$)/u.test(numbers[1]?.rest ?? '');
+  const needed = isPunctuated ? 1 : numbers[0]?.value !== 1 ? 4 : isShortRun ? 1 : 2;
   return rising >= needed && rising * 2 >= steps.length && stray * 5 <= rising;
 }
 
@@ -85,7 +90,7 @@ function readLine(source: Source, isInOrder: boolean): Line {
     ...source,
     text: hasColon ? withoutTrailing(words.slice(0, -1)) : words,
     marker: numbering ? 'number' : bullet.marker,
-    looseNumber: numbering?.style === 'dash' && !isInOrder ? numbering.value : undefined,
+    looseNumber: numbering?.style === 'loose' && !isInOrder ? numbering.value : undefined,
     ticked: tick.ticked,
     remark: tick.remark,
     struck: wrapper.includes('~'),
@@ -102,9 +107,9 @@ export function readLines(text: string): Line[] {
   });
   const inOrder = new Set<number>();
   if (isRun(numbers)) {
-    numbers.forEach(({ value, index }, at) => {
+    numbers.forEach(({ value, index, style }, at) => {
       const gaps = [value - (numbers[at - 1]?.value ?? 0), (numbers[at + 1]?.value ?? 0) - value];
-      if (gaps.some((gap) => gap >= 0 && gap <= 3)) inOrder.add(index);
+      if (style !== 'bare' || gaps.some((gap) => gap >= 0 && gap <= 3)) inOrder.add(index);
     });
   }
   return sources.map((source, index) => readLine(source, inOrder.has(index)));

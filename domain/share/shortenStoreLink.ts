@@ -10,7 +10,7 @@ type Shop = {
 };
 
 const MERCADO_LIVRE_TRACKING =
-  /^(?:polycard_client|position|type|tracking_id|search_layout|sid|origin|matt_\w+|reco_\w+|c_(?:id|uid|element_order|campaign|label))=/;
+  /^(?:polycard_client|position|type|tracking_id|search_layout|sid|(?:be_)?origin|backend_model|is_advertising|ad_(?:domain|position|click_id)|deal_print_id|float_highlight|matt_\w+|reco_\w+|c_(?:id|uid|element_order|campaign|label))=/;
 
 const SHOPS: Shop[] = [
   {
@@ -18,11 +18,11 @@ const SHOPS: Shop[] = [
       /^https?:\/\/(?:www\.)?(amazon\.com(?:\.br)?)(?:\/[^/]+)?\/(?:dp|gp\/product|gp\/aw\/d)\/([0-9A-Z]{10})(?:\/.*)?$/,
     short: 'https://www.$1/dp/$2',
     tracking:
-      /^(?:ref_?|crid|keywords|qid|sr|sprefix|dib(?:_tag)?|tag|link(?:Code|Id)|p[df]_rd_\w+|content-id|__mk_\w+|_encoding|ie|hv\w+|mcid|ufe|sp_csd|social_share)=/,
+      /^(?:ref_?|crid|keywords|qid|sr|sprefix|dib(?:_tag)?|tag|link(?:Code|Id)|p[df]_rd_\w+|content-id|__mk_\w+|_encoding|ie|hv\w+|mcid|ufe|sp_c(?:sd|r)|spLa|aref|social_share)=/,
   },
   {
-    product: /^https?:\/\/(?:www\.)?mercadolivre\.com\.br(?:\/[^/]+)?\/p\/(MLB\d+)$/,
-    short: 'https://www.mercadolivre.com.br/p/$1',
+    product: /^https?:\/\/(?:www\.)?mercadolivre\.com\.br(?:\/[^/]+)?\/(u?p\/MLBU?\d+)\/?$/,
+    short: 'https://www.mercadolivre.com.br/$1',
     tracking: MERCADO_LIVRE_TRACKING,
   },
   {
@@ -37,9 +37,21 @@ const SHOPS: Shop[] = [
   },
 ];
 
+const SPONSORED = /^(https?:\/\/(?:www\.)?amazon\.com(?:\.br)?)\/(?:sspa\/click|gp\/slredirect\/[^?]*)\?(?:[^#]*&)?url=((?:%2F|\/)[^&#]*)/i;
+
+/** The page behind one of Amazon's sponsored results. Any other link stays as it is. */
+export function behindSponsored(link: string): string {
+  const [, origin, path] = SPONSORED.exec(link) ?? [];
+  try {
+    return path ? origin + decodeURIComponent(path).replace(/\s/g, encodeURIComponent) : link;
+  } catch {
+    return link;
+  }
+}
+
 /** The same page at a shorter address. Unknown parameters stay: they may be a size or a seller. */
 export function shortenStoreLink(link: string): string {
-  const [, page = link, query = '', fragment = ''] = /^([^?#]*)(\?[^#]*)?(#.*)?$/.exec(link) ?? [];
+  const [, page = link, query = '', fragment = ''] = /^([^?#]*)(\?[^#]*)?(#.*)?$/.exec(behindSponsored(link)) ?? [];
   const shop = SHOPS.find(({ product }) => product.test(page));
 
   const withoutTracking = (part: string) => {

@@ -1,6 +1,7 @@
 import * as ImagePicker from 'expo-image-picker';
 import { fail, ok, type Result } from '@/types/result';
 import { photos } from '.';
+import { discardCached } from './cache';
 import { shrink } from './shrink';
 
 export type PhotoSource = 'camera' | 'gallery';
@@ -9,9 +10,18 @@ export type PickedPhoto = Result<string | null, 'cameraDenied' | 'photoUnreadabl
 
 const LONGEST_SIDE = 1024;
 
+/** Stores a picture that a camera or picker gave, and deletes their copy, which may hold GPS. */
+export async function keepPhoto(uri: string): Promise<string> {
+  try {
+    return await photos.addBase64(await shrink(uri, LONGEST_SIDE));
+  } finally {
+    discardCached(uri);
+  }
+}
+
 async function keep(result: ImagePicker.ImagePickerResult): Promise<PickedPhoto> {
   const asset = result.assets?.[0];
-  return ok(asset ? await photos.addBase64(await shrink(asset.uri, LONGEST_SIDE)) : null);
+  return ok(asset ? await keepPhoto(asset.uri) : null);
 }
 
 export async function pickPhoto(source: PhotoSource): Promise<PickedPhoto> {

@@ -1,0 +1,2 @@
+/** A browser's copy is an object URL. */
+export const discardCached = (uri: string) => URL.revokeObjectURL(uri);
