@@ -1,102 +1,73 @@
 import { useState } from 'react';
-import { Controller } from 'react-hook-form';
-import { ChoiceField, MoneyField, TextField } from '@/components/form/fields';
-import { Fold } from '@/components/form/Fold';
 import { FormScreen } from '@/components/form/FormScreen';
-import { CategoryField } from '@/components/gifts/CategoryField';
-import { PhotoSlot } from '@/components/gifts/PhotoSlot';
-import { BarcodeField } from '@/components/scanner/BarcodeField';
-import { Column, Row } from '@/components/ui/Flex';
+import { GiftFormFields } from '@/components/gifts/GiftFormFields';
+import { NoRoomNotice } from '@/components/paste/NoRoomNotice';
+import { Notice } from '@/components/ui/Notice';
+import { PillButton } from '@/components/ui/PillButton';
 import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
 import type { Finding } from '@/domain/scanner/finding';
 import { useCommand } from '@/hooks/useCommand';
-import { useGiftDraft } from '@/hooks/gifts/useGiftDraft';
+import { useDialogs } from '@/hooks/useDialogs';
 import { useGiftForm } from '@/hooks/gifts/useGiftForm';
 import { useReadOnly } from '@/hooks/useReadOnly';
 import { useRecordId } from '@/hooks/useRecordId';
-import type { ScreenProps } from '@/hooks/useStack';
+import { useStack, type ScreenProps } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
-import { saveGift } from '@/store/commands/gifts';
-import { useAppStore } from '@/store/hooks';
-import { PRIORITIES } from '@/types/fields';
+import { editGift, saveGift, type GiftFields } from '@/store/commands/gifts';
+import { useAppSelector, useAppStore } from '@/store/hooks';
+import { roomOn } from '@/store/selectors/paste';
 
-type Params = { listId: string; giftId?: string; scanned?: Finding };
+type Params = { listId: string; giftId?: string; scanned?: Finding; pasted?: string };
+type Added = { id: string; name: string };
 
-export function GiftEditor({ route }: ScreenProps<Params>) {
-  const { listId, scanned } = route.params;
-  const giftId = useRecordId(route.params.giftId);
+function OneGift(props: Params & { added: Added | undefined; onAdded(added: Added): void }) {
+  const { listId, scanned, pasted, added, onAdded } = props;
+  const giftId = useRecordId(props.giftId);
   const store = useAppStore();
-  const [gift] = useState(() => store.getState().records.gifts[giftId]);
-  const { run } = useCommand();
+  const stack = useStack();
+  const { run, ensureRoom } = useCommand();
+  const { absorbSecondTap } = useDialogs();
   const { t } = useTexts();
+  const [gift] = useState(() => store.getState().records.gifts[giftId]);
+  const limit = useReadOnly(gift ? 'gifts' : 'lists', gift ? giftId : listId);
+  const isFull = useAppSelector((state) => !state.records.gifts[giftId] && !gift && roomOn(state, listId) === 0);
   const form = useGiftForm(gift);
-  const keepDraft = useGiftDraft(form, listId, giftId);
-  const { control } = form;
+  const { isDirty } = form.formState;
+
+  const save = (fields: GiftFields) => run(gift ? editGift(gift, fields) : saveGift(listId, giftId, fields));
+
+  const saveAndAddAnother = () =>
+    form.handleSubmit((fields) => {
+      if (store.getState().records.gifts[giftId] || !save(fields)) return;
+      absorbSecondTap();
+      onAdded({ id: giftId, name: fields.name });
+      ensureRoom('gifts', listId);
+    })();
 
   return (
     <FormScreen
       title={t(gift ? 'gifts.editTitle' : 'gifts.createTitle')}
       form={form}
-      onSave={(fields) => run(saveGift(listId, giftId, fields))}
+      isBlankDone={added !== undefined}
+      onSave={save}
     >
-      <ReadOnlyNotice limit={useReadOnly('gifts', giftId)} />
-      <TextField control={control} name="name" label={t('gifts.name')} autoFocus={!gift} />
-      <Row gap="fieldGap">
-        <Controller
-          control={control}
-          name="photoPath"
-          render={({ field }) => (
-            <PhotoSlot
-              value={field.value}
-              onChange={field.onChange}
-              beforePick={keepDraft}
-              onLoading={form.waitForPhoto}
-            />
-          )}
-        />
-        <Column fill>
-          <MoneyField control={control} name="price" label={t('gifts.price')} />
-        </Column>
-      </Row>
-      <ChoiceField
-        control={control}
-        name="priority"
-        label={t('gifts.priority')}
-        choices={PRIORITIES.map((value) => ({ value, label: t(`gifts.priorities.${value}`) }))}
+      {added && <Notice kind="success" text={t('gifts.added', { name: added.name })} />}
+      <ReadOnlyNotice limit={limit} />
+      {isFull && !limit && <NoRoomNotice room={0} />}
+      <GiftFormFields
+        {...{ form, listId, giftId, gift, scanned, pasted }}
+        showsAll={props.giftId !== undefined}
+        isWritable={!limit && !isFull}
+        onList={(text) => (isDirty || gift ? stack.push : stack.replace)('PasteList', { listId, text })}
       />
-      <TextField control={control} name="store" label={t('gifts.store')} autoCapitalize="words" />
-      <TextField
-        control={control}
-        name="link"
-        label={t('gifts.link')}
-        placeholder={t('gifts.linkPlaceholder')}
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <BarcodeField
-        form={form}
-        listId={listId}
-        giftId={giftId}
-        scanned={scanned}
-        beforePick={keepDraft}
-      />
-      <Fold label={t('gifts.moreDetails')} startsOpen={route.params.giftId !== undefined}>
-        <CategoryField form={form} listId={listId} />
-        <TextField
-          control={control}
-          name="notes"
-          label={t('gifts.notes')}
-          placeholder={t('gifts.notesPlaceholder')}
-          multiline
-        />
-        <MoneyField
-          control={control}
-          name="groupGoal"
-          label={t('gifts.goal')}
-          hint={t('gifts.goalHint')}
-        />
-      </Fold>
+      {!gift && <PillButton look="soft" label={t('gifts.saveAndAddAnother')} onPress={saveAndAddAnother} />}
     </FormScreen>
   );
+}
+
+export function GiftEditor({ route: { params } }: ScreenProps<Params>) {
+  const [added, setAdded] = useState<Added>();
+  // After "Save and add another", a new form starts from nothing.
+  const start = added ? { listId: params.listId, scanned: params.scanned } : params;
+  return <OneGift key={added?.id} {...start} added={added} onAdded={setAdded} />;
 }

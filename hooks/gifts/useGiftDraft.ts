@@ -7,26 +7,45 @@ import { useStack } from '../useStack';
 
 const { giftDraftKept } = deviceSlice.actions;
 
-/** Carries a gift form across Android killing the app during a pick. Call the result before one. */
+/**
+ * Carries a gift form across Android killing the app during a pick. Call the result before one;
+ * from then on the draft follows the form.
+ */
 export function useGiftDraft(form: GiftForm, listId: string, giftId: string) {
   const store = useAppStore();
-
-  const resume = useEffectEvent(async () => {
+  const ownDraft = () => {
     const draft = store.getState().device.giftDraft;
-    if (draft?.giftId !== giftId) return;
-    form.reset({ ...form.getValues(), ...draft.values }, { keepDefaultValues: true });
+    return draft?.giftId === giftId ? draft : undefined;
+  };
+
+  function keep() {
+    // Of a stored gift only the changes are kept, so that they never undo a later save.
+    const opened: Record<string, unknown> = (store.getState().records.gifts[giftId] && form.formState.defaultValues) ?? {};
+    const changed = Object.entries(form.getValues()).filter(([name, value]) => value !== opened[name]);
+    store.dispatch(giftDraftKept({ listId, giftId, values: Object.fromEntries(changed) }));
+  }
+
+  async function recoverPhoto() {
     const photo = await recoverPickedPhoto();
     if (photo.ok && photo.value) form.setValue('photoPath', photo.value, { shouldDirty: true });
-  });
+    return true;
+  }
 
-  useEffect(() => {
-    void resume();
+  const follow = useEffectEvent(() => {
+    const draft = ownDraft();
+    if (draft) {
+      form.reset({ ...form.getValues(), ...draft.values }, { keepDefaultValues: true });
+      form.waitForPhoto(recoverPhoto());
+    }
+    const stop = form.subscribe({ formState: { values: true }, callback: () => ownDraft() && keep() });
     return () => {
-      if (store.getState().device.giftDraft) store.dispatch(giftDraftKept(undefined));
+      stop();
+      if (ownDraft()) store.dispatch(giftDraftKept(undefined));
     };
-  }, [store]);
+  });
+  useEffect(() => follow(), []);
 
-  return () => void store.dispatch(giftDraftKept({ listId, giftId, values: form.getValues() }));
+  return keep;
 }
 
 /** At launch, reopens the form that was left for a picker. */

@@ -1,10 +1,14 @@
 import * as z from 'zod/mini';
 import { parseBarcode, printedDigits } from '@/domain/barcode';
+import { placeholderName } from '@/domain/scanner/finding';
+import { isUnnamed } from '@/domain/scanner/unnamed';
+import { isBlank } from '@/domain/text';
+import { claimsOf } from '@/store/selectors/givers';
 import { contributionsOf } from '@/store/selectors/payments';
 import { useAppSelector } from '@/store/hooks';
 import { PRIORITIES } from '@/types/fields';
 import type { Gift } from '@/types/gift';
-import { fail, ok } from '@/types/result';
+import { fail, ok, type Result } from '@/types/result';
 import { typedAs, useFieldRules } from '../useFieldRules';
 import { useSchemaForm } from '../useSchemaForm';
 import { useTexts } from '../useTexts';
@@ -13,14 +17,19 @@ import { usePhotoWait } from './usePhotoWait';
 export function useGiftForm(gift: Partial<Gift> | undefined) {
   const rules = useFieldRules();
   const { t, amount } = useTexts();
-  const needsGoal = useAppSelector((state) => contributionsOf(state, gift?.id ?? '').length > 0);
+  const id = gift?.id ?? '';
+  const needsGoal = useAppSelector((state) => contributionsOf(state, id).some((money) => !money.inPlaceOfGift));
+  const given = useAppSelector((state) => claimsOf(state, id).reduce((sum, claim) => sum + claim.quantity, 0));
+  /** The scanner's stand-in for a name. The box then starts blank, and may stay so. */
+  const placeholder = gift?.name && isUnnamed({ ...gift, name: gift.name }) ? gift.name : undefined;
+  const typedGoal = (): Result<number> => rules.positiveMoney(form.getValues('groupGoal'));
   const keptBarcode = (): string => form.getValues('keptBarcode');
   const fields = z.object({
-    name: rules.required(rules.name),
+    name: placeholder ? rules.optional(rules.name) : rules.required(rules.name),
     photoPath: rules.optional(rules.label),
     price: rules.optional(rules.money),
     store: rules.optional(rules.label),
-    link: rules.optional(rules.link),
+    link: rules.optional((typed) => (typed === gift?.link ? ok(typed) : rules.link(typed))),
     priority: z.enum(PRIORITIES),
     category: rules.optional(rules.label),
     barcode: rules.optional((typed) => {
@@ -34,16 +43,30 @@ export function useGiftForm(gift: Partial<Gift> | undefined) {
     keptBarcode: z.string(),
     notes: rules.optional(rules.notes),
     groupGoal: typedAs<number | undefined>((typed) => {
-      if (typed.trim()) return rules.positiveMoney(typed);
+      if (!isBlank(typed)) return rules.positiveMoney(typed);
       return needsGoal ? fail(t('gifts.goalInUse')) : ok(undefined);
+    }),
+    shareAmount: rules.optional<number | undefined>((typed) => {
+      const goal = typedGoal();
+      // Without a goal the field is hidden.
+      if (!goal.ok) return ok(undefined);
+      const share = rules.positiveMoney(typed);
+      return share.ok && share.value > goal.value ? fail(t('gifts.shareOverGoal')) : share;
+    }),
+    quantity: typedAs<number | undefined>((typed) => {
+      const count = isBlank(typed) ? ok(1) : rules.quantity(typed);
+      if (!count.ok) return count;
+      const isBelowGiven = count.value < Math.min(given, gift?.quantity ?? 1);
+      if (isBelowGiven) return fail(t('gifts.quantityBelowGiven', { given }));
+      return ok(count.value > 1 ? count.value : undefined);
     }),
   });
   const schema = z.pipe(
     fields,
-    z.transform(({ keptBarcode, ...saved }) => saved),
+    z.transform(({ keptBarcode, name, ...saved }) => ({ ...saved, name: name ?? placeholderName(saved) ?? placeholder ?? '' })),
   );
   const form = useSchemaForm(schema, {
-    name: gift?.name ?? '',
+    name: placeholder ? '' : (gift?.name ?? ''),
     photoPath: gift?.photoPath ?? '',
     price: amount(gift?.price),
     store: gift?.store ?? '',
@@ -54,6 +77,8 @@ export function useGiftForm(gift: Partial<Gift> | undefined) {
     keptBarcode: gift?.barcode ?? '',
     notes: gift?.notes ?? '',
     groupGoal: amount(gift?.groupGoal),
+    shareAmount: amount(gift?.shareAmount),
+    quantity: String(gift?.quantity ?? ''),
   });
   return usePhotoWait(form);
 }
