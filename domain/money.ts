@@ -21,7 +21,10 @@ export function parseMoney(text: string, language: Language): Result<number | nu
   const typed = stripInvisible(text).replace(/\s+/g, ' ').trim();
   if (!typed) return ok(null);
   if (typed.length > MAX_TYPED_LENGTH) return fail('notAnAmount');
-  const bare = typed.replace(LEAD, '').replace(TERMS, '').replace(/^(R ?\$|BRL) ?| ?(reais|real|R\$|BRL)$/gi, '');
+  const bare = typed
+    .replace(LEAD, '')
+    .replace(TERMS, '')
+    .replace(/^(R ?\$|BRL) ?| ?(reais|real|R\$|BRL)$/gi, '');
   if (/^[-−–]/.test(bare) && /\d/.test(bare)) return fail('negative');
 
   const [matched, whole = '', group, decimal, cents = ''] = AMOUNT.exec(bare) ?? [];

@@ -20,8 +20,14 @@ test.each([
   { input: '[https://loja.example/7](https://loja.example/7)', expect: 'https://loja.example/7' },
   { input: 'https://shopee.com.br/🔥Kit-i.1.2', expect: 'https://shopee.com.br/🔥Kit-i.1.2' },
   { input: 'Amazon.com.br: Rede https://a.co/d/7', expect: 'https://a.co/d/7' },
-  { input: 'Baixe o app: https://l.example/x Rede https://l.example/7', expect: 'https://l.example/7' },
-  { input: 'https://play.google.com/store/apps/details?id=a https://l.example/7', expect: 'https://l.example/7' },
+  {
+    input: 'Baixe o app: https://l.example/x Rede https://l.example/7',
+    expect: 'https://l.example/7',
+  },
+  {
+    input: 'https://play.google.com/store/apps/details?id=a https://l.example/7',
+    expect: 'https://l.example/7',
+  },
   { input: 'https://l.example/app e depois https://l.example/7', expect: 'https://l.example/7' },
   { input: 'escreva para ana.com@example.com.br', expect: 'refuse' },
   { input: 'ana@example.com', expect: 'refuse' },

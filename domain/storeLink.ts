@@ -40,7 +40,10 @@ function withoutGlue(candidate: string, before: string): string {
   // `_` and `~` may end an address, so they go only where the text opened them.
   const emphasis = [...before.matchAll(/(?:^|\s)[(*]?([_~]+)/g)].map(([, marks]) => marks).join('');
   const unopened = new Map(
-    Object.entries(OPENERS).map(([close, open]) => [close, countOf(link, close) - countOf(link, open)]),
+    Object.entries(OPENERS).map(([close, open]) => [
+      close,
+      countOf(link, close) - countOf(link, open),
+    ]),
   );
   let end = link.length;
   for (; end > 0; end--) {
@@ -54,7 +57,8 @@ function withoutGlue(candidate: string, before: string): string {
 
 /** Only the scheme and host are lower-cased. */
 function asLink(address: string): string | undefined {
-  const [, origin, rest = ''] = PARTS.exec(hasScheme(address) ? address : `https://${address}`) ?? [];
+  const [, origin, rest = ''] =
+    PARTS.exec(hasScheme(address) ? address : `https://${address}`) ?? [];
   return origin && origin.toLowerCase() + rest;
 }
 
@@ -87,7 +91,11 @@ export function parseStoreLink(text: string): Result<string, StoreLinkRefusal> {
   const typed = stripInvisible(text).trim();
   const links = findLinks(typed);
   const wanted = links.filter(({ isAside, isMention }) => !isAside && !isMention);
-  const best = wanted.find(({ link }) => hasPath(link)) ?? wanted[0] ?? links.findLast(({ isMention }) => !isMention) ?? links[0];
+  const best =
+    wanted.find(({ link }) => hasPath(link)) ??
+    wanted[0] ??
+    links.findLast(({ isMention }) => !isMention) ??
+    links[0];
   const alone = withoutGlue(typed, '');
   const link = BARE_ADDRESS.test(alone) && !/\s/.test(typed) ? asLink(alone) : best?.link;
   if (!link) return fail('notALink');

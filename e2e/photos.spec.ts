@@ -87,3 +87,26 @@ test('a file that is no picture is refused, and the form stays', async ({ page }
   await expect(shown(page, 'That photo could not be added')).toBeVisible();
   await expect(field(page, 'Gift name')).toHaveValue('Patins');
 });
+
+test('Save waits for a photo that is still loading, and transparency becomes white', async ({ page }) => {
+  const png = await page.evaluate(() => {
+    const { decode } = HTMLImageElement.prototype;
+    const held = new Promise((resolve) => (window.letPhotoLoad = resolve));
+    HTMLImageElement.prototype.decode = function () {
+      return held.then(() => decode.call(this));
+    };
+    return document.createElement('canvas').toDataURL().split(',')[1];
+  });
+  await pick(page, Buffer.from(png, 'base64'));
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toHaveAttribute('aria-busy', 'true');
+  await page.evaluate(() => window.letPhotoLoad());
+  const image = button(page, /Patins/).locator('img');
+  const corner = await image.evaluate(async (img) => {
+    await img.decode();
+    const drawing = document.createElement('canvas').getContext('2d');
+    drawing.drawImage(img, 0, 0);
+    return [...drawing.getImageData(0, 0, 1, 1).data];
+  });
+  expect(corner).toEqual([255, 255, 255, 255]);
+});

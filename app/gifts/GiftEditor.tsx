@@ -30,11 +30,14 @@ function OneGift(props: Params & { added: Added | undefined; onAdded(added: Adde
   const { t } = useTexts();
   const [gift] = useState(() => store.getState().records.gifts[giftId]);
   const limit = useReadOnly(gift ? 'gifts' : 'lists', gift ? giftId : listId);
-  const isFull = useAppSelector((state) => !state.records.gifts[giftId] && !gift && roomOn(state, listId) === 0);
+  const isFull = useAppSelector(
+    (state) => !state.records.gifts[giftId] && !gift && roomOn(state, listId) === 0,
+  );
   const form = useGiftForm(gift);
   const { isDirty } = form.formState;
 
-  const save = (fields: GiftFields) => run(gift ? editGift(gift, fields) : saveGift(listId, giftId, fields));
+  const save = (fields: GiftFields) =>
+    run(gift ? editGift(gift, fields) : saveGift(listId, giftId, fields));
 
   const saveAndAddAnother = () =>
     form.handleSubmit((fields) => {
@@ -58,9 +61,13 @@ function OneGift(props: Params & { added: Added | undefined; onAdded(added: Adde
         {...{ form, listId, giftId, gift, scanned, pasted }}
         showsAll={props.giftId !== undefined}
         isWritable={!limit && !isFull}
-        onList={(text) => (isDirty || gift ? stack.push : stack.replace)('PasteList', { listId, text })}
+        onList={(text) =>
+          (isDirty || gift ? stack.push : stack.replace)('PasteList', { listId, text })
+        }
       />
-      {!gift && <PillButton look="soft" label={t('gifts.saveAndAddAnother')} onPress={saveAndAddAnother} />}
+      {!gift && (
+        <PillButton look="soft" label={t('gifts.saveAndAddAnother')} onPress={saveAndAddAnother} />
+      )}
     </FormScreen>
   );
 }

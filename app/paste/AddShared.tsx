@@ -32,14 +32,18 @@ export function AddShared({ route }: ScreenProps<{ text: string }>) {
   const [lists] = useState(() => {
     const state = store.getState();
     return sortedLists(state, today)
-      .filter(({ id, archived }) => !archived && !readOnlyLimit(state.records, state.device.isPremium, 'lists', id))
+      .filter(
+        ({ id, archived }) =>
+          !archived && !readOnlyLimit(state.records, state.device.isPremium, 'lists', id),
+      )
       .map((list) => ({ list, count: giftsOf(state, list.id).length }));
   });
 
   function addTo(listId: string) {
     if (!stack.isFocused()) return;
     stack.replace('ListDetail', { listId });
-    if (typeof readPaste(text, language) === 'object') stack.push('GiftEditor', { listId, pasted: text });
+    if (typeof readPaste(text, language) === 'object')
+      stack.push('GiftEditor', { listId, pasted: text });
     else stack.push('PasteList', { listId, text });
   }
 
@@ -48,7 +52,9 @@ export function AddShared({ route }: ScreenProps<{ text: string }>) {
     if (run(save, { onUnlocked: addToNewList })) addTo(newListId);
   }
 
-  const takeOnlyList = useEffectEvent(() => lists.length === 1 && lists[0] && addTo(lists[0].list.id));
+  const takeOnlyList = useEffectEvent(
+    () => lists.length === 1 && lists[0] && addTo(lists[0].list.id),
+  );
   useEffect(() => void takeOnlyList(), []);
 
   return (
@@ -63,11 +69,22 @@ export function AddShared({ route }: ScreenProps<{ text: string }>) {
           </Txt>
         }
         render={({ list, count }) => (
-          <ListSummaryCard list={list} summary={t(`lists.occasions.${list.occasion}`)} onPress={() => addTo(list.id)}>
+          <ListSummaryCard
+            list={list}
+            summary={t(`lists.occasions.${list.occasion}`)}
+            onPress={() => addTo(list.id)}
+          >
             <Tag icon="gift-outline" label={t('lists.giftCount', { count })} />
           </ListSummaryCard>
         )}
-        footer={<PillButton look={lists.length > 0 ? 'soft' : 'solid'} icon="add" label={t('paste.shared.newList')} onPress={addToNewList} />}
+        footer={
+          <PillButton
+            look={lists.length > 0 ? 'soft' : 'solid'}
+            icon="add"
+            label={t('paste.shared.newList')}
+            onPress={addToNewList}
+          />
+        }
       />
     </Page>
   );

@@ -14,7 +14,12 @@ import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
 import type { Language } from '@/types/fields';
 
-type Step = { text: string; read?: GiftText; holdsOurLink?: boolean; refusal?: 'tooLong' | 'nothing' };
+type Step = {
+  text: string;
+  read?: GiftText;
+  holdsOurLink?: boolean;
+  refusal?: 'tooLong' | 'nothing';
+};
 
 function stepFor(text: string, language: Language): Step {
   const read = parseGiftText(text, language);
@@ -32,11 +37,15 @@ export function PasteList({ route }: ScreenProps<{ listId: string; text?: string
   const stack = useStack();
   const { t, language } = useTexts();
   const exists = useAppSelector((state) => listId in state.records.lists);
-  const [step, setStep] = useState(() => (text === undefined ? undefined : stepFor(text, language)));
+  const [step, setStep] = useState(() =>
+    text === undefined ? undefined : stepFor(text, language),
+  );
   const take = (pasted: string) => setStep(stepFor(pasted, language));
 
-  const startFromClipboard = useEffectEvent(async () => text ?? take(await clipboardText()));
-  useEffect(() => void startFromClipboard(), []);
+  const takeCopied = useEffectEvent(take);
+  useEffect(() => {
+    if (text === undefined) void clipboardText().then((copied) => takeCopied(copied));
+  }, [text]);
 
   if (!exists) return <Gone />;
   if (!step) {
@@ -47,10 +56,15 @@ export function PasteList({ route }: ScreenProps<{ listId: string; text?: string
     );
   }
   if (!step.read) {
-    const error = step.refusal && t(`paste.refused.${step.refusal}`, { lines: MAX_PASTED.lines.toLocaleString(language) });
+    const error =
+      step.refusal &&
+      t(`paste.refused.${step.refusal}`, { lines: MAX_PASTED.lines.toLocaleString(language) });
     return <TextStep key={step.text} text={step.text} error={error} onText={take} />;
   }
-  const open = { label: t('paste.openOurLink'), onPress: () => stack.replace('OpenLink', { text: step.text }) };
+  const open = {
+    label: t('paste.openOurLink'),
+    onPress: () => stack.replace('OpenLink', { text: step.text }),
+  };
   return (
     <Preview
       listId={listId}

@@ -69,7 +69,12 @@ export function GiftFormFields(props: Props) {
           control={control}
           name="photoPath"
           render={({ field }) => (
-            <PhotoSlot value={field.value} onChange={field.onChange} beforePick={keepDraft} onLoading={form.waitForPhoto} />
+            <PhotoSlot
+              value={field.value}
+              onChange={field.onChange}
+              beforePick={keepDraft}
+              onLoading={form.waitForPhoto}
+            />
           )}
         />
         <Column fill>
@@ -94,11 +99,33 @@ export function GiftFormFields(props: Props) {
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <BarcodeField form={form} listId={listId} giftId={giftId} scanned={scanned} beforePick={keepDraft} />
-      <Fold key={String(product.hasFilledDetails)} label={t('gifts.moreDetails')} startsOpen={showsAll || product.hasFilledDetails}>
-        <TextField control={control} name="quantity" label={t('gifts.quantity')} placeholder="1" inputMode="numeric" />
+      <BarcodeField
+        form={form}
+        listId={listId}
+        giftId={giftId}
+        scanned={scanned}
+        beforePick={keepDraft}
+      />
+      <Fold
+        key={String(product.hasFilledDetails)}
+        label={t('gifts.moreDetails')}
+        startsOpen={showsAll || product.hasFilledDetails}
+      >
+        <TextField
+          control={control}
+          name="quantity"
+          label={t('gifts.quantity')}
+          placeholder="1"
+          inputMode="numeric"
+        />
         <CategoryField form={form} listId={listId} />
-        <TextField control={control} name="notes" label={t('gifts.notes')} placeholder={t('gifts.notesPlaceholder')} multiline />
+        <TextField
+          control={control}
+          name="notes"
+          label={t('gifts.notes')}
+          placeholder={t('gifts.notesPlaceholder')}
+          multiline
+        />
         <GoalFields form={form} />
       </Fold>
     </>

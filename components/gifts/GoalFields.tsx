@@ -22,9 +22,19 @@ export function GoalFields({ form: { control } }: { form: GiftForm }) {
 
   return (
     <>
-      <MoneyField control={control} name="groupGoal" label={t('gifts.goal')} hint={t('gifts.goalHint')} />
+      <MoneyField
+        control={control}
+        name="groupGoal"
+        label={t('gifts.goal')}
+        hint={t('gifts.goalHint')}
+      />
       {!isBlank(typed[0]) && (
-        <MoneyField control={control} name="shareAmount" label={t('gifts.share')} hint={shareHint()} />
+        <MoneyField
+          control={control}
+          name="shareAmount"
+          label={t('gifts.share')}
+          hint={shareHint()}
+        />
       )}
     </>
   );

@@ -44,11 +44,18 @@ export function PasteField({ form, name, product, onList, ...box }: Props) {
       <TextBox
         ref={ref}
         value={value}
-        onChangeText={(text) => (isPaste(value, text) ? take(text) : onChange(text.replace(/\n/g, '')))}
+        onChangeText={(text) =>
+          isPaste(value, text) ? take(text) : onChange(text.replace(/\n/g, ''))
+        }
         error={fieldState.error?.message}
         trailing={
           value === '' && (
-            <RoundButton icon="clipboard-outline" tone="brand" label={t(`gifts.pasteInto.${name}`)} onPress={paste} />
+            <RoundButton
+              icon="clipboard-outline"
+              tone="brand"
+              label={t(`gifts.pasteInto.${name}`)}
+              onPress={paste}
+            />
           )
         }
         {...box}
@@ -56,7 +63,9 @@ export function PasteField({ form, name, product, onList, ...box }: Props) {
       {filled.some((other) => other !== name) && (
         <Notice
           kind="success"
-          text={t('gifts.filled', { fields: filled.map((each) => t(`gifts.fieldWords.${each}`)).join(', ') })}
+          text={t('gifts.filled', {
+            fields: filled.map((each) => t(`gifts.fieldWords.${each}`)).join(', '),
+          })}
         />
       )}
     </Column>

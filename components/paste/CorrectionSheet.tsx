@@ -37,11 +37,15 @@ export function CorrectionSheet({ gift, onCorrect, onClose }: Props) {
       notes: gift.notes ?? '',
     },
   );
-  const { control, formState: { isDirty } } = form;
+  const {
+    control,
+    formState: { isDirty },
+  } = form;
 
   const apply = (onInvalid?: () => void) =>
     form.handleSubmit(({ quantity = 1, store, ...fields }) => {
-      const newShop = fields.link && fields.link !== gift.link ? shopNameOf(fields.link) : undefined;
+      const newShop =
+        fields.link && fields.link !== gift.link ? shopNameOf(fields.link) : undefined;
       onCorrect({ ...gift, ...fields, quantity, store: store ?? newShop, unread: undefined });
       onClose();
     }, onInvalid)();
@@ -53,7 +57,13 @@ export function CorrectionSheet({ gift, onCorrect, onClose }: Props) {
       <TextField control={control} name="name" label={t('gifts.name')} />
       <Row gap="cardGap" style={TOP}>
         <Column fill>
-          <TextField control={control} name="quantity" label={t('gifts.quantity')} inputMode="numeric" selectTextOnFocus />
+          <TextField
+            control={control}
+            name="quantity"
+            label={t('gifts.quantity')}
+            inputMode="numeric"
+            selectTextOnFocus
+          />
         </Column>
         <Column fill>
           <MoneyField control={control} name="price" label={t('gifts.price')} />
@@ -64,11 +74,25 @@ export function CorrectionSheet({ gift, onCorrect, onClose }: Props) {
           <TextField control={control} name="category" label={t('gifts.category')} />
         </Column>
         <Column fill>
-          <TextField control={control} name="store" label={t('gifts.store')} autoCapitalize="words" />
+          <TextField
+            control={control}
+            name="store"
+            label={t('gifts.store')}
+            autoCapitalize="words"
+          />
         </Column>
       </Row>
-      <TextField control={control} name="link" label={t('gifts.link')} inputMode="url" autoCapitalize="none" autoCorrect={false} />
-      {gift.notes && <TextField control={control} name="notes" label={t('gifts.notes')} multiline />}
+      <TextField
+        control={control}
+        name="link"
+        label={t('gifts.link')}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {gift.notes && (
+        <TextField control={control} name="notes" label={t('gifts.notes')} multiline />
+      )}
       <Row wrap>
         <PillButton grow look="soft" label={t('common.cancel')} onPress={onClose} />
         <PillButton grow label={t('paste.done')} onPress={() => apply()} />

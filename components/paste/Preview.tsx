@@ -29,7 +29,7 @@ type Props = { listId: string; read: GiftText; notice: ReactNode; onEditText(): 
 export function Preview({ listId, read, notice, onEditText }: Props) {
   const store = useAppStore();
   const leave = useLeave();
-  const { run, ensureRoom } = useCommand();
+  const { run, withRoom } = useCommand();
   const { absorbSecondTap, confirm } = useDialogs();
   const { t } = useTexts();
   const { rows, skipped, ...preview } = usePreview(listId, read);
@@ -39,24 +39,28 @@ export function Preview({ listId, read, notice, onEditText }: Props) {
   const isFinished = useRef(false);
 
   const included = rows.filter(({ isIncluded }) => isIncluded);
-  const fitting = included.slice(0, room);
   const waiting = new Set(included.slice(room));
   const correcting = rows.find(({ id }) => id === correctingId);
   useLeaveGuard(preview.isStarted && included.length > 0, isFinished);
 
+  /** Reads the room anew, since it also runs once Premium is bought. */
   function add() {
     const state = store.getState();
     if (included.some(({ id }) => state.records.gifts[id])) return;
-    if (!ensureRoom('gifts', listId)) return;
+    const fitting = included.slice(0, roomOn(state, listId));
     const undoable = t('paste.added', { count: fitting.length });
     if (!run(addPastedGifts(listId, fitting), { undoable })) return;
     absorbSecondTap();
-    isFinished.current = waiting.size === 0;
+    isFinished.current = fitting.length === included.length;
     if (isFinished.current) leave();
   }
 
   async function editText() {
-    const question = { title: t('paste.restart.title'), body: t('paste.restart.body'), confirm: t('paste.editText') };
+    const question = {
+      title: t('paste.restart.title'),
+      body: t('paste.restart.body'),
+      confirm: t('paste.editText'),
+    };
     if (!preview.isStarted || (await confirm(question))) onEditText();
   }
 
@@ -80,10 +84,19 @@ export function Preview({ listId, read, notice, onEditText }: Props) {
       </Row>
     </>
   );
-  const addLabel = included.length === 0 ? t('paste.tickSome') : room === 0 ? t('paste.addRest', { count: waiting.size }) : t('paste.add', { count: fitting.length });
+  const addLabel =
+    included.length === 0
+      ? t('paste.tickSome')
+      : room === 0
+        ? t('paste.addRest', { count: waiting.size })
+        : t('paste.add', { count: included.length - waiting.size });
 
   return (
-    <Page footer={<PillButton label={addLabel} disabled={included.length === 0 || !!limit} onPress={add} />}>
+    <Page
+      footer={
+        <PillButton label={addLabel} disabled={included.length === 0 || !!limit} onPress={() => withRoom('gifts', add, listId)} />
+      }
+    >
       <TopBar title={t('paste.title')}>
         <RoundButton icon="document-text-outline" label={t('paste.editText')} onPress={editText} />
       </TopBar>
@@ -94,7 +107,12 @@ export function Preview({ listId, read, notice, onEditText }: Props) {
         header={header}
         render={(item) =>
           'id' in item ? (
-            <PreviewCard row={item} fits={!waiting.has(item)} onToggle={() => preview.toggle(item.id)} onEdit={() => setCorrectingId(item.id)} />
+            <PreviewCard
+              row={item}
+              fits={!waiting.has(item)}
+              onToggle={() => preview.toggle(item.id)}
+              onEdit={() => setCorrectingId(item.id)}
+            />
           ) : (
             <SkippedLine
               text={item.text}
@@ -108,7 +126,11 @@ export function Preview({ listId, read, notice, onEditText }: Props) {
         }
       />
       {correcting && (
-        <CorrectionSheet gift={correcting.gift} onCorrect={(gift) => preview.correct(correcting.id, gift)} onClose={() => setCorrectingId(undefined)} />
+        <CorrectionSheet
+          gift={correcting.gift}
+          onCorrect={(gift) => preview.correct(correcting.id, gift)}
+          onClose={() => setCorrectingId(undefined)}
+        />
       )}
     </Page>
   );

@@ -34,7 +34,11 @@ export function PreviewCard({ row, fits, onToggle, onEdit }: Props) {
   return (
     <Row gap="hair" style={styles.card}>
       <Tappable role="checkbox" aria-checked={isIncluded} onPress={onToggle} style={styles.choice}>
-        <Icon name={isIncluded ? 'checkmark-circle' : 'ellipse-outline'} size={24} tone={isIncluded ? 'brand' : 'inkHint'} />
+        <Icon
+          name={isIncluded ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          tone={isIncluded ? 'brand' : 'inkHint'}
+        />
         <Column fill gap="hair">
           <Txt kind="strong" tone={isIncluded ? 'ink' : 'inkHint'} numberOfLines={3}>
             {gift.name}
@@ -59,7 +63,12 @@ export function PreviewCard({ row, fits, onToggle, onEdit }: Props) {
           )}
         </Column>
       </Tappable>
-      <RoundButton icon="create-outline" tone="inkSoft" label={t('paste.correct', { name: gift.name })} onPress={onEdit} />
+      <RoundButton
+        icon="create-outline"
+        tone="inkSoft"
+        label={t('paste.correct', { name: gift.name })}
+        onPress={onEdit}
+      />
     </Row>
   );
 }

@@ -40,8 +40,19 @@ export function TextStep({ text, error, onText }: Props) {
           onChangeText={setTyped}
         />
         <Row wrap>
-          <PillButton grow look="soft" icon="clipboard-outline" label={t('paste.paste')} onPress={paste} />
-          <PillButton grow label={t('paste.preview')} disabled={isBlank(typed)} onPress={() => onText(typed)} />
+          <PillButton
+            grow
+            look="soft"
+            icon="clipboard-outline"
+            label={t('paste.paste')}
+            onPress={paste}
+          />
+          <PillButton
+            grow
+            label={t('paste.preview')}
+            disabled={isBlank(typed)}
+            onPress={() => onText(typed)}
+          />
         </Row>
       </Scroll>
     </Page>

@@ -12,7 +12,10 @@ type Open = { draft: Draft; piece: Piece; isAloneInBlock: boolean };
 
 function sharesAWord(name: string, link: string) {
   const linkWords = wordsOf(wordsOfLink(link) ?? '');
-  return linkWords.length === 0 || wordsOf(name).some((word) => word.length > 3 && linkWords.includes(word));
+  return (
+    linkWords.length === 0 ||
+    wordsOf(name).some((word) => word.length > 3 && linkWords.includes(word))
+  );
 }
 
 /** Whether a line with no name tells more of the gift above it. */
@@ -51,15 +54,23 @@ export function readFreeText(lines: readonly Line[], language: Language): Entry[
 
   function itemOf(piece: Piece): Draft {
     const isBook = /^(?:livros|books)/.test(fold(category ?? '')) && piece.draft.quantity;
-    const draft = isBook ? readItem(piece.words, { language, link: piece.draft.link, isBook: true }) : piece.draft;
-    return { ...draft, quantity: draft.quantity ?? piece.looseNumber, category, ticked: piece.ticked || piece.struck };
+    const draft = isBook
+      ? readItem(piece.words, { language, link: piece.draft.link, isBook: true })
+      : piece.draft;
+    return {
+      ...draft,
+      quantity: draft.quantity ?? piece.looseNumber,
+      category,
+      ticked: piece.ticked || piece.struck,
+    };
   }
 
   pieces.forEach((piece, index) => {
     const role = roles[index];
     const { draft, startsBlock, isListed } = piece;
     isApart ||= startsBlock;
-    if (role === 'detail' && open && continues(open, piece, isApart)) return merge(open.draft, draft);
+    if (role === 'detail' && open && continues(open, piece, isApart))
+      return merge(open.draft, draft);
 
     // A link or a price may come first, with its name on the next line.
     const endsBlock = roles[index + 1] !== 'item' || pieces[index + 1]?.startsBlock;
@@ -68,9 +79,15 @@ export function readFreeText(lines: readonly Line[], language: Language): Entry[
       return merge(open.draft, draft);
     }
 
-    const leadsAGift = role === 'detail' && (draft.link ?? (startsBlock && draft.price && roles[index + 1] === 'item'));
+    const leadsAGift =
+      role === 'detail' &&
+      (draft.link ?? (startsBlock && draft.price && roles[index + 1] === 'item'));
     if (role === 'item' || leadsAGift) {
-      open = { draft: itemOf(piece), piece, isAloneInBlock: startsBlock || roles[index - 1] !== 'item' };
+      open = {
+        draft: itemOf(piece),
+        piece,
+        isAloneInBlock: startsBlock || roles[index - 1] !== 'item',
+      };
       isApart = false;
       return entries.push({ draft: open.draft });
     }
@@ -78,7 +95,11 @@ export function readFreeText(lines: readonly Line[], language: Language): Entry[
     if (role === 'heading' || role === 'title') open = undefined;
     if (role === 'heading') category = piece.words;
     const name = role === 'detail' ? piece.words : (draft.name ?? piece.words);
-    const asGift = { ...draft, name: name || undefined, category: role === 'talk' ? category : undefined };
+    const asGift = {
+      ...draft,
+      name: name || undefined,
+      category: role === 'talk' ? category : undefined,
+    };
     if (entries.at(-1)?.skipped !== piece.raw) entries.push({ draft: asGift, skipped: piece.raw });
   });
   return entries;

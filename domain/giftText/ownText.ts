@@ -55,7 +55,9 @@ export function readOwnText(lines: readonly Line[], language: Language): Entry[]
     subtitle !== undefined &&
     (subtitle.includes(' · ') || /^[\p{L} ]{1,20}$/u.test(subtitle)) &&
     gifts.length > 0 &&
-    gifts.every(([title, next = ''], index) => title?.startsWith(`${index + 1}. `) && !TITLE.test(next));
+    gifts.every(
+      ([title, next = ''], index) => title?.startsWith(`${index + 1}. `) && !TITLE.test(next),
+    );
   if (!isOurs) return undefined;
   return blocks.flatMap((block, at): Entry[] =>
     isGift(block, at)

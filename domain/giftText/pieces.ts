@@ -25,7 +25,9 @@ function enumerated(text: string, atLeast: number): string[] | undefined {
   if (text.length > MAX_LENGTH.notes || /https?:/.test(text)) return undefined;
   const parts = text.split(COMMA);
   if (parts.length > 1) parts.push(...(parts.pop() ?? '').split(/ (?:e|and) (?![^()]*\))/));
-  const areNames = parts.every((part) => part.split(' ').length <= 7 && !/^\d+ ?[a-z]{1,2}$/i.test(part));
+  const areNames = parts.every(
+    (part) => part.split(' ').length <= 7 && !/^\d+ ?[a-z]{1,2}$/i.test(part),
+  );
   return parts.length >= atLeast && areNames ? parts : undefined;
 }
 
@@ -33,10 +35,20 @@ function enumerated(text: string, atLeast: number): string[] | undefined {
 function unfold(line: Line, isAlone: boolean): Line[] {
   const [, head = '', rest = ''] = /^([^:]{3,40}): (.+)$/.exec(line.text) ?? [];
   const isHeaded = isPlace(head) || (isAlone && head !== '');
-  const parts = isHeaded ? enumerated(rest, isPlace(head) ? 1 : 3) : isAlone && enumerated(line.text, 3);
+  const parts = isHeaded
+    ? enumerated(rest, isPlace(head) ? 1 : 3)
+    : isAlone && enumerated(line.text, 3);
   if (!parts) return [line];
-  const items = parts.map((text): Line => ({ ...line, text, raw: text, marker: 'bullet', startsBlock: false }));
-  return isHeaded ? [{ ...line, text: head, raw: head, heading: 'colon', marker: undefined }, ...items] : items;
+  const items = parts.map((text): Line => ({
+    ...line,
+    text,
+    raw: text,
+    marker: 'bullet',
+    startsBlock: false,
+  }));
+  return isHeaded
+    ? [{ ...line, text: head, raw: head, heading: 'colon', marker: undefined }, ...items]
+    : items;
 }
 
 /** Each link with the words before it. The last also takes the words after it. */
@@ -44,7 +56,9 @@ function aroundLinks(text: string): { words: string; link?: string; isAside?: bo
   const links = findLinks(text).filter(({ isMention }) => !isMention);
   if (links.length === 0) return [{ words: text }];
   return links.map(({ link, start, end, isAside }, index) => {
-    const before = text.slice(links[index - 1]?.end ?? 0, start).replace(/(?:\]\(|[(<_*]{1,3})$/, (open) => (open === '](' ? ']' : ''));
+    const before = text
+      .slice(links[index - 1]?.end ?? 0, start)
+      .replace(/(?:\]\(|[(<_*]{1,3})$/, (open) => (open === '](' ? ']' : ''));
     const after = index === links.length - 1 ? text.slice(end).replace(/^[)>_*.,]+/, '') : '';
     return { words: `${before.trim()} ${after.trim()}`.trim(), link, isAside };
   });
@@ -54,14 +68,17 @@ function piecesOf(line: Line, language: Language): Piece[] {
   const isListed = line.marker === 'number' || line.marker === 'bullet';
   return aroundLinks(line.text.replace(/\t+/g, ' ')).map(({ words, link, isAside }, index) => {
     const piece = { ...line, words, isListed, startsBlock: line.startsBlock && index === 0 };
-    if (words.length > MAX_WORDS_LENGTH) return { ...piece, kind: 'talk', draft: { name: words, link } };
+    if (words.length > MAX_WORDS_LENGTH)
+      return { ...piece, kind: 'talk', draft: { name: words, link } };
     const detail = readDetail(words);
     const draft = detail ? { ...detail, link } : readItem(withoutLabel(words), { language, link });
     const isEmpty = Object.values(draft).every((value) => value === undefined);
     // In a numbered slot even "Pix" is a gift.
-    if (isEmpty && line.marker === 'number') return { ...piece, kind: 'item', draft: { name: words } };
+    if (isEmpty && line.marker === 'number')
+      return { ...piece, kind: 'item', draft: { name: words } };
     const isPlain = !isListed && !link && draft.price === undefined;
-    const isTalk = isAside || isEmpty || isAnnouncement(words) || (isPlain && isSpeech(draft.name ?? ''));
+    const isTalk =
+      isAside || isEmpty || isAnnouncement(words) || (isPlain && isSpeech(draft.name ?? ''));
     return { ...piece, draft, kind: isTalk ? 'talk' : draft.name ? 'item' : 'detail' };
   });
 }

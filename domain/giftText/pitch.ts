@@ -16,13 +16,23 @@ const WHERE =
 const AMAZON_PAGE = / ?[:|] Amazon\.com(?:\.br)?(?::.*)?$|^Amazon\.com(?:\.br)? ?: ?/i;
 
 /** A product's title, without what a shop or a friend says around it. Empty if that is all. */
-export function withoutPitch(text: string, hasLink: boolean): { title: string; wasPitched: boolean } {
-  const parts = text.replace(AMAZON_PAGE, '').replace(POINTER, '').replace(DISCOUNT, '').split(hasLink ? PART_END : SENTENCE_END);
+export function withoutPitch(
+  text: string,
+  hasLink: boolean,
+): { title: string; wasPitched: boolean } {
+  const parts = text
+    .replace(AMAZON_PAGE, '')
+    .replace(POINTER, '')
+    .replace(DISCOUNT, '')
+    .split(hasLink ? PART_END : SENTENCE_END);
   // Parts and breaks take turns.
   const isWorded = (part: string, index: number) => index % 2 === 0 && !isFiller(part);
   const first = parts.findIndex(isWorded);
   if (first < 0) return { title: '', wasPitched: true };
-  const kept = parts.slice(first, parts.findLastIndex(isWorded) + 1).join('').trim();
+  const kept = parts
+    .slice(first, parts.findLastIndex(isWorded) + 1)
+    .join('')
+    .trim();
   const title = hasLink ? kept.replace(INVITATION, '').replace(WHERE, '') : kept;
   return { title: title.replace(WISH, ''), wasPitched: hasLink && title !== text };
 }

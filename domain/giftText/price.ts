@@ -8,8 +8,10 @@ const AMOUNT = new RegExp(
   'gi',
 );
 
-const INSTALMENT = /(?:\b(?:ou|em|até|por) )*\b\d{1,2} ?(?:x|vezes|parcelas)(?: sem juros| s\/ juros)?(?: de)? ?$/i;
-const NOT_THE_PRICE = /\b(?:frete|economize|economia|cupom|desconto|cashback|acima|shipping)(?: de)?:? ?$/i;
+const INSTALMENT =
+  /(?:\b(?:ou|em|até|por) )*\b\d{1,2} ?(?:x|vezes|parcelas)(?: sem juros| s\/ juros)?(?: de)? ?$/i;
+const NOT_THE_PRICE =
+  /\b(?:frete|economize|economia|cupom|desconto|cashback|acima|shipping)(?: de)?:? ?$/i;
 const NOT_THE_PRICE_AFTER = /^ ?(?:off\b|de (?:desconto|frete|cashback)|\/ ?m[eê]s|por m[eê]s)/i;
 const BOUND = /\b(?:até|entre|máx(?:imo)?\.?|up to|under):? ?$/i;
 const RANGE = /^ ?(?:a|e|até|to|-|–) ?(?:R\$ ?)?\d[\d.,]*(?: reais)?\)?$/i;
@@ -52,7 +54,10 @@ export function readPrice(text: string, language: Language): Priced | undefined 
       isRange,
       isPrice: !aside && !NOT_THE_PRICE_AFTER.test(tail),
       isTotal: TOTAL.test(lead) || /^ no total/i.test(tail),
-      centavos: read.ok && read.value !== null ? read.value * (match[2] ?? match[4] ? 1000 : 1) : undefined,
+      centavos:
+        read.ok && read.value !== null
+          ? read.value * ((match[2] ?? match[4]) ? 1000 : 1)
+          : undefined,
     };
   });
   const [first, last] = [amounts[0], amounts.at(-1)];

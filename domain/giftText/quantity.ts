@@ -31,12 +31,28 @@ const SIZED =
   /\b(?:tenis|sapat\w+|sandalia|chinelo|bota|havaianas?|rasteir\w+|chuteira|pantufa|crocs|patins|calca|jeans|shorts?|bermuda|saia|vestido|camisa|blazer|sutia|anel|alianca|tv|monitor|notebook|iphone|bicicleta|aro|tamanho|tam|numero|shoes|sneakers|boots)\b/;
 const SMALLEST_SIZE = 13;
 const NUMBER_WORDS = new Map(
-  Object.entries({ dois: 2, duas: 2, tres: 3, quatro: 4, cinco: 5, seis: 6, sete: 7, oito: 8, nove: 9, dez: 10, doze: 12, two: 2, three: 3, four: 4 }),
+  Object.entries({
+    dois: 2,
+    duas: 2,
+    tres: 3,
+    quatro: 4,
+    cinco: 5,
+    seis: 6,
+    sete: 7,
+    oito: 8,
+    nove: 9,
+    dez: 10,
+    doze: 12,
+    two: 2,
+    three: 3,
+    four: 4,
+  }),
 );
 
 type Counted = { name: string; quantity?: number };
 
-const countIn = (match: RegExpExecArray) => Number(match.slice(1).find((part) => /^\d+$/.test(part)));
+const countIn = (match: RegExpExecArray) =>
+  Number(match.slice(1).find((part) => /^\d+$/.test(part)));
 
 function countedLast(text: string): Counted | undefined {
   const stated = STATED_LAST.exec(text);
@@ -47,7 +63,8 @@ function countedLast(text: string): Counted | undefined {
   }
   const apart = SET_APART.exec(text);
   const packs = !SET.test(fold(text)) && PACKS_LAST.exec(text);
-  if (!apart) return packs ? { name: text.slice(0, packs.index), quantity: countIn(packs) } : undefined;
+  if (!apart)
+    return packs ? { name: text.slice(0, packs.index), quantity: countIn(packs) } : undefined;
   const [name, quantity, unit] = [text.slice(0, apart.index), countIn(apart), apart[2] ?? apart[4]];
   const isName = unit
     ? /^un/i.test(unit) && quantity > 2 && SET.test(fold(name))
@@ -59,10 +76,16 @@ function countedFirst(text: string): Counted | undefined {
   const [first = '', next = ''] = text.split(' ', 2);
   const name = text.slice(first.length + 1);
   const isLowerPlural = /^[a-zà-ÿ]+s$/.test(next);
-  const quantity = BARE_FIRST.test(text) ? Number(first) : isLowerPlural ? NUMBER_WORDS.get(fold(first)) : undefined;
+  const quantity = BARE_FIRST.test(text)
+    ? Number(first)
+    : isLowerPlural
+      ? NUMBER_WORDS.get(fold(first))
+      : undefined;
   if (!quantity || NOT_COUNTED.test(fold(name))) return undefined;
   // "100 fraldas", but not "212 VIP" or "365 desenhos".
-  return quantity < 100 || (quantity % 10 === 0 && /s$/i.test(next)) ? { name, quantity } : undefined;
+  return quantity < 100 || (quantity % 10 === 0 && /s$/i.test(next))
+    ? { name, quantity }
+    : undefined;
 }
 
 /** Takes a count off a gift's words. In a title, as of a shop or a book, only "2x" counts. */

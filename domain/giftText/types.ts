@@ -1,6 +1,7 @@
 import type { Gift } from '../../types/gift';
 
-type Told = 'price' | 'link' | 'store' | 'category' | 'notes' | 'priority' | 'groupGoal' | 'shareAmount';
+type Told =
+  'price' | 'link' | 'store' | 'category' | 'notes' | 'priority' | 'groupGoal' | 'shareAmount';
 
 /** A gift as a text tells it. A link with no words gets the scanner's placeholder for a name. */
 export type TextGift = Partial<Pick<Gift, Told>> & {

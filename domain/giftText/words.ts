@@ -3,7 +3,7 @@ import { fold } from '../text';
 // Patterns here are matched against folded text: lower case, with no accents.
 
 const setOf = (words: string) => new Set(words.split(/\s+/));
-export const wordsOf = (text: string) => fold(text).match(/[a-z\d]+/g) ?? [];
+export const wordsOf = (text: string): string[] => fold(text).match(/[a-z\d]+/g) ?? [];
 
 /** The words of which shops' pitches and chats' greetings are made. No gift is named by these alone. */
 const FILLER = setOf(`
@@ -31,7 +31,9 @@ export const isFiller = (text: string) =>
 const PLACES = String.raw`cozinha|banheiros?|lavabo|quartos?(?: d[eoa] \w+)?|quartinho|sala(?: de \w+)?|lavanderia|area (?:de servico|externa|gourmet)|varanda|jardim|escritorio|casa|higiene|limpeza|organizacao|alimentacao|amamentacao|passeio|(?:hora do )?(?:banho|sono)|saude|farmacia|farmacinha|seguranca|maternidade|decoracao|mesa posta|cama,? (?:mesa )?e banho|eletros?|eletrodomesticos|eletroportateis|eletronicos|utensilios(?: de cozinha)?|utilidades|moveis|vestuario|beleza|lazer|outros|diversos|extras|kitchen|bathroom|bedroom|living room|laundry|nursery|feeding|decor|electronics|other`;
 const KINDS = String.raw`livros|roupas|roupinhas|brinquedos|jogos|games|fraldas|calcados|sapatos|acessorios|maquiagem|perfumes|papelaria|tecnologia|esportes?|viagem|enxoval|mimos|bebe|mamae|cama|mesa|bar|churrasco|books|clothes|toys`;
 const topic = (words: string) =>
-  new RegExp(`^(?:(?:itens )?(?:para|pra|pro|de|da|do) (?:[ao] )?)?(?:${words})(?:(?: e | and | ?[/&,] ?)(?:${PLACES}|${KINDS}))*$`);
+  new RegExp(
+    `^(?:(?:itens )?(?:para|pra|pro|de|da|do) (?:[ao] )?)?(?:${words})(?:(?: e | and | ?[/&,] ?)(?:${PLACES}|${KINDS}))*$`,
+  );
 const PLACE = topic(PLACES);
 const KIND = topic(KINDS);
 

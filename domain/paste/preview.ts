@@ -25,16 +25,21 @@ function giftSet(first: readonly Named[] = []) {
   const unlinkedNames = new Set<string>();
   const add = ({ name, link }: Named) => {
     if (link) links.add(shortenStoreLink(link));
-    if (!isUnnamed({ name })) [names, ...(link ? [] : [unlinkedNames])].forEach((set) => set.add(fold(name)));
+    if (!isUnnamed({ name }))
+      [names, ...(link ? [] : [unlinkedNames])].forEach((set) => set.add(fold(name)));
   };
   const has = ({ name, link }: Named) =>
-    link ? links.has(shortenStoreLink(link)) || unlinkedNames.has(fold(name)) : names.has(fold(name));
+    link
+      ? links.has(shortenStoreLink(link)) || unlinkedNames.has(fold(name))
+      : names.has(fold(name));
   first.forEach(add);
   return { add, has };
 }
 
 const isSameLine = (a: TextGift, b: TextGift) =>
-  !a.link && !b.link && fold(a.name) === fold(b.name) &&
+  !a.link &&
+  !b.link &&
+  fold(a.name) === fold(b.name) &&
   (['price', 'category', 'notes', 'ticked'] as const).every((field) => a[field] === b[field]);
 
 /** One row for each gift. Those that the list or the text already has come unticked. */
@@ -49,7 +54,13 @@ export function previewOf(gifts: readonly TextGift[], onList: readonly Named[]):
       above.lines++;
       continue;
     }
-    const doubt = listed.has(gift) ? 'onList' : gift.ticked ? 'ticked' : pasted.has(gift) ? 'repeated' : undefined;
+    const doubt = listed.has(gift)
+      ? 'onList'
+      : gift.ticked
+        ? 'ticked'
+        : pasted.has(gift)
+          ? 'repeated'
+          : undefined;
     if (!gift.ticked) pasted.add(gift);
     rows.push({ gift, doubt, isIncluded: !doubt, lines: 1 });
   }

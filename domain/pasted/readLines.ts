@@ -70,7 +70,8 @@ function isRun(numbers: readonly (Numbering & { index: number })[]): boolean {
   const ascends = steps.every(({ now, before }) => now.value > before.value);
   if (steps.length > 0 && ascends && numbers.every(({ style }) => style !== 'bare')) return true;
   // "1 Panela, 2 Jarra" is numbered, and "1 berço, 2 lençóis" is counted.
-  const isShortRun = numbers.length === 2 && /^\p{Lu}\p{L}*[^s ](?: |$)/u.test(numbers[1]?.rest ?? '');
+  const isShortRun =
+    numbers.length === 2 && /^\p{Lu}\p{L}*[^s ](?: |$)/u.test(numbers[1]?.rest ?? '');
   const needed = isPunctuated ? 1 : numbers[0]?.value !== 1 ? 4 : isShortRun ? 1 : 2;
   return rising >= needed && rising * 2 >= steps.length && stray * 5 <= rising;
 }

@@ -37,7 +37,8 @@ const SHOPS: Shop[] = [
   },
 ];
 
-const SPONSORED = /^(https?:\/\/(?:www\.)?amazon\.com(?:\.br)?)\/(?:sspa\/click|gp\/slredirect\/[^?]*)\?(?:[^#]*&)?url=((?:%2F|\/)[^&#]*)/i;
+const SPONSORED =
+  /^(https?:\/\/(?:www\.)?amazon\.com(?:\.br)?)\/(?:sspa\/click|gp\/slredirect\/[^?]*)\?(?:[^#]*&)?url=((?:%2F|\/)[^&#]*)/i;
 
 /** The page behind one of Amazon's sponsored results. Any other link stays as it is. */
 export function behindSponsored(link: string): string {
@@ -51,7 +52,8 @@ export function behindSponsored(link: string): string {
 
 /** The same page at a shorter address. Unknown parameters stay: they may be a size or a seller. */
 export function shortenStoreLink(link: string): string {
-  const [, page = link, query = '', fragment = ''] = /^([^?#]*)(\?[^#]*)?(#.*)?$/.exec(behindSponsored(link)) ?? [];
+  const [, page = link, query = '', fragment = ''] =
+    /^([^?#]*)(\?[^#]*)?(#.*)?$/.exec(behindSponsored(link)) ?? [];
   const shop = SHOPS.find(({ product }) => product.test(page));
 
   const withoutTracking = (part: string) => {

@@ -20,8 +20,11 @@ export function useGiftDraft(form: GiftForm, listId: string, giftId: string) {
 
   function keep() {
     // Of a stored gift only the changes are kept, so that they never undo a later save.
-    const opened: Record<string, unknown> = (store.getState().records.gifts[giftId] && form.formState.defaultValues) ?? {};
-    const changed = Object.entries(form.getValues()).filter(([name, value]) => value !== opened[name]);
+    const opened: Record<string, unknown> =
+      (store.getState().records.gifts[giftId] && form.formState.defaultValues) ?? {};
+    const changed = Object.entries(form.getValues()).filter(
+      ([name, value]) => value !== opened[name],
+    );
     store.dispatch(giftDraftKept({ listId, giftId, values: Object.fromEntries(changed) }));
   }
 
@@ -37,7 +40,10 @@ export function useGiftDraft(form: GiftForm, listId: string, giftId: string) {
       form.reset({ ...form.getValues(), ...draft.values }, { keepDefaultValues: true });
       form.waitForPhoto(recoverPhoto());
     }
-    const stop = form.subscribe({ formState: { values: true }, callback: () => ownDraft() && keep() });
+    const stop = form.subscribe({
+      formState: { values: true },
+      callback: () => ownDraft() && keep(),
+    });
     return () => {
       stop();
       if (ownDraft()) store.dispatch(giftDraftKept(undefined));

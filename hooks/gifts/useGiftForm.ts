@@ -18,8 +18,12 @@ export function useGiftForm(gift: Partial<Gift> | undefined) {
   const rules = useFieldRules();
   const { t, amount } = useTexts();
   const id = gift?.id ?? '';
-  const needsGoal = useAppSelector((state) => contributionsOf(state, id).some((money) => !money.inPlaceOfGift));
-  const given = useAppSelector((state) => claimsOf(state, id).reduce((sum, claim) => sum + claim.quantity, 0));
+  const needsGoal = useAppSelector((state) =>
+    contributionsOf(state, id).some((money) => !money.inPlaceOfGift),
+  );
+  const given = useAppSelector((state) =>
+    claimsOf(state, id).reduce((sum, claim) => sum + claim.quantity, 0),
+  );
   /** The scanner's stand-in for a name. The box then starts blank, and may stay so. */
   const placeholder = gift?.name && isUnnamed({ ...gift, name: gift.name }) ? gift.name : undefined;
   const typedGoal = (): Result<number> => rules.positiveMoney(form.getValues('groupGoal'));
@@ -63,7 +67,10 @@ export function useGiftForm(gift: Partial<Gift> | undefined) {
   });
   const schema = z.pipe(
     fields,
-    z.transform(({ keptBarcode, name, ...saved }) => ({ ...saved, name: name ?? placeholderName(saved) ?? placeholder ?? '' })),
+    z.transform(({ keptBarcode, name, ...saved }) => ({
+      ...saved,
+      name: name ?? placeholderName(saved) ?? placeholder ?? '',
+    })),
   );
   const form = useSchemaForm(schema, {
     name: placeholder ? '' : (gift?.name ?? ''),

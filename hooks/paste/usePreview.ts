@@ -12,7 +12,9 @@ export type Row = PreviewRow & { id: string };
 export function usePreview(listId: string, read: GiftText) {
   const store = useAppStore();
   const onList = () => giftsOf(store.getState(), listId);
-  const [first] = useState(() => previewOf(read.gifts, onList()).map((row): Row => ({ ...row, id: newId() })));
+  const [first] = useState(() =>
+    previewOf(read.gifts, onList()).map((row): Row => ({ ...row, id: newId() })),
+  );
   const [all, setAll] = useState(first);
   const [skipped, setSkipped] = useState(read.skipped);
   // Added rows leave the preview, and an undo brings them back.
@@ -34,7 +36,8 @@ export function usePreview(listId: string, read: GiftText) {
     /** Whether leaving would lose corrections, or the gifts that did not fit. */
     isStarted: all !== first || rows.length < all.length,
     toggle: (id: string) => change(id, (row) => ({ ...row, isIncluded: !row.isIncluded })),
-    includeAll: (isIncluded: boolean) => setAll((now) => now.map((row) => ({ ...row, isIncluded }))),
+    includeAll: (isIncluded: boolean) =>
+      setAll((now) => now.map((row) => ({ ...row, isIncluded }))),
     correct: (id: string, gift: TextGift) => change(id, () => chosenRow(gift, onList())),
     bringBack,
   };

@@ -6,10 +6,14 @@ export const paste = {
   paste: 'Paste',
   preview: 'See the gifts',
   editText: 'Change the text',
-  restart: { title: 'Change the text?', body: 'It is read again, without the corrections made here.' },
+  restart: {
+    title: 'Change the text?',
+    body: 'It is read again, without the corrections made here.',
+  },
   nothingCopied: 'No copied text was found. Copy it first.',
   refused: {
-    tooLong: 'That text is too long. Paste it in parts of up to {{lines}} lines and 1 million characters.',
+    tooLong:
+      'That text is too long. Paste it in parts of up to {{lines}} lines and 1 million characters.',
     nothing: 'There is no gift in this text. Write one on each line.',
   },
   holdsOurLink: 'This text has a link to a friend’s list or a guest’s reply.',

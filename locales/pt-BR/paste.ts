@@ -9,10 +9,14 @@ export const paste: Translated<typeof english> = {
   paste: 'Colar',
   preview: 'Ver os presentes',
   editText: 'Mudar o texto',
-  restart: { title: 'Mudar o texto?', body: 'Ele será lido de novo, sem as correções feitas aqui.' },
+  restart: {
+    title: 'Mudar o texto?',
+    body: 'Ele será lido de novo, sem as correções feitas aqui.',
+  },
   nothingCopied: 'Não achamos nada copiado. Copie o texto primeiro.',
   refused: {
-    tooLong: 'Esse texto é longo demais. Cole em partes de até {{lines}} linhas e 1 milhão de caracteres.',
+    tooLong:
+      'Esse texto é longo demais. Cole em partes de até {{lines}} linhas e 1 milhão de caracteres.',
     nothing: 'Não há presentes neste texto. Escreva um por linha.',
   },
   holdsOurLink: 'Este texto tem o link da lista de um amigo ou da resposta de um convidado.',
@@ -25,7 +29,11 @@ export const paste: Translated<typeof english> = {
   tickSome: 'Marque o que adicionar',
   units: '{{count}} unidades',
   merged: '{{count}} linhas iguais',
-  doubts: { onList: 'Já está na lista', repeated: 'Repetido', ticked: 'Marcado ou riscado no texto' },
+  doubts: {
+    onList: 'Já está na lista',
+    repeated: 'Repetido',
+    ticked: 'Marcado ou riscado no texto',
+  },
   doesNotFit: 'Acima do limite',
   needsName: 'Falta o nome',
   unread: 'Confira “{{text}}”',
@@ -50,5 +58,9 @@ export const paste: Translated<typeof english> = {
   addRest_other: 'Abrir espaço para mais {{count}}',
   added_one: '{{count}} presente adicionado',
   added_other: '{{count}} presentes adicionados',
-  shared: { title: 'Adicionar a qual lista?', newList: 'Adicionar a uma lista nova', newListName: 'Meus desejos' },
+  shared: {
+    title: 'Adicionar a qual lista?',
+    newList: 'Adicionar a uma lista nova',
+    newListName: 'Meus desejos',
+  },
 };

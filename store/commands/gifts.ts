@@ -20,16 +20,24 @@ export const addGifts =
         return { listId, number, currency: 'BRL', createdAt, ...fields };
       });
     const lastGiftNumber = list.lastGiftNumber + added.length;
-    return dispatch(commit({ lists: { [listId]: { ...list, lastGiftNumber } }, gifts: byId(added) }));
+    return dispatch(
+      commit({ lists: { [listId]: { ...list, lastGiftNumber } }, gifts: byId(added) }),
+    );
   };
 
 export const saveGift =
   (listId: string, id: string, fields: GiftFields): Command<Outcome> =>
   (dispatch, getState) =>
-    dispatch(getState().records.gifts[id] ? patch('gifts', id, fields) : addGifts(listId, [{ id, ...fields }]));
+    dispatch(
+      getState().records.gifts[id]
+        ? patch('gifts', id, fields)
+        : addGifts(listId, [{ id, ...fields }]),
+    );
 
 /** Saves only what a form changed since it opened on `opened`, so that later saves survive. */
 export function editGift(opened: Gift, fields: GiftFields) {
-  const changed = Object.entries(fields).filter(([name, value]) => value !== opened[name as keyof GiftFields]);
+  const changed = Object.entries(fields).filter(
+    ([name, value]) => value !== opened[name as keyof GiftFields],
+  );
   return patch('gifts', opened.id, Object.fromEntries(changed));
 }

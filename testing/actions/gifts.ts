@@ -13,8 +13,14 @@ export function giftActions({ any, roll, records, name, idOrNew, removeOne }) {
   });
 
   const pastedRows = () => {
-    const lines = Array.from({ length: 1 + roll(12) }, () => `- ${1 + roll(5)}x Fralda ${name()} - R$ ${roll(900)}`);
-    return parseGiftText(lines.join('\n'), 'pt-BR').value.gifts.map((gift) => ({ id: randomUUID(), gift }));
+    const lines = Array.from(
+      { length: 1 + roll(12) },
+      () => `- ${1 + roll(5)}x Fralda ${name()} - R$ ${roll(900)}`,
+    );
+    return parseGiftText(lines.join('\n'), 'pt-BR').value.gifts.map((gift) => ({
+      id: randomUUID(),
+      gift,
+    }));
   };
 
   return [
