@@ -88,7 +88,9 @@ test('a file that is no picture is refused, and the form stays', async ({ page }
   await expect(field(page, 'Gift name')).toHaveValue('Patins');
 });
 
-test('Save waits for a photo that is still loading, and transparency becomes white', async ({ page }) => {
+test('Save waits for a photo that is still loading, and transparency becomes white', async ({
+  page,
+}) => {
   const png = await page.evaluate(() => {
     const { decode } = HTMLImageElement.prototype;
     const held = new Promise((resolve) => (window.letPhotoLoad = resolve));

@@ -94,7 +94,11 @@ export function Preview({ listId, read, notice, onEditText }: Props) {
   return (
     <Page
       footer={
-        <PillButton label={addLabel} disabled={included.length === 0 || !!limit} onPress={() => withRoom('gifts', add, listId)} />
+        <PillButton
+          label={addLabel}
+          disabled={included.length === 0 || !!limit}
+          onPress={() => withRoom('gifts', add, listId)}
+        />
       }
     >
       <TopBar title={t('paste.title')}>
