@@ -9,6 +9,7 @@ import type { Finding } from '@/domain/scanner/finding';
 import { useCommand } from '@/hooks/useCommand';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useGiftForm } from '@/hooks/gifts/useGiftForm';
+import { useSurplusCheck } from '@/hooks/givers/useSurplusCheck';
 import { useReadOnly } from '@/hooks/useReadOnly';
 import { useRecordId } from '@/hooks/useRecordId';
 import { useStack, type ScreenProps } from '@/hooks/useStack';
@@ -36,12 +37,20 @@ function OneGift(props: Params & { added: Added | undefined; onAdded(added: Adde
   const form = useGiftForm(gift);
   const { isDirty } = form.formState;
 
-  const save = (fields: GiftFields) =>
-    run(gift ? editGift(gift, fields) : saveGift(listId, giftId, fields));
+  const allowsSurplus = useSurplusCheck();
+
+  const add = (fields: GiftFields) => run(saveGift(listId, giftId, fields));
+
+  async function save(fields: GiftFields) {
+    if (!gift) return add(fields);
+    const { quantity } = fields;
+    const isAllowed = quantity === gift.quantity || (await allowsSurplus(giftId, { quantity }));
+    return isAllowed && run(editGift(gift, fields));
+  }
 
   const saveAndAddAnother = () =>
     form.handleSubmit((fields) => {
-      if (store.getState().records.gifts[giftId] || !save(fields)) return;
+      if (store.getState().records.gifts[giftId] || !add(fields)) return;
       absorbSecondTap();
       onAdded({ id: giftId, name: fields.name });
       ensureRoom('gifts', listId);

@@ -3,7 +3,6 @@ import { parseBarcode, printedDigits } from '@/domain/barcode';
 import { placeholderName } from '@/domain/scanner/finding';
 import { isUnnamed } from '@/domain/scanner/unnamed';
 import { isBlank } from '@/domain/text';
-import { claimsOf } from '@/store/selectors/givers';
 import { contributionsOf } from '@/store/selectors/payments';
 import { useAppSelector } from '@/store/hooks';
 import { PRIORITIES } from '@/types/fields';
@@ -20,9 +19,6 @@ export function useGiftForm(gift: Partial<Gift> | undefined) {
   const id = gift?.id ?? '';
   const needsGoal = useAppSelector((state) =>
     contributionsOf(state, id).some((money) => !money.inPlaceOfGift),
-  );
-  const given = useAppSelector((state) =>
-    claimsOf(state, id).reduce((sum, claim) => sum + claim.quantity, 0),
   );
   /** The scanner's stand-in for a name. The box then starts blank, and may stay so. */
   const placeholder = gift?.name && isUnnamed({ ...gift, name: gift.name }) ? gift.name : undefined;
@@ -57,12 +53,9 @@ export function useGiftForm(gift: Partial<Gift> | undefined) {
       const share = rules.positiveMoney(typed);
       return share.ok && share.value > goal.value ? fail(t('gifts.shareOverGoal')) : share;
     }),
-    quantity: typedAs<number | undefined>((typed) => {
-      const count = isBlank(typed) ? ok(1) : rules.quantity(typed);
-      if (!count.ok) return count;
-      const isBelowGiven = count.value < Math.min(given, gift?.quantity ?? 1);
-      if (isBelowGiven) return fail(t('gifts.quantityBelowGiven', { given }));
-      return ok(count.value > 1 ? count.value : undefined);
+    quantity: rules.optional<number | undefined>((typed) => {
+      const count = rules.quantity(typed);
+      return count.ok && count.value === 1 ? ok(undefined) : count;
     }),
   });
   const schema = z.pipe(

@@ -24,7 +24,6 @@ export const gifts = {
   saveAndAddAnother: 'Save and add another',
   added: '“{{name}}” is on the list.',
   quantity: 'Quantity',
-  quantityBelowGiven: 'Guests have already taken {{given}}. Change that first, in Who gives what.',
   price: 'Price',
   store: 'Store',
   link: 'Link',
@@ -55,7 +54,6 @@ export const gifts = {
   takenHint: 'Guests see it, so that two people don’t buy it.',
   groupGift: 'Group gift · {{percent}}%',
   openStore: 'See in the store',
-  searchBarcode: 'Search the web for this code',
   deleted: '“{{name}}” deleted',
   photo: {
     title: 'Photo',

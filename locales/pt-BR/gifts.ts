@@ -26,7 +26,6 @@ export const gifts: Translated<typeof english> = {
   saveAndAddAnother: 'Salvar e adicionar outro',
   added: '“{{name}}” entrou na lista.',
   quantity: 'Quantidade',
-  quantityBelowGiven: 'Os convidados já escolheram {{given}}. Mude isso antes, em Quem dá o quê.',
   price: 'Preço',
   store: 'Loja',
   link: 'Link',
@@ -57,7 +56,6 @@ export const gifts: Translated<typeof english> = {
   takenHint: 'Os convidados veem, para ninguém comprar repetido.',
   groupGift: 'Vaquinha · {{percent}}%',
   openStore: 'Ver na loja',
-  searchBarcode: 'Buscar este código na internet',
   deleted: '“{{name}}” foi excluído',
   photo: {
     title: 'Foto',

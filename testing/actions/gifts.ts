@@ -8,7 +8,8 @@ export function giftActions({ any, roll, records, name, idOrNew, removeOne }) {
   const giftFields = async () => ({
     name: name(),
     priority: 'high',
-    groupGoal: 1 + roll(90_000),
+    groupGoal: roll(4) ? 1 + roll(90_000) : undefined,
+    quantity: roll(3) ? undefined : 2 + roll(5),
     photoPath: roll(8) ? undefined : await photos.addBase64(btoa(name().slice(-2))),
   });
 
