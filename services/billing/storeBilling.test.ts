@@ -61,6 +61,20 @@ test('a subscriber is never sold the other plan as well', async () => {
   expect(purchase).not.toHaveBeenCalled();
 });
 
+test('nor is one whose first purchase is pending, or whose subscription is on hold', async () => {
+  const { billing, store } = setUp();
+  store.script.outcome = 'pending';
+  await billing.purchase('monthly');
+  store.script.outcome = 'purchased';
+  expect(await billing.purchase('annual')).toEqual({ status: 'pending' });
+  store.hold();
+  expect(await billing.purchase('annual')).toMatchObject({ failure: { reason: 'onHold' } });
+  expect(await billing.getEntitlement()).toEqual({ ok: true, value: null });
+  expect(await store.module.purchases()).toMatchObject([{ productId: 'premium_monthly' }]);
+  store.expire();
+  expect(await billing.purchase('annual')).toEqual({ status: 'active' });
+});
+
 test('an empty answer is a lapse only when the store can be reached', async () => {
   const { billing, store, network } = setUp();
   store.grant();

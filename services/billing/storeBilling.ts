@@ -1,5 +1,5 @@
 import type { StoreModule } from '@/modules/store-billing';
-import { ok } from '@/types/result';
+import { fail, ok } from '@/types/result';
 import {
   PLAN_IDS,
   type Answer,
@@ -81,9 +81,19 @@ export function createStoreBilling(module: StoreModule | null): BillingService {
     return null;
   }
 
-  async function buy(planId: PlanId): Promise<PurchaseOutcome> {
-    // To Play the plans are separate products, and it would charge for both.
+  /** To Play the plans are separate products: it would sell the second, and charge for both. */
+  async function heldAlready(): Promise<PurchaseOutcome | undefined> {
     if (await entitlement()) return { status: 'active' };
+    const states = (await store().purchases())
+      .filter(({ productId }) => Object.values(PRODUCT_IDS).includes(productId))
+      .map(({ state }) => state);
+    if (states.includes('onHold')) return { status: 'failed', failure: fail('onHold') };
+    if (states.includes('pending')) return { status: 'pending' };
+  }
+
+  async function buy(planId: PlanId): Promise<PurchaseOutcome> {
+    const obstacle = await heldAlready();
+    if (obstacle) return obstacle;
     const outcome = await store().purchase(PRODUCT_IDS[planId]);
     if (outcome === 'unverified') throw new Error();
     if (outcome !== 'purchased') return { status: outcome };

@@ -6,7 +6,7 @@ export type Plan = { id: PlanId; price: string };
 
 export type BillingFailure = {
   ok: false;
-  reason: 'offline' | 'unavailable' | 'refused' | 'cancelled';
+  reason: 'offline' | 'unavailable' | 'refused' | 'cancelled' | 'onHold';
   storeMessage?: string;
 };
 export type Answer<T> = { ok: true; value: T } | BillingFailure;
