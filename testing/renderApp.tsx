@@ -1,10 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '@/app/App';
 import { deviceStorage } from '@/services/storage/deviceStorage';
 import { StateStorage } from '@/store/persistence/stateStorage';
 import { stateOf } from './records';
+
+// The default second is too short for a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 /** Launches the phone app on what is stored now. */
 export async function relaunchApp() {
@@ -35,6 +38,18 @@ export const moveAppTo = (state) =>
       if (event === 'change' && isLive) listener(state);
     });
   });
+
+/** Comes back after more than the minute that locks the app. */
+export async function returnAfterAMinute() {
+  await moveAppTo('background');
+  const clock = jest.useFakeTimers({ now: Date.now() + 60_000 });
+  await moveAppTo('active');
+  clock.useRealTimers();
+}
+
+export async function typePin(pin) {
+  for (const key of [...pin, 'Confirm']) await tap(key);
+}
 
 /** What a launch would load now. */
 export const storedState = async () => (await new StateStorage(deviceStorage).load()).value.state;

@@ -2,6 +2,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { atLocalNoon, toCalendarDate } from '@/domain/calendar';
+import { useIsLocked } from '@/hooks/lock/useLock';
 import { usePalette } from '@/hooks/usePalette';
 import { useTexts } from '@/hooks/useTexts';
 import { useToday } from '@/hooks/useToday';
@@ -21,6 +22,8 @@ export function DateBox({ label, value, onChange }: DateBoxProps) {
   const today = useToday();
   const [isPicking, setIsPicking] = useState(false);
   const isInline = Platform.OS === 'ios';
+  // Android's dialog is a window of its own, which would stay above the lock.
+  if (useIsLocked() && isPicking && !isInline) setIsPicking(false);
   const shown = value ? date(value) : t('fields.chooseDate');
 
   function toggle() {
