@@ -1,6 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { borrowed, ownCopy } from './picked';
 import type { Files } from './types';
 
 const outbox = () => new Directory(Paths.cache, 'outbox');
@@ -39,26 +41,26 @@ export const device: Files = {
   },
 
   async pickFile() {
-    // A JSON filter would grey out files that came through other apps.
-    const asset = (await getDocumentAsync({ type: '*/*' })).assets?.[0];
-    if (!asset) return undefined;
-    const file = new File(asset.uri);
-    return {
-      size: file.size,
-      async read(offset, length) {
-        const handle = file.open(FileMode.ReadOnly);
-        try {
-          handle.offset = offset;
-          return handle.readBytes(length);
-        } finally {
-          handle.close();
-        }
-      },
-      release() {
-        if (file.exists) file.delete();
-      },
-    };
+    // A JSON filter would grey out files that came through other apps. The picker's own copy is
+    // made on the UI thread, whatever the size.
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
+    const uri = assets?.[0]?.uri;
+    if (!uri) return undefined;
+    // iOS hands over a copy, and Android the user's own file.
+    return Platform.OS === 'ios' ? ownCopy(uri) : borrowed(uri);
   },
 
-  clearSharedFiles: async () => clearOutbox(),
+  sharedFile: async (uri) => borrowed(uri),
+
+  async clearCache() {
+    // By name we would miss some: the picker, the manipulator and view-shot each have their own.
+    for (const entry of Paths.cache.list()) {
+      try {
+        entry.delete();
+      } catch (error) {
+        // iOS keeps some of its own files here, and does not let go of them.
+        console.warn(error);
+      }
+    }
+  },
 };

@@ -27,9 +27,12 @@ export const device: Files = {
       size: file.size,
       read: async (offset, length) =>
         new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+      bytes: async () => new Uint8Array(await file.arrayBuffer()),
       release: () => URL.revokeObjectURL(uri),
     };
   },
 
-  clearSharedFiles: async () => URL.revokeObjectURL(lastWrittenUrl),
+  sharedFile: () => Promise.reject(new Error('Only Android shares files with the app.')),
+
+  clearCache: async () => URL.revokeObjectURL(lastWrittenUrl),
 };

@@ -4,7 +4,9 @@ export type PickedFile = {
   size: number;
   /** Up to `length` bytes from `offset`. */
   read(offset: number, length: number): Promise<Uint8Array>;
-  /** Frees the picker's copy. */
+  /** All of it, for small files. */
+  bytes(): Promise<Uint8Array>;
+  /** Deletes any copy that was made, and never the user's own file. */
   release(): void;
 };
 
@@ -19,6 +21,8 @@ export type Files = {
   ): Promise<void>;
   /** Undefined if the user cancelled. */
   pickFile(): Promise<PickedFile | undefined>;
-  /** Removes the copies made for sharing. */
-  clearSharedFiles(): Promise<void>;
+  /** A file that another app shared with this one. */
+  sharedFile(uri: string): Promise<PickedFile>;
+  /** Removes every temporary file, ours and the libraries'. */
+  clearCache(): Promise<void>;
 };
