@@ -16,15 +16,17 @@ class File extends Entry {
     return contents.has(this.uri);
   }
   get size() {
-    return contents.get(this.uri).length;
+    return contents.get(this.uri)?.length ?? 0;
   }
   create = () => void contents.set(this.uri, Buffer.alloc(0));
   write = (data, { encoding } = {}) => void contents.set(this.uri, Buffer.from(data, encoding));
   text = async () => contents.get(this.uri).toString();
+  bytes = async () => new Uint8Array(contents.get(this.uri));
   base64 = async () => contents.get(this.uri).toString('base64');
   delete = () => void contents.delete(this.uri);
   open() {
     const { uri } = this;
+    if (uri.startsWith('content:')) throw new Error(`File handle is not supported for ${uri}`);
     return {
       offset: 0,
       readBytes(length) {

@@ -3,14 +3,19 @@ import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('expo-crypto', () => require('./nodeCrypto'));
 jest.mock('expo-file-system', () => require('./fakeFileSystem'));
+// It takes `Buffer` as a sign of Node's own `TextDecoder`. Here, as on a phone, that is Expo's.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = Buffer;
+  return library;
+});
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-localization', () => ({ useLocales: () => [{ languageCode: 'en' }] }));
-jest.mock('expo-linking', () => ({
-  getInitialURL: jest.fn(async () => null),
-  addEventListener: jest.fn(() => ({ remove() {} })),
-  openURL: jest.fn(async () => true),
-  openSettings: jest.fn(async () => undefined),
-}));
+jest.mock('expo-linking', () => require('./otherApps').linking);
+jest.mock('expo-sharing', () => require('./otherApps').sharing);
+jest.mock('expo-document-picker', () => require('./otherApps').documentPicker);
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {

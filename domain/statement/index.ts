@@ -1,0 +1,2 @@
+export { matchPayments } from './match/matchPayments';
+export { readStatement } from './read/readStatement';

@@ -1,0 +1,93 @@
+import type { Contribution } from '../../types/contribution';
+import { sumOf } from '../payments/listMoney';
+import { fold } from '../text';
+import type { Credit } from './credit';
+import { findUsed, withKeys, type KeyedCredit } from './creditKeys';
+import { groupBy } from './match/candidates';
+import type { Doubt } from './match/doubt';
+import { matchPayments } from './match/matchPayments';
+import { mayBePayment } from './wording';
+
+export type NewPayment = Pick<Contribution, 'giftId' | 'listId' | 'contributor'>;
+
+/** What a credit pays: one person's pledges, or something that nobody had pledged. */
+export type Use = { pledges: Contribution[] } | { payment: NewPayment };
+
+export type Line = {
+  credit: KeyedCredit;
+  /** Where the review put it. It stays there whatever the owner chooses. */
+  section: 'sure' | 'doubtful' | 'other';
+  use?: Use;
+  doubt?: Doubt | 'together' | 'maybeUsed';
+  isTicked: boolean;
+};
+
+export type Review = {
+  lines: Line[];
+  /** How many credits were left out because they are marked as paid already. */
+  recorded: number;
+};
+
+export const pledgesIn = (use?: Use) => (use && 'pledges' in use ? use.pledges : []);
+
+/** What a statement means for the records' money. Only editable pledges are proposed. */
+export function reviewStatement(
+  statement: readonly Credit[],
+  money: readonly Contribution[],
+  isEditable: (pledge: Contribution) => boolean,
+): Review {
+  const all = withKeys(statement.filter(({ text }) => mayBePayment(text)));
+  const { used, maybeUsed } = findUsed(all, money);
+  const credits = all.filter((credit) => !used.has(credit));
+  const unlinked = money.filter(({ status, creditKey }) => status === 'pledged' || !creditKey);
+  const matches = matchPayments(
+    credits,
+    unlinked.map((row) => ({ ...row, isPaid: row.status === 'paid' })),
+  );
+  const byId = new Map(unlinked.map((row) => [row.id, row]));
+  const byCredit = new Map(matches.map((match) => [match.credit, match]));
+  const matched = new Set(matches.map(({ pledgeId }) => pledgeId));
+  const stillOpen = groupBy(unlinked, (row) =>
+    row.status === 'pledged' && !matched.has(row.id) && isEditable(row)
+      ? [fold(row.contributor)]
+      : [],
+  );
+
+  /** A reminder covers all of a person's pledges, so one transfer often does too. */
+  function paidTogether(pledge: Contribution, { amount }: Credit) {
+    const pledges = [pledge, ...(stillOpen.get(fold(pledge.contributor)) ?? [])];
+    if (sumOf(pledges) !== amount) return undefined;
+    stillOpen.delete(fold(pledge.contributor));
+    return pledges;
+  }
+
+  const lines = credits.flatMap((credit, index): Line[] => {
+    const match = byCredit.get(index);
+    const pledge = match && byId.get(match.pledgeId);
+    if (pledge?.status === 'paid') return [];
+    const warning = credit.isReturned
+      ? 'returned'
+      : maybeUsed.has(credit)
+        ? 'maybeUsed'
+        : undefined;
+    if (!pledge || !isEditable(pledge)) {
+      return [{ credit, section: 'other', doubt: warning, isTicked: false }];
+    }
+    const together = match.doubt === 'amount' ? paidTogether(pledge, credit) : undefined;
+    const doubt = warning ?? (together ? 'together' : match.doubt);
+    const use = { pledges: together ?? [pledge] };
+    return [{ credit, section: doubt ? 'doubtful' : 'sure', use, doubt, isTicked: !doubt }];
+  });
+  lines.sort((a, b) => Date.parse(b.credit.date) - Date.parse(a.credit.date));
+  return { lines, recorded: all.length - lines.length };
+}
+
+/** Ticks a credit for `use`, or unticks it. A pledge is paid once, so its other credit is unticked. */
+export function withChoice(lines: readonly Line[], key: string, use: Use | undefined): Line[] {
+  const claimed = new Set(pledgesIn(use).map(({ id }) => id));
+  return lines.map((line) => {
+    if (line.credit.key === key) return { ...line, use: use ?? line.use, isTicked: !!use };
+    const isRival = line.isTicked && pledgesIn(line.use).some(({ id }) => claimed.has(id));
+    return isRival ? { ...line, isTicked: false } : line;
+  });
+}
