@@ -65,3 +65,27 @@ test("Android's storage holds more than its default 6 MB", () => {
   const size = android.gradleProperties.find(({ key }) => key === 'AsyncStorage_db_size_in_MB');
   expect(Number(size.value)).toBeGreaterThanOrEqual(100);
 });
+
+test('iOS has the scene manifest, without which Xcode 27 builds crash at launch', () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toEqual([
+    expect.objectContaining({ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }),
+  ]);
+});
+
+test("Android's Share menu offers the app for text and statements, in its one activity", () => {
+  const [activity] = manifest.application[0].activity;
+  const { data } = activity['intent-filter'].find(
+    ({ action }) => action[0].$['android:name'] === 'android.intent.action.SEND',
+  );
+  const types = data.map(({ $ }) => $['android:mimeType']);
+  expect(types).toEqual(expect.arrayContaining(['text/plain', 'text/csv', 'application/x-ofx']));
+  expect(types.filter((type) => /\*|^image/.test(type))).toEqual([]);
+  expect(activity.$['android:launchMode']).toBe('singleTask');
+  expect(android.strings.resources.string).toContainEqual(
+    expect.objectContaining({
+      $: expect.objectContaining({ name: 'share_into_scheme' }),
+      _: config.scheme,
+    }),
+  );
+});

@@ -29,6 +29,19 @@ const systemTexts = ({ name, camera, photos }: typeof english) => ({
 
 const camera = { cameraPermission: english.camera, microphonePermission: false };
 
+/** What Android's Share menu offers the app for: text, and each label that OFX and CSV files get. */
+const SHARED_TYPES = [
+  'text/plain',
+  'text/csv',
+  'text/comma-separated-values',
+  'text/ofx',
+  'application/csv',
+  'application/ofx',
+  'application/x-ofx',
+  'application/vnd.ms-excel',
+  'application/octet-stream',
+];
+
 const config: ExpoConfig = {
   name: english.name,
   slug: 'gift-wish-list',
@@ -64,6 +77,8 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     '@react-native-community/datetimepicker',
+    // Built with Xcode 27, an app without a scene manifest crashes at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-camera', { ...camera, recordAudioAndroid: false }],
     'expo-document-picker',
     'expo-file-system',
@@ -73,7 +88,7 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: LANGUAGES }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: palettes.light.brand }],
     ['expo-secure-store', { faceIDPermission: false }],
-    'expo-sharing',
+    ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: SHARED_TYPES } }],
     [
       'expo-splash-screen',
       {

@@ -1,11 +1,12 @@
-import type { watchLinks as onPhones } from './linkSource';
+import type { watchArrivals as onPhones } from './linkSource';
 
-export const watchLinks: typeof onPhones = (report) => {
+export const watchArrivals: typeof onPhones = (report) => {
   function takeFragment() {
-    report(location.href);
+    report({ kind: 'link', text: location.href });
     // Otherwise a reload would import it again.
     history.replaceState(null, '', location.pathname + location.search);
   }
   takeFragment();
   addEventListener('hashchange', takeFragment);
+  return async () => undefined;
 };
