@@ -7,7 +7,7 @@ import { asRestored } from '@/domain/backup/asRestored';
 import { toCalendarDate } from '@/domain/calendar';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useTexts } from '@/hooks/useTexts';
-import { clearSharedFiles, shareTextFile } from '@/services/files';
+import { clearCache, shareTextFile } from '@/services/files';
 import { EMPTY_STATE, type SavedState } from '@/store/persistence/format';
 import type { LastGoodCopy, LoadFault, StateStorage } from '@/store/persistence/stateStorage';
 import { Shell } from './Shell';
@@ -20,7 +20,7 @@ async function restartWith({ stateStorage, onRestart }: Props, state: Partial<Sa
     asRestored({ ...EMPTY_STATE, ...state }, lastKnown, new Date()),
   );
   if (!isReplaced) return false;
-  await clearSharedFiles().catch(() => undefined);
+  await clearCache().catch(() => undefined);
   await onRestart();
   return true;
 }

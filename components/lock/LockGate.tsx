@@ -3,7 +3,7 @@ import { AppState, Platform, StyleSheet, View } from 'react-native';
 import { useLock } from '@/hooks/lock/useLock';
 import { themedStyles } from '@/hooks/usePalette';
 import { appLock } from '@/services/appLock';
-import { clearSharedFiles } from '@/services/files';
+import { clearCache } from '@/services/files';
 import { keepScreenPrivate } from '@/services/screenPrivacy';
 import { LockScreen } from './LockScreen';
 
@@ -39,7 +39,7 @@ export function LockGate({ firstRun, onErase, children }: Props) {
   async function erase() {
     if (!(await onErase())) return false;
     setErasures((count) => count + 1);
-    await clearSharedFiles().catch(console.warn);
+    await clearCache().catch(console.warn);
     return appLock.removePin().then(
       () => true,
       () => false,

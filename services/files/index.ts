@@ -3,7 +3,7 @@ import type { FileLabel, Files } from './types';
 
 export type { PickedFile } from './types';
 
-export const { pickFile, sharedFile, clearCache, clearCache: clearSharedFiles } = device;
+export const { pickFile, sharedFile, clearCache } = device;
 
 /** A name may hold a list's title, which must never choose a folder. */
 const plainName = (name: string) =>
