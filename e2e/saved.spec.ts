@@ -47,12 +47,33 @@ test('acceptance 4: version 2 updates the saved entry, even at 5 of 5', async ({
   await expect(cards(page)).toHaveCount(5);
 });
 
-test('a sixth list opens the paywall', async ({ page }) => {
+test('a sixth list opens the paywall, and is saved once another is deleted', async ({ page }) => {
   await openApp(page, { savedLists: fiveSaved() });
   await pasteLink(page, linkTo(aList({ name: 'Sexta' })));
   await expect(page.getByRole('heading', { name: 'Premium' })).toBeVisible();
   await button(page, 'Back').click();
   await expect(shown(page, '“Sexta” is not saved yet')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Delete “Natal da Ana”').click();
+  await button(page, 'Delete').click();
+  await expect(shown(page, 'List saved.')).toBeVisible();
+});
+
+test('a sixth list is saved as soon as Premium is bought', async ({ page }) => {
+  await openApp(page, { savedLists: fiveSaved() });
+  await pasteLink(page, linkTo(aList({ name: 'Sexta' })));
+  await button(page, /^Subscribe/).click();
+  await button(page, 'Continue').click();
+  await expect(shown(page, 'List saved.')).toBeVisible();
+});
+
+test('the owner’s own link opens their list, and saves nothing', async ({ page }) => {
+  await openApp(page, { lists: [list], gifts: [ball, kite] });
+  await pasteLink(page, linkTo(list, [ball]));
+  await expect(shown(page, 'your own list')).toBeVisible();
+  await expect(button(page, 'Add gift')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(cards(page)).toHaveCount(0);
 });
 
 test('an update that changes the Pix key shows both keys and waits for consent', async ({

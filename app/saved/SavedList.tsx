@@ -1,83 +1,132 @@
-import { useMemo, useState } from 'react';
-import { CategoryFilter } from '@/components/lists/CategoryFilter';
+import { useCallback, useState } from 'react';
 import { ListHero } from '@/components/lists/ListHero';
 import { ListPix } from '@/components/payments/ListPix';
+import { GiftFilters } from '@/components/saved/GiftFilters';
+import { GivingSheet, type GivingStep } from '@/components/saved/GivingSheet';
 import { ImportNotice } from '@/components/saved/ImportNotice';
+import { MyChoices } from '@/components/saved/MyChoices';
 import { SavedGiftCard } from '@/components/saved/SavedGiftCard';
 import { OmittedNotice } from '@/components/share/OmittedNotice';
-import { SavedGiftSheet } from '@/components/saved/SavedGiftSheet';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyCard } from '@/components/ui/EmptyCard';
 import { Gone } from '@/components/ui/Gone';
 import { Page } from '@/components/ui/Page';
+import { PillButton } from '@/components/ui/PillButton';
 import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { TopBar } from '@/components/ui/TopBar';
 import { Txt } from '@/components/ui/Txt';
-import { inWishOrder } from '@/domain/order';
-import { useCategoryFilter } from '@/hooks/lists/useCategoryFilter';
+import { payableAccount } from '@/domain/guest/payee';
+import { needsTelling, ownGifts } from '@/domain/guest/status';
 import { useDeleteSavedList } from '@/hooks/saved/useDeleteSavedList';
+import { useGiftBrowsing } from '@/hooks/saved/useGiftBrowsing';
+import { useGiving, type Told } from '@/hooks/saved/useGiving';
 import { useReadOnly } from '@/hooks/useReadOnly';
 import { useLeave, type ScreenProps } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import type { ImportNews } from '@/store/commands/saved';
 import { useAppSelector } from '@/store/hooks';
+import type { SavedList as Saved } from '@/types/savedList';
 import type { SharedGift } from '@/types/sharedList';
 
-export function SavedList({
-  route,
-}: ScreenProps<{ savedListId: string; news?: ImportNews; giftNumber?: number | undefined }>) {
-  const { savedListId, news, giftNumber } = route.params;
+/** `giftNumber` opens that gift at once, and a group gift at its payment. */
+type Arrival = { news?: ImportNews; giftNumber?: number | undefined };
+
+function Contents({ saved, news, giftNumber }: Arrival & { saved: Saved }) {
+  const list = saved.payload;
   const leave = useLeave();
   const deleteList = useDeleteSavedList();
-  const { t, date } = useTexts();
-  const saved = useAppSelector((state) => state.records.savedLists[savedListId]);
-  const limit = useReadOnly('savedLists', savedListId);
-  const gifts = useMemo(() => inWishOrder(saved?.payload.gifts ?? []), [saved?.payload]);
-  const { shown, filter } = useCategoryFilter(gifts);
-  const [gift, openGift] = useState<SharedGift | undefined>(
-    gifts.find(({ number }) => number === giftNumber),
-  );
-  if (!saved) return <Gone />;
+  const { t, guest, date } = useTexts();
+  const limit = useReadOnly('savedLists', saved.id);
+  const guestName = useAppSelector((state) => state.preferences.guestName);
+  const giving = useGiving(saved);
+  const browsing = useGiftBrowsing(list.gifts);
+  const [step, setStep] = useState((): GivingStep | undefined => {
+    const gift = list.gifts.find(({ number }) => number === giftNumber);
+    return gift && { at: 'gift', gift, startsGiving: gift.group !== undefined };
+  });
 
-  const list = saved.payload;
-  const askToDelete = async () => (await deleteList(saved)) && leave();
+  const account = payableAccount(list);
+  const mine = ownGifts(giving.commitments);
+  const openGift = useCallback(
+    (gift: SharedGift) => setStep({ at: 'gift', gift, startsGiving: false }),
+    [],
+  );
+  const openChoice = (gift?: SharedGift) =>
+    setStep(gift ? { at: 'gift', gift, startsGiving: true } : { at: 'listMoney' });
+  const showOutcome = (told: Told) => setStep({ at: 'outcome', told });
+  const tell = () =>
+    guestName ? giving.tell(guestName).then(showOutcome) : setStep({ at: 'name' });
 
   const header = (
     <>
-      <ListHero list={list} giftCount={gifts.length} />
+      <ListHero list={list} giftCount={list.gifts.length} />
       {news && <ImportNotice news={news} />}
+      <MyChoices giving={giving} onOpen={openChoice} onSendAgain={tell} />
       <ReadOnlyNotice limit={limit} />
       <OmittedNotice omitted={list.omitted} about="received" keptFrom={saved.keptFrom} />
-      {list.pix && <ListPix account={list.pix} isPremium={list.premium} />}
+      {account && (
+        <ListPix
+          account={account}
+          isPremium={list.premium}
+          onPress={list.premium ? () => openChoice() : undefined}
+        />
+      )}
       <Txt kind="caption" tone="inkHint">
         {t('saved.asOf', { date: date(list.asOf) })}
       </Txt>
-      <CategoryFilter {...filter} />
+      <GiftFilters browsing={browsing} giftCount={list.gifts.length} />
     </>
+  );
+  const empty =
+    list.gifts.length === 0 ? (
+      <EmptyCard icon="hourglass-outline" title={t('saved.noGifts')} />
+    ) : (
+      <EmptyCard
+        icon="search-outline"
+        title={guest.gifts.noMatch}
+        action={{ label: guest.gifts.showAll, onPress: browsing.showAll }}
+      />
+    );
+
+  const footer = !step && needsTelling(giving.commitments) && (
+    <PillButton icon="chatbubble-outline" label={guest.tell.button(giving.owner)} onPress={tell} />
   );
 
   return (
-    <Page>
-      <TopBar
-        onBrand
-        title={list.ownerName ? t('saved.listOf', { name: list.ownerName }) : t('saved.unsigned')}
-      >
+    <Page footer={footer}>
+      <TopBar onBrand title={list.ownerName ? guest.listOf(list.ownerName) : t('saved.unsigned')}>
         <RoundButton
           icon="trash-outline"
           tone="onBrand"
           label={t('lists.delete')}
-          onPress={askToDelete}
+          onPress={async () => (await deleteList(saved)) && leave()}
         />
       </TopBar>
       <CardList
-        items={shown}
+        items={browsing.shown}
         keyOf={({ number }) => String(number)}
-        render={(item) => <SavedGiftCard gift={item} onOpen={openGift} />}
+        render={(gift) => (
+          <SavedGiftCard gift={gift} isMine={mine.includes(gift.number)} onOpen={openGift} />
+        )}
         header={header}
-        empty={<EmptyCard icon="hourglass-outline" title={t('saved.noGifts')} />}
+        empty={empty}
       />
-      {gift && <SavedGiftSheet list={list} gift={gift} onClose={() => openGift(undefined)} />}
+      {step && (
+        <GivingSheet
+          giving={giving}
+          step={step}
+          onTold={showOutcome}
+          onSendAgain={tell}
+          onClose={() => setStep(undefined)}
+        />
+      )}
     </Page>
   );
+}
+
+export function SavedList({ route }: ScreenProps<Arrival & { savedListId: string }>) {
+  const { savedListId, ...arrival } = route.params;
+  const saved = useAppSelector((state) => state.records.savedLists[savedListId]);
+  return saved ? <Contents saved={saved} {...arrival} /> : <Gone />;
 }

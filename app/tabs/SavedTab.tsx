@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { SavedListCard } from '@/components/saved/SavedListCard';
+import { LookUpEntry } from '@/components/scanner/LookUpEntry';
 import { PasteLinkSheet } from '@/components/sheets/PasteLinkSheet';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyCard } from '@/components/ui/EmptyCard';
@@ -23,8 +24,8 @@ export function SavedTab() {
       <TabHeader title={t('saved.title')} subtitle={t('saved.subtitle')}>
         <RoundButton
           filled
-          icon="qr-code-outline"
-          label={t('saved.scanList')}
+          icon="scan-outline"
+          label={t('scanner.title.saved')}
           onPress={() => stack.navigate('Scanner', {})}
         />
       </TabHeader>
@@ -32,6 +33,7 @@ export function SavedTab() {
         items={savedLists}
         keyOf={({ id }) => id}
         render={(saved) => <SavedListCard saved={saved} />}
+        header={savedLists.length > 0 && <LookUpEntry />}
         empty={
           <EmptyCard
             icon="bookmark-outline"

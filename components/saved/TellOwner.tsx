@@ -1,52 +1,44 @@
 import * as z from 'zod/mini';
-import { replyText } from '@/domain/guest/replyText';
-import { encodeReplyLink } from '@/domain/share';
+import type { Giving, Told } from '@/hooks/saved/useGiving';
 import { useFieldRules } from '@/hooks/useFieldRules';
-import { useHandOff } from '@/hooks/useHandOff';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useTexts } from '@/hooks/useTexts';
-import { viewerUrl } from '@/services/viewerUrl';
-import { updatePreferences } from '@/store/commands/settings';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import type { SharedGift } from '@/types/sharedList';
+import { useAppSelector } from '@/store/hooks';
 import { TextField } from '../form/fields';
 import { PillButton } from '../ui/PillButton';
 
-/** Without an amount, the guest gives the whole gift. */
-type Props = { shareId: string; gift: SharedGift; amount?: number };
+type Props = {
+  giving: Giving;
+  hint?: string | undefined;
+  /** Stores the choice on screen first, and returns whether it is complete. */
+  beforeTelling?(): boolean;
+  onTold(told: Told): void;
+};
 
-/** Makes the chat message whose link the owner's app records. */
-export function TellOwner({ shareId, gift, amount }: Props) {
-  const dispatch = useAppDispatch();
+/** The guest's name, and the button that sends the owner all that they give. */
+export function TellOwner({ giving, hint, beforeTelling, onTold }: Props) {
   const rules = useFieldRules();
-  const {
-    guest: { tell: words },
-    money,
-  } = useTexts();
-  const { send } = useHandOff();
+  const { tell: words } = useTexts().guest;
   const knownName = useAppSelector(
     ({ preferences }) => preferences.guestName ?? preferences.ownerName,
   );
-  const form = useSchemaForm(z.object({ guest: rules.required(rules.label) }), {
-    guest: knownName ?? '',
+  const form = useSchemaForm(z.object({ name: rules.required(rules.label) }), {
+    name: knownName ?? '',
   });
-
-  const tell = form.handleSubmit(({ guest }) => {
-    dispatch(updatePreferences({ guestName: guest }));
-    const reply = { shareId, giftNumber: gift.number, giftName: gift.name, guest, amount };
-    return send(replyText(reply, encodeReplyLink(reply, viewerUrl()), words, money));
+  const tell = form.handleSubmit(async ({ name }) => {
+    if (beforeTelling?.() !== false) onTold(await giving.tell(name));
   });
-
   return (
     <>
       <TextField
         control={form.control}
-        name="guest"
+        name="name"
         label={words.name}
-        hint={words.unsent}
+        hint={hint ?? words.unsent}
         autoCapitalize="words"
+        autoComplete="name"
       />
-      <PillButton icon="chatbubble-outline" label={words.title} onPress={tell} />
+      <PillButton icon="chatbubble-outline" label={words.button(giving.owner)} onPress={tell} />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { useTexts } from '@/hooks/useTexts';
 import { palettes } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
 import type { SharedList } from '@/types/sharedList';
+import { OccasionArt } from '../lists/OccasionArt';
 import { Column, Row } from '../ui/Flex';
 import { QrCode } from '../ui/QrCode';
 import { PictureText } from './PictureText';
@@ -31,6 +32,7 @@ export function PictureCard({ ref, list, subtitle, description, qrUrl, footer, c
             <PictureText kind="title" tone="onBrand" text={list.name} />
             <PictureText tone="onBrand" text={subtitle} />
           </Column>
+          <OccasionArt occasion={list.occasion} size={56} />
         </Row>
         <PictureText text={description} style={styles.description} />
         {children && <View>{children}</View>}

@@ -133,11 +133,16 @@ const COLUMNS: { [Field in keyof Required<SharedGift>]: Column<SharedGift[Field]
 
 const SHARED_GIFT_FIELDS = Object.keys(COLUMNS) as (keyof SharedGift)[];
 
+/** Links have not always had these columns, so readers take a missing value for 0 or blank. */
+const OPTIONAL_COLUMNS = SHARED_GIFT_FIELDS.slice(SHARED_GIFT_FIELDS.indexOf('quantity'));
+
 /** One array for each field, since like values side by side deflate best. Sorted by number. */
 export const writeGifts = (gifts: readonly SharedGift[]): unknown[][] =>
-  SHARED_GIFT_FIELDS.map((field) =>
-    gifts.map((gift, row) => COLUMNS[field].write(gift, gifts[row - 1])),
-  );
+  SHARED_GIFT_FIELDS.map((field) => {
+    const column = gifts.map((gift, row) => COLUMNS[field].write(gift, gifts[row - 1]));
+    if (OPTIONAL_COLUMNS.includes(field)) while (column.length > 0 && !column.at(-1)) column.pop();
+    return column;
+  });
 
 export function readGifts(value: unknown): SharedGift[] {
   const columns = readArray(value).map(readArray);

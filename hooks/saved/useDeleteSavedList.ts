@@ -9,10 +9,10 @@ export function useDeleteSavedList() {
   const { run } = useCommand();
   const { confirm } = useDialogs();
   const { t } = useTexts();
-  return async ({ id, payload }: SavedList) => {
+  return async ({ id, payload, giving }: SavedList) => {
     const isWanted = await confirm({
       title: t('lists.deleteTitle', { name: payload.name }),
-      body: t('saved.deleteBody'),
+      body: t(giving?.items.length ? 'saved.deleteGiving' : 'saved.deleteBody'),
       confirm: t('common.delete'),
       destructive: true,
     });

@@ -13,7 +13,7 @@ export function listWordsOf(
     if (quantity === 1) return undefined;
     return gift.taken
       ? t('share.facts.units', { quantity })
-      : t('share.facts.wanted', { count: stillWanted(gift), quantity });
+      : guest.gift.stillWanted(stillWanted(gift), quantity);
   }
 
   function facts(gift: SharedGift): Fact[] {

@@ -12,7 +12,7 @@ export function useListShare(current: WishList) {
     (a, b) => a.version === b.version,
   );
   const input = useAppSelector((state) => shareInputFor(state, list));
-  const markGiven = () => dispatch(noteShared(list));
+  const markGiven = () => void dispatch(noteShared(list));
 
   async function afterHandOff(handOff: Promise<boolean>) {
     if (await handOff) markGiven();

@@ -5,7 +5,6 @@ export const saved = {
   subtitle: 'What your friends wish for',
   import: 'Import a list',
   scan: 'Scan QR code',
-  scanList: 'Scan a list’s QR code',
   empty: {
     title: 'Keep your friends’ lists here',
     body: 'Paste the link that you were sent, or scan its QR code.',
@@ -23,6 +22,8 @@ export const saved = {
   asOf: 'As of {{date}}. Changes arrive in a new link.',
   noGifts: 'This list has no gifts yet',
   deleteBody: 'To get it back, import its link again.',
+  deleteGiving:
+    'This phone also forgets what you chose to give. The owner is not told, and still counts on any reply that you sent.',
   unchanged: 'Nothing was imported',
   notSaved: '“{{name}}” is not saved yet',
   notUpdated: '“{{name}}” is not updated yet',
@@ -67,7 +68,6 @@ export const saved = {
     keep: 'Keep my saved copy',
     accept: 'Accept the update',
   },
-  give: guest.gift.give,
-  chipIn: guest.gift.chipIn,
-  noPix: guest.pix.none,
+  pixOf: 'Pix of {{amount}}',
+  backToList: 'Back to the list',
 } as const;

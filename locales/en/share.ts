@@ -39,8 +39,6 @@ export const share = {
       'This list is too large for a link: no browser would open it. Share it as text, or split it into smaller lists.',
   },
   facts: {
-    wanted_one: '{{count}} of {{quantity}} still wanted',
-    wanted_other: '{{count}} of {{quantity}} still wanted',
     units: '{{quantity}} units',
     group: 'Group gift: {{paid}} of {{goal}}',
     share: 'Share of {{amount}}',

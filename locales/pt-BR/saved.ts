@@ -7,7 +7,6 @@ export const saved: Translated<typeof english> = {
   subtitle: 'O que seus amigos querem ganhar',
   import: 'Importar lista',
   scan: 'Ler QR code',
-  scanList: 'Ler o QR code de uma lista',
   empty: {
     title: 'Guarde aqui as listas dos amigos',
     body: 'Cole o link que você recebeu ou leia o QR code.',
@@ -25,6 +24,8 @@ export const saved: Translated<typeof english> = {
   asOf: 'Situação em {{date}}. Novidades chegam em um novo link.',
   noGifts: 'Esta lista ainda não tem presentes',
   deleteBody: 'Para recuperar, importe o link de novo.',
+  deleteGiving:
+    'O que você escolheu dar também some deste celular. Quem fez a lista não fica sabendo e continua contando com o que você avisou.',
   unchanged: 'Nada foi importado',
   notSaved: '“{{name}}” ainda não foi salva',
   notUpdated: '“{{name}}” ainda não foi atualizada',
@@ -69,7 +70,6 @@ export const saved: Translated<typeof english> = {
     keep: 'Manter a cópia salva',
     accept: 'Aceitar a atualização',
   },
-  give: guest.gift.give,
-  chipIn: guest.gift.chipIn,
-  noPix: guest.pix.none,
+  pixOf: 'Pix de {{amount}}',
+  backToList: 'Voltar para a lista',
 };

@@ -41,8 +41,6 @@ export const share: Translated<typeof english> = {
       'Esta lista é grande demais para um link: nenhum navegador conseguiria abrir. Compartilhe como texto ou divida em listas menores.',
   },
   facts: {
-    wanted_one: 'Falta {{count}} de {{quantity}}',
-    wanted_other: 'Faltam {{count}} de {{quantity}}',
     units: '{{quantity}} unidades',
     group: 'Vaquinha: {{paid}} de {{goal}}',
     share: 'Cota de {{amount}}',

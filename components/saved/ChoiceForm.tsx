@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { hasRoomFor } from '@/domain/guest/memory';
+import { payableAccount } from '@/domain/guest/payee';
+import { mostOf } from '@/domain/guest/status';
+import { useChoiceDraft } from '@/hooks/saved/useChoiceDraft';
+import type { Giving, Told } from '@/hooks/saved/useGiving';
+import { useTexts } from '@/hooks/useTexts';
+import type { SharedGift } from '@/types/sharedList';
+import { PixCode } from '../payments/PixCode';
+import { Notice } from '../ui/Notice';
+import { PillButton } from '../ui/PillButton';
+import { Txt } from '../ui/Txt';
+import { AmountChoice } from './AmountChoice';
+import { QuantityChoice } from './QuantityChoice';
+import { TellOwner } from './TellOwner';
+
+type Props = {
+  giving: Giving;
+  /** Absent for money to the list as a whole. */
+  gift: SharedGift | undefined;
+  onTold(told: Told): void;
+  /** The choice is kept, to tell the owner later. */
+  onKept(): void;
+};
+
+/** How many or how much, the Pix for it, and telling the owner. */
+export function ChoiceForm({ giving, gift, onTold, onKept }: Props) {
+  const { t, guest, money } = useTexts();
+  const { list, memory } = giving;
+  const most = gift ? mostOf(memory, list, gift) : 0;
+  const { choice, setChoice, confirm } = useChoiceDraft(giving, gift, most);
+  const [wasTried, setWasTried] = useState(false);
+  if (!hasRoomFor(memory, gift)) return <Notice kind="warning" text={guest.choose.tooMany} />;
+
+  const { amount } = choice;
+  const account = payableAccount(list);
+  const others = memory.items.filter((item) => item.gift?.number !== gift?.number).length;
+  function keep() {
+    setWasTried(true);
+    return (choice.quantity ?? amount) !== undefined && confirm();
+  }
+
+  return (
+    <>
+      {gift && !gift.group ? (
+        <QuantityChoice
+          gift={gift}
+          choice={choice}
+          most={most}
+          takesPix={account !== undefined}
+          onChange={setChoice}
+        />
+      ) : (
+        <AmountChoice
+          gift={gift}
+          amount={amount}
+          isNeeded={wasTried}
+          onChange={(typed) => setChoice({ ...choice, amount: typed })}
+        />
+      )}
+      {amount !== undefined && choice.quantity !== undefined && (
+        <Txt kind="strong" center>
+          {t('saved.pixOf', { amount: money(amount) })}
+        </Txt>
+      )}
+      {account && amount !== undefined && <PixCode folded account={account} amount={amount} />}
+      {!account && (gift?.group || amount) && <Notice text={guest.pix.none} />}
+      <TellOwner
+        giving={giving}
+        hint={others > 0 ? guest.tell.alsoTells(others) : undefined}
+        beforeTelling={keep}
+        onTold={onTold}
+      />
+      {list.gifts.length > (gift ? 1 : 0) && (
+        <PillButton look="soft" label={guest.choose.keep} onPress={() => keep() && onKept()} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { sharesOf } from '@/domain/guest/gift';
+import { draftFor } from '@/domain/guest/memory';
+import { canGive, ownGifts } from '@/domain/guest/status';
+import type { Giving, Told } from '@/hooks/saved/useGiving';
+import { useTexts } from '@/hooks/useTexts';
+import type { SharedGift } from '@/types/sharedList';
+import { GiftExtras } from '../gifts/GiftExtras';
+import { GiftProgress } from '../payments/GiftProgress';
+import { PlanGiftButton } from '../planner/PlanGiftButton';
+import { PillButton } from '../ui/PillButton';
+import { Txt } from '../ui/Txt';
+import { ChoiceForm } from './ChoiceForm';
+import { SavedGiftFacts } from './SavedGiftFacts';
+import { StatusLine } from './StatusLine';
+
+type Props = {
+  giving: Giving;
+  gift: SharedGift;
+  /** Skips the "I'll give this" tap. */
+  startsGiving: boolean;
+  onTold(told: Told): void;
+  onKept(): void;
+};
+
+/** A friend's gift in full, and the way to give it. */
+export function SavedGift({ giving, gift, startsGiving, onTold, onKept }: Props) {
+  const { t, guest, date, money } = useTexts();
+  const { list, memory, commitments } = giving;
+  const row = commitments.find(({ choice }) => choice.gift?.number === gift.number);
+  const isMine = ownGifts(commitments).includes(gift.number);
+  const [isGiving, setIsGiving] = useState(startsGiving || !!draftFor(memory, gift)?.amount);
+  const isOpen = canGive(memory, list, gift);
+  const shares = sharesOf(gift);
+  const invitation = gift.group ? guest.gift.chipIn : guest.gift.give;
+  return (
+    <>
+      <SavedGiftFacts gift={gift} isMine={isMine} />
+      {gift.group && (
+        <>
+          <GiftProgress sums={gift.group} />
+          <Txt kind="caption" tone="inkHint">
+            {shares && `${guest.gift.shares(shares.total, money(shares.amount))}. `}
+            {t('saved.asOf', { date: date(list.asOf) })}
+          </Txt>
+        </>
+      )}
+      <GiftExtras gift={gift} />
+      {row && <StatusLine row={row} owner={giving.owner} />}
+      {isOpen && isGiving ? (
+        <ChoiceForm giving={giving} gift={gift} onTold={onTold} onKept={onKept} />
+      ) : (
+        <>
+          {isOpen && (
+            <PillButton
+              icon="gift-outline"
+              label={isMine ? guest.gift.change : invitation}
+              onPress={() => setIsGiving(true)}
+            />
+          )}
+          <PlanGiftButton shareId={list.shareId} ownerName={list.ownerName} gift={gift} />
+        </>
+      )}
+    </>
+  );
+}
