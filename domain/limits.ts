@@ -20,6 +20,7 @@ const PARENT_FIELD: { [L in Limit]?: FieldOf<L> } = { gifts: 'listId', participa
  * discarding a match. */
 const ALWAYS_WRITABLE: FieldSets = {
   lists: ['archived', 'wrapUpAnswered', 'sharedVersion'],
+  savedLists: ['giving'],
   participants: ['sealedMatch', 'viewed', 'failedTries', 'lockedUntil'],
 };
 
