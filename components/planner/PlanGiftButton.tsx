@@ -1,4 +1,4 @@
-import { savedGiftRef } from '@/domain/planner/budget';
+import { savedGiftRef } from '@/domain/planner/wish';
 import { where } from '@/domain/records/tables';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';

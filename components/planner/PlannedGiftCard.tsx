@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { isSettled } from '@/domain/guest/gift';
-import { wishFor } from '@/domain/planner/budget';
+import { shallowEqual } from 'react-redux';
+import { newsOfWish } from '@/domain/planner/wish';
+import { shopNameOf } from '@/domain/shops';
 import { hostOf } from '@/domain/storeLink';
 import { useCommand } from '@/hooks/useCommand';
 import { useHandOff } from '@/hooks/useHandOff';
@@ -23,7 +24,10 @@ export function PlannedGiftCard({ gift }: { gift: PlannedGift }) {
   const { t, money } = useTexts();
   const { openLink } = useHandOff();
   const { id, name, price, bought } = gift;
-  const wish = useAppSelector((state) => wishFor(gift, state.records.savedLists));
+  const wish = useAppSelector(
+    (state) => newsOfWish(gift.savedListGiftRef, state.records.savedLists),
+    shallowEqual,
+  );
   const link = wish?.link ?? gift.link;
 
   return (
@@ -55,15 +59,13 @@ export function PlannedGiftCard({ gift }: { gift: PlannedGift }) {
           <Icon name="chevron-forward" size={18} tone="inkHint" />
         </Tappable>
       </Row>
-      {!bought && wish && isSettled(wish) && (
-        <Notice kind="warning" text={t('planner.gift.takenSince')} />
-      )}
+      {!bought && wish?.isTaken && <Notice kind="warning" text={t('planner.gift.takenSince')} />}
       {link && (
         <PillButton
           small
           look="plain"
           icon="open-outline"
-          label={t('planner.gift.seeAt', { shop: hostOf(link) ?? '' })}
+          label={t('planner.gift.seeAt', { shop: shopNameOf(link) ?? hostOf(link) ?? '' })}
           onPress={() => openLink(link)}
         />
       )}
