@@ -7,6 +7,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useDialogs } from '@/hooks/useDialogs';
@@ -19,6 +20,9 @@ import { SheetScroll } from './SheetScroll';
 import { Txt } from './Txt';
 
 type Props = { title: string; onClose(): void; children: ReactNode };
+
+// The library's spring leaves a closed sheet's edge over the screen's buttons for a second.
+const SLIDE = { duration: 250, easing: Easing.out(Easing.cubic) };
 
 // The library's own parts announce themselves in English, and as sliders.
 const Backdrop = (props: BottomSheetBackdropProps) => (
@@ -52,9 +56,12 @@ export function Sheet({ title, onClose, children }: Props) {
   useEffect(() => {
     isRendered.current = true;
     Keyboard.dismiss();
-    modal.current?.present();
+    const sheet = modal.current;
+    sheet?.present();
     return () => {
       isRendered.current = false;
+      // Left to itself, the library stops closing when the keyboard hides, and the sheet stays.
+      sheet?.dismiss();
     };
   }, []);
 
@@ -67,6 +74,7 @@ export function Sheet({ title, onClose, children }: Props) {
   return (
     <BottomSheetModal
       ref={modal}
+      animationConfigs={SLIDE}
       stackBehavior="push"
       // Leaves room for a toast.
       topInset={insets.top + size.toast + space.tight}
