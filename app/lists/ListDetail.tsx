@@ -1,49 +1,44 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { GiftCard } from '@/components/gifts/GiftCard';
-import { CategoryFilter } from '@/components/lists/CategoryFilter';
-import { ListHero } from '@/components/lists/ListHero';
-import { ListPix } from '@/components/payments/ListPix';
-import { PaymentsSummary } from '@/components/payments/PaymentsSummary';
 import { GiftSheet } from '@/components/gifts/GiftSheet';
-import { ListActionsSheet } from '@/components/lists/ListActionsSheet';
-import { UnnamedNotice } from '@/components/scanner/UnnamedNotice';
-import { ShareSheet } from '@/components/share/ShareSheet';
+import { GiftChips } from '@/components/lists/GiftChips';
+import { ListMoney } from '@/components/lists/ListMoney';
+import { ListOverview } from '@/components/lists/ListOverview';
+import { ListSheets, type ListSheet } from '@/components/lists/ListSheets';
+import { ListTopBar } from '@/components/lists/ListTopBar';
+import { SelectionBar } from '@/components/lists/SelectionBar';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyCard } from '@/components/ui/EmptyCard';
+import { Column } from '@/components/ui/Flex';
 import { Gone } from '@/components/ui/Gone';
-import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
-import { PillButton } from '@/components/ui/PillButton';
-import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
-import { RoundButton } from '@/components/ui/RoundButton';
-import { TopBar } from '@/components/ui/TopBar';
-import { useCategoryFilter } from '@/hooks/lists/useCategoryFilter';
+import { useGiftFilter } from '@/hooks/lists/useGiftFilter';
+import { useSelection } from '@/hooks/lists/useSelection';
 import { useCommand } from '@/hooks/useCommand';
 import { useReadOnly } from '@/hooks/useReadOnly';
 import { useStack, type ScreenProps } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
-import { setArchived } from '@/store/commands/lists';
 import { useAppSelector } from '@/store/hooks';
-import { sortedGiftsOf } from '@/store/selectors/gifts';
-import { hasChangedSinceShared, pixOf } from '@/types/wishList';
+import { size } from '@/theme/metrics';
 
 export function ListDetail({ route }: ScreenProps<{ listId: string }>) {
   const { listId } = route.params;
   const stack = useStack();
-  const { run, withRoom } = useCommand();
-  const { t } = useTexts();
+  const { withRoom } = useCommand();
+  const { t, guest } = useTexts();
   const list = useAppSelector((state) => state.records.lists[listId]);
-  const gifts = useAppSelector((state) => sortedGiftsOf(state, listId));
-  const limit = useReadOnly('lists', listId);
-  const isPremium = useAppSelector((state) => state.device.isPremium);
-  const { shown, filter } = useCategoryFilter(gifts);
-  const [sheet, setSheet] = useState<'actions' | 'share'>();
+  const isReadOnly = useReadOnly('lists', listId) !== undefined;
+  const filter = useGiftFilter(listId);
+  const { gifts, shown, search } = filter;
+  const selection = useSelection(gifts);
+  const [sheet, setSheet] = useState<ListSheet>();
   const [openGiftId, openGift] = useState('');
   const gift = useAppSelector((state) => state.records.gifts[openGiftId]);
   if (!list) return <Gone />;
 
-  const account = pixOf(list);
-  const closeSheet = () => setSheet(undefined);
+  const isSearching = search !== undefined;
+  const canAdd = !isReadOnly && !selection.ids && !isSearching;
   const add = () => withRoom('gifts', () => stack.navigate('GiftEditor', { listId }), listId);
   const scan = () => withRoom('gifts', () => stack.navigate('Scanner', { listId }), listId);
   const paste = {
@@ -52,70 +47,77 @@ export function ListDetail({ route }: ScreenProps<{ listId: string }>) {
     onPress: () => stack.navigate('PasteList', { listId }),
   } as const;
 
-  const header = (
-    <>
-      <ListHero list={list} giftCount={gifts.length}>
-        <PillButton
-          look="inverse"
-          icon="share-social"
-          label={t('lists.share')}
-          onPress={() => setSheet('share')}
-        />
-      </ListHero>
-      <ReadOnlyNotice limit={limit} />
-      {list.archived && (
-        <Notice
-          text={t('lists.isArchived')}
-          action={{ label: t('lists.unarchive'), onPress: () => run(setArchived(listId, false)) }}
-        />
-      )}
-      {hasChangedSinceShared(list) && <Notice kind="warning" text={t('lists.changedNotice')} />}
-      {isPremium && account && <ListPix account={account} isPremium />}
-      <PaymentsSummary listId={listId} />
-      <UnnamedNotice listId={listId} />
-      <CategoryFilter {...filter} />
-    </>
-  );
+  const empty =
+    gifts.length > 0 ? (
+      <EmptyCard
+        icon="search"
+        title={guest.gifts.noMatch}
+        action={{ label: guest.gifts.showAll, onPress: filter.clear }}
+      />
+    ) : (
+      <EmptyCard
+        icon="sparkles-outline"
+        title={t('gifts.empty.title')}
+        body={t('gifts.empty.body')}
+        action={canAdd ? { label: t('gifts.empty.action'), onPress: add } : undefined}
+        secondAction={canAdd ? paste : undefined}
+      />
+    );
 
   return (
     <Page
-      fab={limit ? undefined : { label: t('gifts.add'), onPress: add }}
-      secondFab={limit || gifts.length === 0 ? undefined : paste}
+      fab={canAdd ? { label: t('gifts.add'), onPress: add } : undefined}
+      secondFab={canAdd && gifts.length > 0 ? paste : undefined}
+      footer={
+        selection.ids && <SelectionBar selection={selection} shown={shown} onOpen={setSheet} />
+      }
     >
-      <TopBar onBrand title={t(`lists.occasions.${list.occasion}`)}>
-        {!limit && (
-          <RoundButton
-            icon="barcode-outline"
-            tone="onBrand"
-            label={t('lists.scan')}
-            onPress={scan}
-          />
-        )}
-        <RoundButton
-          icon="ellipsis-horizontal"
-          tone="onBrand"
-          label={t('common.moreActions')}
-          onPress={() => setSheet('actions')}
-        />
-      </TopBar>
+      <ListTopBar
+        list={list}
+        filter={filter}
+        onScan={canAdd ? scan : undefined}
+        onMore={() => setSheet('actions')}
+      />
       <CardList
         items={shown}
         keyOf={({ id }) => id}
-        render={(item) => <GiftCard gift={item} onOpen={openGift} />}
-        header={header}
-        empty={
-          <EmptyCard
-            icon="sparkles-outline"
-            title={t('gifts.empty.title')}
-            body={t('gifts.empty.body')}
-            action={limit ? undefined : { label: t('gifts.empty.action'), onPress: add }}
-            secondAction={limit ? undefined : paste}
+        render={(item) => (
+          <GiftCard
+            gift={item}
+            checked={selection.ids?.has(item.id)}
+            onOpen={openGift}
+            onToggle={selection.toggle}
           />
+        )}
+        topKey={search}
+        header={
+          <>
+            {!isSearching && (
+              <ListOverview list={list} giftCount={gifts.length} onOpen={setSheet} />
+            )}
+            <GiftChips filter={filter} />
+          </>
         }
+        footer={
+          <Column gap="cardGap" style={styles.footer}>
+            {!isSearching && <ListMoney list={list} place="below" />}
+          </Column>
+        }
+        empty={empty}
       />
-      {sheet === 'actions' && <ListActionsSheet list={list} onClose={closeSheet} />}
-      {sheet === 'share' && <ShareSheet list={list} onClose={closeSheet} />}
+      {sheet && (
+        <ListSheets
+          list={list}
+          filter={filter}
+          selection={selection}
+          sheet={sheet}
+          setSheet={setSheet}
+        />
+      )}
       {gift && <GiftSheet gift={gift} onClose={() => openGift('')} />}
     </Page>
   );
 }
+
+// The list's end clears the second floating button too.
+const styles = StyleSheet.create({ footer: { paddingBottom: size.touch } });

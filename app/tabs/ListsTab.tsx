@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { ListCard } from '@/components/lists/ListCard';
 import { CardList } from '@/components/ui/CardList';
 import { Chips } from '@/components/ui/Chips';
 import { EmptyCard } from '@/components/ui/EmptyCard';
 import { Page } from '@/components/ui/Page';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { useArchiveFilter } from '@/hooks/lists/useArchiveFilter';
 import { useCommand } from '@/hooks/useCommand';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
@@ -14,16 +14,13 @@ import { sortedLists } from '@/store/selectors/lists';
 
 export function ListsTab() {
   const stack = useStack();
-  const { ensureRoom } = useCommand();
+  const { withRoom } = useCommand();
   const { t } = useTexts();
   const today = useToday();
   const lists = useAppSelector((state) => sortedLists(state, today));
-  const [chosen, choose] = useState<'active' | 'archived'>('active');
-  const hasArchived = lists.some((list) => list.archived);
-  const filter = hasArchived ? chosen : 'active';
-  const shown = lists.filter((list) => list.archived === (filter === 'archived'));
+  const { shown, hasArchived, filter, choose } = useArchiveFilter(lists);
   const next = lists.find((list) => !list.archived && (list.eventDate ?? '') >= today);
-  const create = () => ensureRoom('lists') && stack.navigate('ListEditor', {});
+  const create = () => withRoom('lists', () => stack.navigate('ListEditor', {}));
 
   return (
     <Page fab={{ label: t('lists.create'), onPress: create }}>

@@ -9,14 +9,26 @@ import { Txt } from '../ui/Txt';
 import { GiftFacts } from './GiftFacts';
 import { GiftPhoto } from './GiftPhoto';
 
-type Props = { gift: Gift; onOpen(giftId: string): void };
+type Props = {
+  gift: Gift;
+  /** Undefined unless gifts are being selected. A long press begins that. */
+  checked: boolean | undefined;
+  onOpen(giftId: string): void;
+  onToggle(giftId: string): void;
+};
 
-export const GiftCard = memo(function GiftCard({ gift, onOpen }: Props) {
+export const GiftCard = memo(function GiftCard({ gift, checked, onOpen, onToggle }: Props) {
   const group = useGroupTally(gift);
   const standing = useStanding(gift);
   const isReadOnly = useReadOnly('gifts', gift.id) !== undefined;
   return (
-    <Card tight testID="gift" onPress={() => onOpen(gift.id)}>
+    <Card
+      tight
+      testID="gift"
+      checked={checked}
+      onPress={() => (checked === undefined ? onOpen : onToggle)(gift.id)}
+      onLongPress={() => onToggle(gift.id)}
+    >
       <Row gap="cardGap">
         {gift.photoPath && <GiftPhoto name={gift.photoPath} />}
         <Column fill>

@@ -1,27 +1,37 @@
+import { useArchive } from '@/hooks/lists/useArchive';
 import { useCommand } from '@/hooks/useCommand';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useReadOnly } from '@/hooks/useReadOnly';
 import { useLeave, useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
-import { deleteList, setArchived } from '@/store/commands/lists';
+import { deleteList } from '@/store/commands/lists';
 import type { WishList } from '@/types/wishList';
 import { Column } from '../ui/Flex';
 import { MenuRow } from '../ui/Menu';
 import { Sheet } from '../ui/Sheet';
 
-export function ListActionsSheet({ list, onClose }: { list: WishList; onClose(): void }) {
+type Props = {
+  list: WishList;
+  /** Absent where there is nothing to select. */
+  onSelect?(): void;
+  onDuplicate(): void;
+  onClose(): void;
+};
+
+export function ListActionsSheet({ list, onSelect, onDuplicate, onClose }: Props) {
   const stack = useStack();
   const leave = useLeave();
-  const { run } = useCommand();
+  const { run, withRoom } = useCommand();
   const { confirm } = useDialogs();
   const { t } = useTexts();
   const isEditable = !useReadOnly('lists', list.id);
   const listId = list.id;
+  const { archive, keepActive } = useArchive(listId);
 
   function toggleArchived() {
     onClose();
-    if (list.archived) run(setArchived(listId, false));
-    else if (run(setArchived(listId, true), { undoable: t('lists.archived') })) leave();
+    if (list.archived) keepActive();
+    else archive();
   }
 
   async function askToDelete() {
@@ -45,10 +55,27 @@ export function ListActionsSheet({ list, onClose }: { list: WishList; onClose():
             onPress={() => stack.navigate('ListEditor', { listId })}
           />
         )}
+        {onSelect && (
+          <MenuRow
+            icon="checkmark-circle-outline"
+            label={t('lists.selection.start')}
+            onPress={onSelect}
+          />
+        )}
+        <MenuRow
+          icon="people-outline"
+          label={t('givers.title')}
+          onPress={() => stack.navigate('Givers', { listId })}
+        />
         <MenuRow
           icon="cash-outline"
           label={t('payments.title')}
           onPress={() => stack.navigate('Payments', { listId })}
+        />
+        <MenuRow
+          icon="copy-outline"
+          label={t('lists.transfer.duplicate.title')}
+          onPress={() => withRoom('lists', onDuplicate)}
         />
         <MenuRow
           icon="archive-outline"

@@ -1,12 +1,14 @@
 import { memo } from 'react';
+import { isWrapUpDue } from '@/domain/lists/nextYear';
 import { useCountdown } from '@/hooks/useCountdown';
 import { useReadOnly } from '@/hooks/useReadOnly';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
+import { useToday } from '@/hooks/useToday';
 import { useAppSelector } from '@/store/hooks';
 import { giftsOf } from '@/store/selectors/gifts';
 import { hasChangedSinceShared, type WishList } from '@/types/wishList';
-import { Row } from '../ui/Flex';
+import { Column, Row } from '../ui/Flex';
 import { Hero } from '../ui/Hero';
 import { Tag } from '../ui/Tag';
 import { Tappable } from '../ui/Tappable';
@@ -27,6 +29,7 @@ export const ListCard = memo(function ListCard({
   const countdown = useCountdown();
   const count = useAppSelector((state) => giftsOf(state, list.id).length);
   const isReadOnly = useReadOnly('lists', list.id) !== undefined;
+  const isOver = isWrapUpDue(list, useToday());
   const open = () => stack.navigate('ListDetail', { listId: list.id });
   const { eventDate } = list;
   const summary = [t(`lists.occasions.${list.occasion}`), eventDate && date(eventDate)]
@@ -36,7 +39,8 @@ export const ListCard = memo(function ListCard({
     <>
       <Tag icon="gift-outline" label={t('lists.giftCount', { count })} />
       {eventDate && !isNext && <Tag icon="time-outline" label={countdown(eventDate)} />}
-      {hasChangedSinceShared(list) && (
+      {isOver && <Tag tone="brand" icon="archive-outline" label={t('lists.wrapUp.tag')} />}
+      {!isOver && !list.archived && hasChangedSinceShared(list) && (
         <Tag tone="amber" icon="sync" label={t('lists.changedSinceShared')} />
       )}
       {isReadOnly && <Tag tone="amber" icon="lock-closed" label={t('common.readOnlyTag')} />}
@@ -46,16 +50,16 @@ export const ListCard = memo(function ListCard({
   if (isNext && eventDate) {
     return (
       <Tappable onPress={open}>
-        <Hero
-          inset
-          title={list.name}
-          subtitle={summary}
-          art={<OccasionArt occasion={list.occasion} size={72} />}
-        >
-          <Txt kind="headline" tone="onBrand">
-            {countdown(eventDate)}
-          </Txt>
-          <Row wrap>{tags}</Row>
+        <Hero inset title={list.name} subtitle={summary}>
+          <Row>
+            <Column fill gap="tight">
+              <Txt kind="title" tone="onBrand">
+                {countdown(eventDate)}
+              </Txt>
+              <Row wrap>{tags}</Row>
+            </Column>
+            <OccasionArt occasion={list.occasion} size={72} />
+          </Row>
         </Hero>
       </Tappable>
     );

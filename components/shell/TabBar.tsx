@@ -4,6 +4,7 @@ import { themedStyles } from '@/hooks/usePalette';
 import { useTexts } from '@/hooks/useTexts';
 import { radius, space } from '@/theme/metrics';
 import { AdBanner } from '../premium/AdBanner';
+import { LapseNotice } from '../premium/LapseNotice';
 import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 import { Txt } from '../ui/Txt';
@@ -25,6 +26,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTexts();
   return (
     <View style={[styles.dock, { paddingBottom: Math.max(insets.bottom, MARGIN) }]}>
+      <LapseNotice />
       <AdBanner />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {

@@ -1,6 +1,6 @@
 import { StyleSheet, type ViewProps } from 'react-native';
 import type { NoticeOptions } from '@/hooks/useDialogs';
-import { PaletteContext } from '@/hooks/usePalette';
+import { PaletteContext, usePalette } from '@/hooks/usePalette';
 import { palettes } from '@/theme/colors';
 import { radius, size, space } from '@/theme/metrics';
 import { Row } from '../ui/Flex';
@@ -14,16 +14,17 @@ type Props = Pick<ViewProps, 'onLayout'> & {
   actions: NonNullable<NoticeOptions['action']>[];
 };
 
-/** Dark in both themes, so that it is not taken for one of the cards that it lies among. */
+/** In the other theme's colours, so that it is not taken for one of the cards that it lies among. */
 export function Toast({ message, isError, actions, onLayout }: Props) {
   const hasActions = actions.length > 0;
+  const colors = usePalette() === palettes.dark ? palettes.light : palettes.dark;
   return (
-    <PaletteContext value={palettes.dark}>
+    <PaletteContext value={colors}>
       <Row
         testID="toast"
         role={isError ? 'alert' : 'status'}
         onLayout={onLayout}
-        style={styles.toast}
+        style={[styles.toast, { backgroundColor: colors.card }]}
       >
         {isError && <Icon name="alert-circle" tone="error" />}
         <Row fill wrap gap="hair" style={styles.body}>
@@ -44,9 +45,6 @@ const styles = StyleSheet.create({
     minHeight: size.toast,
     paddingLeft: space.fieldGap,
     borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: palettes.dark.outline,
-    backgroundColor: palettes.dark.card,
   },
   body: { justifyContent: 'flex-end', alignContent: 'center', rowGap: 0, paddingRight: space.hair },
   message: { flexGrow: 1, flexBasis: 88, paddingVertical: 6, paddingRight: space.hair },

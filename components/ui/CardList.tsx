@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { space } from '@/theme/metrics';
 import { Column } from './Flex';
 import { useContentPadding } from './insets';
@@ -15,17 +15,25 @@ type Props<T> = {
   /** For lists of unlike rows, so that each is recycled as its own kind. */
   kindOf?(item: T): string;
   header?: ReactNode;
+  /** When this changes, as a search's text does, the list goes back to its top. */
+  topKey?: string;
   footer?: ReactElement;
   empty?: ReactElement;
 };
 
 // Holding the scroll position would hide a card that is added at the top.
 const FOLLOW_CONTENT = { disabled: true };
+// A browser takes every scroll for a drag, and would take the focus from a search that moves the list.
+const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 /** A list of cards that draws only those in view. */
-export function CardList<T>({ items, keyOf, render, kindOf, header, footer, empty }: Props<T>) {
+export function CardList<T>(props: Props<T>) {
+  const { items, keyOf, render, kindOf, header, footer, empty, topKey } = props;
+  const list = useRef<FlashListRef<T>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topKey]);
   return (
     <FlashList
+      ref={list}
       data={items}
       keyExtractor={keyOf}
       getItemType={kindOf}
@@ -40,10 +48,10 @@ export function CardList<T>({ items, keyOf, render, kindOf, header, footer, empt
         ) : undefined
       }
       ListFooterComponent={footer}
-      ListEmptyComponent={empty}
+      ListEmptyComponent={empty && <View style={styles.spaced}>{empty}</View>}
       maintainVisibleContentPosition={FOLLOW_CONTENT}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode={DISMISS_KEYBOARD}
       contentContainerStyle={useContentPadding()}
     />
   );

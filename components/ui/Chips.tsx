@@ -53,6 +53,7 @@ export function Chips<T extends string>({ label, choices, value, onChange, scrol
   return (
     <FlatList
       {...group}
+      testID="chip-line"
       horizontal
       data={choices}
       keyExtractor={(choice) => `:${choice.value}`}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { themedStyles } from '@/hooks/usePalette';
 import { radius, space } from '@/theme/metrics';
 import { Column, Row } from './Flex';
+import { useIsNarrow } from './insets';
 import { Txt } from './Txt';
 
 type Props = {
@@ -17,11 +18,12 @@ type Props = {
 
 export function Hero({ title, subtitle, art, children, inset }: Props) {
   const styles = useStyles();
+  const fitsLarge = title.length <= (useIsNarrow() ? 14 : 32);
   return (
     <View style={[styles.hero, !inset && styles.wide]}>
       <Row gap="cardGap">
         <Column fill gap="hair">
-          <Txt kind={title.length > 32 ? 'title' : 'headline'} tone="onBrand">
+          <Txt kind={fitsLarge ? 'headline' : 'title'} tone="onBrand">
             {title}
           </Txt>
           {subtitle && (

@@ -13,13 +13,14 @@ type RowProps = {
   label: string;
   detail?: string;
   danger?: boolean;
+  disabled?: boolean;
   onPress(): void;
 };
 
-export function MenuRow({ icon, label, detail, danger, onPress }: RowProps) {
+export function MenuRow({ icon, label, detail, danger, disabled, onPress }: RowProps) {
   const styles = useStyles();
   return (
-    <Tappable onPress={onPress} style={styles.row}>
+    <Tappable disabled={disabled} onPress={onPress} style={styles.row}>
       <IconTile name={icon} />
       <Column fill>
         <Txt tone={danger ? 'error' : 'ink'}>{label}</Txt>

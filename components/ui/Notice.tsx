@@ -13,6 +13,9 @@ const LOOKS = {
   error: { icon: 'alert-circle', tone: 'error' },
 } as const;
 
+/** Up to this many characters, the action stands beside the text. */
+const ONE_LINE = 48;
+
 type Props = {
   text: string;
   kind?: keyof typeof LOOKS;
@@ -22,13 +25,19 @@ type Props = {
 /** A message that stays on the page. */
 export function Notice({ text, kind = 'info', action }: Props) {
   const styles = useStyles();
+  const isOneLine = action && text.length + action.label.length <= ONE_LINE;
   return (
-    <View role={kind === 'error' ? 'alert' : undefined} style={styles.notice}>
+    <View
+      role={kind === 'error' ? 'alert' : undefined}
+      style={[styles.notice, isOneLine && styles.centred]}
+    >
       <Icon name={LOOKS[kind].icon} tone={LOOKS[kind].tone} />
-      <Column fill>
-        <Txt kind="note">{text}</Txt>
+      <Column fill style={isOneLine && styles.line}>
+        <Txt kind="note" fill={isOneLine}>
+          {text}
+        </Txt>
         {action && (
-          <Tappable onPress={action.onPress} style={styles.action}>
+          <Tappable onPress={action.onPress} style={[styles.action, isOneLine && styles.beside]}>
             <Txt kind="label" tone="brand">
               {action.label}
             </Txt>
@@ -47,5 +56,8 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.field,
     backgroundColor: colors.tile,
   },
+  centred: { alignItems: 'center' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.tight },
   action: { justifyContent: 'center', marginBottom: -space.tight },
+  beside: { maxWidth: '50%', marginTop: -space.cardGap, marginBottom: -space.cardGap },
 }));

@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/theme/metrics';
 
@@ -19,3 +20,6 @@ export const useContentPadding = () => ({
   paddingHorizontal: space.gutter,
   paddingBottom: useBottomInset() + FAB_CLEARANCE,
 });
+
+/** Whether this is one of the smallest phones, where a header gives up some of its size. */
+export const useIsNarrow = () => useWindowDimensions().width < 360;

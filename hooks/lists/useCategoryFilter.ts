@@ -2,10 +2,10 @@ import { useMemo, useState } from 'react';
 import { categoriesOf, inCategory } from '@/domain/lists/categories';
 
 export function useCategoryFilter<T extends { category?: string }>(gifts: readonly T[]) {
-  const [chosen, choose] = useState('');
+  const [category, choose] = useState('');
   const categories = useMemo(() => categoriesOf(gifts), [gifts]);
-  // A category goes with its last gift.
-  const category = categories.includes(chosen) ? chosen : '';
+  // The filter goes with its category's last gift, and does not come back with a new one.
+  if (category && !categories.includes(category)) choose('');
   const shown = useMemo(() => (category ? inCategory(gifts, category) : gifts), [gifts, category]);
   return { shown, filter: { categories, category, choose } };
 }

@@ -12,6 +12,8 @@ export const common = {
   deletedMany: '{{count}} items deleted',
   readMore: 'Read more',
   readLess: 'Show less',
+  closeSearch: 'Close the search',
+  clearSearch: 'Clear the search',
   retry: 'Try again',
   moreActions: 'More actions',
   readOnlyTag: 'Read-only',

@@ -14,6 +14,8 @@ export const common: Translated<typeof english> = {
   deletedMany: '{{count}} itens excluídos',
   readMore: 'Ler mais',
   readLess: 'Mostrar menos',
+  closeSearch: 'Fechar a busca',
+  clearSearch: 'Limpar a busca',
   retry: 'Tentar de novo',
   moreActions: 'Mais ações',
   readOnlyTag: 'Somente leitura',
