@@ -5,6 +5,7 @@ import { writeBackup } from '@/domain/backup/write';
 import { photos } from '@/services/photos';
 import { sha256 } from '@/services/pinHash';
 import { fakeStorage } from '@/testing/fakeStorage';
+import { countedTwice, overfilled, spentAgain, wrongTotals } from '@/testing/givingFaults';
 import { launch } from '@/testing/store';
 import { userActions } from '@/testing/userActions';
 import { sweepPhotos } from './commands/photos';
@@ -97,7 +98,7 @@ async function exportThenImport({ records, preferences }) {
     .value;
 }
 
-/** Adds to `met` each kind of refusal that the run meets. */
+/** Adds to `met` each kind of refusal and question that the run meets. */
 async function run(seed, met) {
   const dice = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: STEPS * 40 });
   const roll = (sides) => dice.pop() % sides;
@@ -138,6 +139,13 @@ async function run(seed, met) {
     met.add(outcome.reason === 'limit' ? outcome.limit : outcome.reason);
 
     expect(dangling(records())).toEqual([]);
+    if (!outcome.mayPass) expect(overfilled(before, records(), undone?.before)).toEqual([]);
+    expect(countedTwice(records())).toEqual([]);
+    expect(spentAgain(before, records(), undone?.before)).toEqual([]);
+    for (const list of Object.values(records().lists)) {
+      if (list !== before.lists[list.id]) expect(wrongTotals(records(), list)).toEqual([]);
+    }
+    outcome.asked?.forEach((kind) => met.add(kind));
     if (!store.getState().device.isPremium) {
       expect(
         passedLimits(before, records()).filter(
@@ -172,6 +180,8 @@ test('thousands of actions, with restarts, storage failures and lapses in betwee
   const met = new Set();
   for (const seed of [1, 2, 3]) await run(seed, met);
   const limits = ['lists', 'gifts', 'savedLists', 'santas', 'participants', 'people'];
+  const questions = ['person', 'hasPaid', 'hasPledge', 'hasClaim', 'full', 'holdsMoney', 'twin'];
+  expect([...met]).toEqual(expect.arrayContaining(questions));
   expect([...met]).toEqual(
     expect.arrayContaining([...limits, 'readOnly', 'missing', 'changedSince', 'failedSave']),
   );

@@ -16,5 +16,6 @@ export const release1Records = {
       createdAt: tv.createdAt,
     },
   ],
+  replies: [],
   santas: backup.records.santas.map((santa) => ({ ...santa, drawnAmong: 3 })),
 };

@@ -27,8 +27,8 @@ function GivenRow({ given, name, listId }: { given: Given; name: string; listId:
   const edit = () =>
     money
       ? stack.navigate('ContributionEditor', {
-          ...{ listId },
-          giftId: money.giftId ?? '',
+          listId,
+          giftId: money.giftId,
           contributionId: money.id,
         })
       : stack.navigate('GiverEditor', { giftId: claim.giftId, claimId: claim.id });

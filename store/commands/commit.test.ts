@@ -212,14 +212,14 @@ describe('undo', () => {
     ],
     [
       'a share of the split was paid',
-      splitAmong(gift.id, ['Ana', 'Edu'], 100),
+      splitAmong(gift.id, { people: [{ name: 'Ana' }, { name: 'Edu' }], total: 20_000 }),
       onFirstShare(markPaid),
     ],
     ['the archived list was deleted', setArchived(list.id, true), deleteList(list.id)],
     [
       'the new gift holds money',
       saveGift(list.id, newId, { name: 'TV', priority: 'low', groupGoal: 9 }),
-      splitAmong(newId, ['Ana'], 9),
+      splitAmong(newId, { people: [{ name: 'Ana' }], total: 9 }),
     ],
     [
       'the goal of the deleted money is gone',

@@ -39,7 +39,7 @@ export function giverActions({ any, roll, records, name, idOrNew }) {
         const quantity = gift && roll(3);
         return { gift, quantity, amount: quantity && roll(4) ? undefined : amount() };
       });
-    const mark = String(who).padStart(10, '0');
+    const mark = shareId.slice(0, 8) + String(who).padStart(2, '0');
     return encodeChoicesLink({ shareId, mark, revision: sent.length + 1, guest, items }, VIEWER);
   }
 
@@ -71,8 +71,9 @@ export function giverActions({ any, roll, records, name, idOrNew }) {
     const again = planWith({}).verdicts;
     const recorded = plan.verdicts.filter(({ status }) => status === 'ready');
     expect(recorded.filter(({ index }) => again[index].status === 'ready')).toEqual([]);
-    const picks = recorded.flatMap(({ questions }) => questions.map(({ answer }) => answer.kind));
-    return { ...outcome, mayPass: picks.includes('anyway') };
+    const questions = recorded.flatMap((verdict) => verdict.questions);
+    const mayPass = questions.some(({ answer }) => answer.kind === 'anyway');
+    return { ...outcome, mayPass, asked: questions.map(({ kind }) => kind) };
   };
 
   const editClaim = () => (dispatch) => {

@@ -52,13 +52,16 @@ export function planMoney(
     return { date: toCalendarDate(now), ...row, ...place, amount, status: 'pledged' };
   };
 
-  const rows = own.length > 0 ? own : sheet.otherEntriesFor(gift).filter(isMoney);
+  const others = sheet.otherEntriesFor(gift).filter(isMoney);
+  // A pledge that the bank statement showed as partly paid has its rest in a row without a source.
+  const rest = own.some(hasArrived) ? others.filter((row) => !row.reply && !hasArrived(row)) : [];
+  const rows = own.length > 0 ? [...own, ...rest] : others;
   const paid = rows.filter(hasArrived);
   const open = rows.filter((row) => !hasArrived(row));
   if (rows.length === 0 || (own.length > 0 && paid.length === 0)) {
     return [pledgeOf(pledge.amount, open)];
   }
-  if (own.length > 0 && sumOf(own) === pledge.amount) return own;
+  if (own.length > 0 && sumOf(rows) === pledge.amount) return rows;
 
   const about = { gift: gift?.name, name: sheet.verdict.giver };
   const answer = sheet.ask({ ...queryAbout(rows, pledge.amount), ...about }, numberOf(pledge));

@@ -43,6 +43,7 @@ function unlessAgain(sheet: Worksheet, kind: Query['kind'], status: Verdict['sta
 function unlessTwin(sheet: Worksheet, status: Verdict['status']) {
   if (isMarked(sheet.reply) || unlessAgain(sheet, 'twin', status)) return status;
   sheet.mark = sheet.setting.nextId();
+  sheet.follow(undefined);
 }
 
 /** Why a reply is not to be planned, in the light of its guest's recorded one. */
@@ -68,18 +69,18 @@ function standingAfter(sheet: Worksheet, prior: RecordedReply) {
 
 function judge(sheet: Worksheet, newestRevision: number, seen: Set<string>) {
   const { reply, verdict } = sheet;
-  const content = `${senderOf(reply)} ${contentOf(reply.guest, reply.items.map(digestOf))}`;
-  const prior = priorOf(sheet);
+  const said = isMarked(reply) ? contentOf(reply.guest, reply.items.map(digestOf)) : '';
+  const content = `${senderOf(reply)} ${said}`;
+  sheet.follow(priorOf(sheet));
   let status: Verdict['status'] | undefined;
   if (!sheet.listId) status = 'unknownList';
   else if (reply.revision < newestRevision) status = 'replaced';
-  else if (seen.has(isMarked(reply) ? content : senderOf(reply)))
-    status = unlessTwin(sheet, 'repeated');
-  else status = prior && standingAfter(sheet, prior);
-  if (reply.revision === newestRevision) seen.add(isMarked(reply) ? content : senderOf(reply));
+  else if (seen.has(content)) status = unlessTwin(sheet, 'repeated');
+  else status = sheet.prior && standingAfter(sheet, sheet.prior);
+  if (reply.revision === newestRevision) seen.add(content);
 
   if (status) verdict.status = status;
-  else planReply(sheet, sheet.mark === reply.mark ? prior : undefined);
+  else planReply(sheet);
   if (verdict.lines.length === 0) verdict.lines = reply.items.map(lineSaying);
 }
 

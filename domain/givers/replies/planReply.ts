@@ -10,7 +10,8 @@ import { digestOf, numberOf, UNSAID } from './repliesIn';
 import type { Worksheet } from './worksheet';
 
 /** A guest keeps the name that the owner knows them by, until they sign with another. */
-function nameFor(sheet: Worksheet, prior: RecordedReply | undefined) {
+function nameFor(sheet: Worksheet) {
+  const { prior } = sheet;
   if (!prior) return findGiver(sheet);
   const entries = prior.items.flatMap(({ recordIds }) => sheet.ownAmong(recordIds));
   const known = entries.map(giverOf).find(Boolean) ?? prior.giver;
@@ -23,10 +24,10 @@ function nameFor(sheet: Worksheet, prior: RecordedReply | undefined) {
  * Plans what differs from the guest's last recorded reply, so that the owner's corrections to the
  * rest stand. The draft takes all of a reply or none of it.
  */
-export function planReply(sheet: Worksheet, prior: RecordedReply | undefined) {
-  const { reply, verdict, mark, listId } = sheet;
+export function planReply(sheet: Worksheet) {
+  const { reply, verdict, mark, listId, prior } = sheet;
   const { draft, isPremium, nextId } = sheet.setting;
-  const giver = nameFor(sheet, prior);
+  const giver = nameFor(sheet);
   if (!giver) return;
   verdict.giver = giver;
 

@@ -1,3 +1,4 @@
+import type { RecordedReply } from '../../../types/recordedReply';
 import type { Choices } from '../../share/choices';
 import type { Entry } from '../entry';
 import type { Draft } from './draft';
@@ -18,6 +19,9 @@ export class Worksheet {
   readonly deleted = new Map<string, Entry>();
   /** Differs from the reply's only for a namesake who sent the same release 1 reply. */
   mark: string;
+  /** The guest's last recorded reply. */
+  prior: RecordedReply | undefined;
+  private loggedIds = new Set<string>();
 
   constructor(
     readonly setting: Setting,
@@ -39,6 +43,11 @@ export class Worksheet {
     };
   }
 
+  follow(prior: RecordedReply | undefined) {
+    this.prior = prior;
+    this.loggedIds = new Set(prior?.items.flatMap(({ recordIds }) => recordIds));
+  }
+
   /** Puts a question to the owner, and gives the answer if there is one yet. */
   ask(query: Query, giftNumber = 0) {
     const id = questionId(this.verdict.index, giftNumber, query.kind);
@@ -50,8 +59,8 @@ export class Worksheet {
     return answer;
   }
 
-  /** Release 1 stored a pledge under its reply's id. */
-  isOwn = (entry: Entry) => (entry.reply?.mark ?? entry.id) === this.mark;
+  /** An entry without a source, as a moved one or release 1's, is the guest's if their log lists it. */
+  isOwn = ({ id, reply }: Entry) => (reply ? reply.mark === this.mark : this.loggedIds.has(id));
 
   ownAmong = (recordIds: readonly string[] = []) =>
     recordIds.flatMap((id) => this.setting.draft.entry(id) ?? []).filter(this.isOwn);

@@ -30,6 +30,7 @@ export const toVersion2: Upgrade = ({ tables, preferences }) => {
       lists: tables.lists?.map((list) => withCounter(list, giftsByList.get(list.id))),
       gifts: tables.gifts?.map(({ taken, ...gift }) => gift),
       claims: tables.gifts?.filter(({ taken }) => taken).map(claimOf),
+      replies: [],
       santas: tables.santas?.map((santa) =>
         santa.state === 'drawn' ? { ...santa, drawnAmong: groups.get(santa.id)?.length } : santa,
       ),
