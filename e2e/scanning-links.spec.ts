@@ -1,6 +1,6 @@
 import { sampleList } from '../bench/sampleList';
 import { encodeQrLink, encodeReplyLink, toSharedList } from '../domain/share';
-import { aGift, aList, aSavedList } from '../testing/records';
+import { aContribution, aGift, aList, aSavedList } from '../testing/records';
 import { button, expectAccessible, field, openApp, openTab, shown } from './support/app';
 import { ean, openGiftForm, qr, scanFromList, test } from './support/scanning';
 import { expect } from './support/test';
@@ -9,7 +9,7 @@ const VIEWER = 'https://listas.example/';
 
 async function scanFromSavedTab(page) {
   await openTab(page, 'Saved');
-  await button(page, 'Scan a list’s QR code').click();
+  await button(page, 'Scan a list or a product').click();
 }
 
 test('the densest share code imports from the Saved tab', async ({ page, aimAt }) => {
@@ -55,13 +55,26 @@ test('on the Saved tab a product is looked up, and a foreign link is named', asy
   aimAt,
 }) => {
   const list = aList({ name: 'Casamento' });
-  const gifts = [aGift(list, { barcode: '7891000315507' })];
-  const friend = toSharedList({ list, gifts, contributions: [], ownerName: 'Ana' });
-  await aimAt(ean('7891000315507'));
+  const barcode = '7891000315507';
+  const gifts = [
+    aGift(list, { name: 'Jarra azul', barcode }),
+    aGift(list, { name: 'Jarra grande', barcode, groupGoal: 5000 }),
+    aGift(list),
+  ];
+  const contributions = [aContribution(gifts[1], { amount: 5000, status: 'paid' })];
+  const friend = toSharedList({ list, gifts, contributions, ownerName: 'Ana' });
+  await aimAt(ean(barcode));
   await openApp(page, { savedLists: [aSavedList(friend)] });
-  await scanFromSavedTab(page);
-  await expect(shown(page, 'This is on Ana’s list “Casamento”.')).toBeVisible();
+  await openTab(page, 'Saved');
+  await button(page, /Is it on a friend’s list/).click();
+  await expect(button(page, /Jarra grande.*Already paid for by a group/)).toBeVisible();
   await expectAccessible(page);
+  await button(page, /Ana’s list “Casamento”.*Jarra azul/).click();
+  await page.getByRole('dialog', { name: 'Jarra azul' }).getByLabel('Close').click();
+  await aimAt(ean('9788535902778'));
+  await button(page, 'Back').click();
+  await expect(shown(page, /may still be on these lists/)).toBeVisible();
+  await expect(button(page, /Ana’s list.*1 gift has no barcode/)).toBeVisible();
 
   await button(page, 'Type the code').click();
   await field(page, 'Link or barcode').fill('https://loja.example/p');

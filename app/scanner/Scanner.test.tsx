@@ -8,14 +8,27 @@ import { aGift, aList } from '@/testing/records';
 import { moveAppTo, renderApp, storedState, tap, typeInto } from '@/testing/renderApp';
 
 let mockLenses;
+const mockTakePicture = jest.fn();
 jest.mock('expo-image-picker');
-jest.mock('expo-image-manipulator', () => ({}));
+jest.mock('expo-image-manipulator', () => {
+  const image = {
+    width: 8,
+    height: 6,
+    saveAsync: async () => ({ base64: 'anBlZw==' }),
+    release() {},
+  };
+  const drawing = { renderAsync: async () => image, release() {} };
+  return { SaveFormat: {}, ImageManipulator: { manipulate: () => drawing } };
+});
 jest.mock('expo-camera', () => {
   const { createElement, useImperativeHandle } = require('react');
   return {
     Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
     CameraView({ ref, ...props }) {
-      useImperativeHandle(ref, () => ({ getAvailableLensesAsync: async () => mockLenses }));
+      useImperativeHandle(ref, () => ({
+        getAvailableLensesAsync: async () => mockLenses,
+        takePictureAsync: mockTakePicture,
+      }));
       return createElement('View', { testID: 'camera', ...props });
     },
   };
@@ -77,13 +90,54 @@ test.each([
   },
 );
 
-test('a code stored in another platform’s shape is a duplicate, and the camera stops', async () => {
+test('a code stored in another platform’s shape is a duplicate, and scanning goes on', async () => {
   const list = aList();
   const gift = aGift(list, { name: 'Pião', barcode: `0${UPC}` });
   await openScanner(GRANTED, { lists: [list], gifts: [gift] });
   frames(...Array(5).fill({ type: 'upc_a', data: UPC }));
-  expect(await screen.findByDisplayValue('Pião')).toBeOnTheScreen();
-  expect(camera()).toBeNull();
+  expect(screen.getByText('Already on this list: “Pião”.')).toBeOnTheScreen();
+  expect(camera()).not.toBeNull();
+});
+
+async function readAndShoot(picture) {
+  mockTakePicture.mockReturnValue(picture);
+  await openScanner();
+  await act(async () => camera().props.onCameraReady());
+  await tap('Zoom in');
+  frames(...Array(5).fill({ type: 'upc_a', data: UPC }));
+  await tap('Photograph the box');
+  await tap('Save and scan next');
+}
+
+test('Save waits for the viewfinder’s photo, which is taken without the zoom', async () => {
+  let develop;
+  await readAndShoot(new Promise((resolve) => (develop = resolve)));
+  expect(camera().props.zoom).toBe(0);
+  expect(await gifts()).toEqual([]);
+  await act(async () => develop({ uri: 'file:///cache/Camera/a.jpg' }));
+  await waitFor(async () =>
+    expect(await gifts()).toMatchObject([{ name: `Item ${UPC}`, photoPath: expect.any(String) }]),
+  );
+  expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+});
+
+test('a photo that fails is reported, and the form stays', async () => {
+  let fail;
+  await readAndShoot(new Promise((_, reject) => (fail = reject)));
+  await act(async () => fail(new Error('busy')));
+  expect(await screen.findByText(/The photo could not be taken/)).toBeOnTheScreen();
+  expect(screen.getByText(UPC)).toBeOnTheScreen();
+  expect(await gifts()).toEqual([]);
+});
+
+test('“Letters” makes a new box, as iOS needs to change the keyboard, and keeps the text', async () => {
+  await openScanner(DENIED);
+  await tap('Type the code');
+  await typeInto('Barcode', '12');
+  const digits = screen.getByDisplayValue('12');
+  await tap('Letters');
+  expect(digits).not.toBeOnTheScreen();
+  expect(screen.getByDisplayValue('12').props.inputMode).toBe('text');
 });
 
 test('the camera stops in the background and behind the lock', async () => {
@@ -103,7 +157,7 @@ test('torch and zoom reach the camera, and focus is never locked', async () => {
   await openScanner();
   expect(camera().props).toMatchObject({ enableTorch: false, zoom: 0 });
   await tap('Turn on the light');
-  await tap('Zoom 1×');
+  await tap('Zoom in');
   expect(camera().props.enableTorch).toBe(true);
   expect(camera().props.zoom).toBeGreaterThan(0);
   expect(camera().props.autofocus).toBeUndefined();

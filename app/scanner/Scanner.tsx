@@ -1,12 +1,13 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { CameraGate } from '@/components/scanner/CameraGate';
+import { CodeChoices } from '@/components/scanner/CodeChoices';
 import { ScanMessage } from '@/components/scanner/ScanMessage';
-import { ScannedGiftSheet } from '@/components/scanner/ScannedGiftSheet';
+import { ScannedGiftForm, type ScannedGiftControls } from '@/components/scanner/ScannedGiftForm';
 import { TypeCodeSheet } from '@/components/scanner/TypeCodeSheet';
 import { Viewfinder } from '@/components/scanner/Viewfinder';
 import { Column, Row } from '@/components/ui/Flex';
-import { useBottomInset } from '@/components/ui/insets';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { PillButton } from '@/components/ui/PillButton';
@@ -34,13 +35,12 @@ export function Scanner({ route }: ScreenProps<ScanTarget>) {
   const count = useAppSelector(
     (state) => flow.addedIds.filter((id) => state.records.gifts[id]).length,
   );
-  const paddingBottom = useBottomInset() + space.fieldGap;
+  const { draft, status } = flow;
+  const form = useRef<ScannedGiftControls>(null);
 
   const isRunning = useIsInFront() && camera.state === 'granted' && !flow.isReadingPicture;
-  const paused = isTyping || !!flow.draft;
-  const stream = useReadStream(isRunning && !paused, (verdict) =>
-    'code' in verdict ? flow.take(verdict.code) : flow.offer(verdict.choices),
-  );
+  const paused = isTyping || !!draft;
+  const stream = useReadStream(isRunning && !paused, flow.take);
 
   const byHand = (use: (code: Code) => void) => (code: Code) => {
     setIsTyping(false);
@@ -50,15 +50,64 @@ export function Scanner({ route }: ScreenProps<ScanTarget>) {
   const take = byHand(flow.take);
   const keep = listId ? byHand(flow.keep) : undefined;
 
+  const footer = draft ? (
+    <PillButton label={t('scanner.saveAndNext')} onPress={() => form.current?.save()} />
+  ) : (
+    <Row wrap>
+      <PillButton
+        grow
+        small
+        look="soft"
+        icon="images-outline"
+        label={t('scanner.picture.pick')}
+        onPress={flow.readFromGallery}
+      />
+      <PillButton
+        grow
+        small
+        look="soft"
+        icon="keypad-outline"
+        label={t('scanner.typing.open')}
+        onPress={() => setIsTyping(true)}
+      />
+    </Row>
+  );
+
+  const hint = stream.isStuck ? (
+    <Notice text={t('scanner.stuck')} />
+  ) : (
+    <Txt kind="note" tone="inkSoft" center>
+      {t(`scanner.aim.${purpose}`, { list })}
+    </Txt>
+  );
+
+  const messages = (
+    <Column gap="tight" aria-live="polite" style={styles.messages}>
+      {status && (
+        <ScanMessage
+          status={status}
+          addsTo={giftId ? undefined : listId}
+          onChoose={take}
+          onKeep={keep}
+        />
+      )}
+      {stream.choices && status?.about !== 'choices' && (
+        <CodeChoices codes={stream.choices} onChoose={take} />
+      )}
+      {flow.isReadingPicture && <Notice text={t('scanner.picture.reading')} />}
+      {isRunning && !status && !stream.choices && hint}
+    </Column>
+  );
+
   return (
-    <Page>
-      <TopBar title={t(`scanner.title.${purpose}`)}>
-        {count > 0 && (
-          <Tag tone="brand" icon="gift-outline" label={t('scanner.addedCount', { count })} />
-        )}
-      </TopBar>
-      <ScrollView contentContainerStyle={styles.body}>
-        {camera.state === 'granted' ? (
+    <KeyboardAvoidingView behavior="padding" enabled={!!draft} style={styles.fill}>
+      <Page footer={footer}>
+        <TopBar title={t(`scanner.title.${purpose}`)}>
+          {count > 0 && (
+            <Tag tone="brand" icon="gift-outline" label={t('scanner.addedCount', { count })} />
+          )}
+        </TopBar>
+        {camera.state === 'granted' && (
           <Viewfinder
             isRunning={isRunning}
             paused={paused}
@@ -66,65 +115,53 @@ export function Scanner({ route }: ScreenProps<ScanTarget>) {
             onReady={stream.onReady}
             onRead={stream.onRead}
             onFault={camera.onFault}
+            onShot={draft && ((picture) => form.current?.takeShot(picture))}
           />
-        ) : (
-          <Column fill style={styles.centred}>
-            {camera.state && <CameraGate state={camera.state} onAsk={camera.ask} />}
-          </Column>
         )}
-        <Column gap="tight" aria-live="polite" style={styles.messages}>
-          {flow.status && !flow.draft && (
-            <ScanMessage status={flow.status} onChoose={take} onKeep={keep} />
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={camera.state === 'granted' && styles.snug}
+          contentContainerStyle={styles.body}
+        >
+          {camera.state !== 'granted' && !draft && (
+            <Column fill style={styles.centred}>
+              {camera.state && <CameraGate state={camera.state} onAsk={camera.ask} />}
+            </Column>
           )}
-          {flow.isReadingPicture && <Notice text={t('scanner.picture.reading')} />}
-          {stream.isStuck && flow.status?.about !== 'added' ? (
-            <Notice text={t('scanner.stuck')} />
+          {listId && draft ? (
+            <ScannedGiftForm
+              key={draft.id}
+              ref={form}
+              id={draft.id}
+              finding={draft.finding}
+              listId={listId}
+              shop={flow.shop}
+              onSaved={flow.onSaved}
+              onDropped={flow.dropDraft}
+            />
           ) : (
-            isRunning &&
-            !flow.status && (
-              <Txt kind="note" tone="inkSoft" center>
-                {t(`scanner.aim.${purpose}`, { list })}
-              </Txt>
-            )
+            messages
           )}
-        </Column>
-      </ScrollView>
-      <Row wrap style={[styles.footer, { paddingBottom }]}>
-        <PillButton
-          grow
-          small
-          look="soft"
-          icon="images-outline"
-          label={t('scanner.picture.pick')}
-          onPress={flow.readFromGallery}
-        />
-        <PillButton
-          grow
-          small
-          look="soft"
-          icon="keypad-outline"
-          label={t('scanner.typing.open')}
-          onPress={() => setIsTyping(true)}
-        />
-      </Row>
-      {isTyping && <TypeCodeSheet onCode={take} onKeep={keep} onClose={() => setIsTyping(false)} />}
-      {listId && flow.draft && (
-        <ScannedGiftSheet
-          key={flow.draft.id}
-          id={flow.draft.id}
-          {...flow.draft.finding}
-          listId={listId}
-          onClose={flow.closeDraft}
-        />
-      )}
-    </Page>
+        </ScrollView>
+        {isTyping && (
+          <TypeCodeSheet onCode={take} onKeep={keep} onClose={() => setIsTyping(false)} />
+        )}
+      </Page>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flexGrow: 1, gap: space.cardGap, paddingHorizontal: space.gutter },
+  fill: { flex: 1 },
+  // The viewfinder takes what this leaves.
+  snug: { flexGrow: 0 },
+  body: {
+    flexGrow: 1,
+    gap: space.tight,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.tight,
+  },
   centred: { justifyContent: 'center' },
   // Room for a usual message, so that the picture keeps its size when one comes.
-  messages: { minHeight: 100, justifyContent: 'center' },
-  footer: { paddingHorizontal: space.gutter, paddingTop: space.cardGap },
+  messages: { minHeight: 104, justifyContent: 'center' },
 });

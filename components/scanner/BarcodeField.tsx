@@ -1,11 +1,11 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { parseBarcode, printedDigits } from '@/domain/barcode';
 import { lookUpBarcode } from '@/domain/scanner/catalogue';
-import { canBeShopCode } from '@/domain/scanner/identify';
 import type { Finding } from '@/domain/scanner/finding';
 import type { GiftForm } from '@/hooks/gifts/useGiftForm';
+import { useCodeInForm } from '@/hooks/scanner/useCodeInForm';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
@@ -14,6 +14,7 @@ import { Column } from '../ui/Flex';
 import { Notice } from '../ui/Notice';
 import { PillButton } from '../ui/PillButton';
 import { CodeNotes } from './CodeNotes';
+import { KeepTyped } from './KeepTyped';
 
 type Props = {
   form: GiftForm;
@@ -27,45 +28,20 @@ type Props = {
 /** The gift form's barcode: typed or scanned, with what the phone already knows about it. */
 export function BarcodeField({ form, listId, giftId, scanned, beforePick }: Props) {
   const stack = useStack();
-  const { t, amount } = useTexts();
+  const { t } = useTexts();
   const records = useAppSelector((state) => state.records);
   const { field, fieldState } = useController({ control: form.control, name: 'barcode' });
-  const [filled, setFilled] = useState<{ barcode: string; list: string }>();
+  const { origin, take, fillFromCatalogue } = useCodeInForm(form, { listId, giftId });
   const typed = field.value;
-  const lookUp = (barcode: string) => lookUpBarcode(records, barcode, { listId, giftId });
   const isSettled =
     typed !== '' && (parseBarcode(typed, 'typed').ok || typed === form.getValues('keptBarcode'));
-  const known = isSettled ? lookUp(typed) : undefined;
+  const known = isSettled ? lookUpBarcode(records, typed, { listId, giftId }) : undefined;
   const duplicate = known?.duplicate;
-
-  const set = (name: 'name' | 'price' | 'photoPath' | 'link' | 'barcode', value: string) =>
-    form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
-
-  /** Fills only what is blank: what the user typed comes first. */
-  function fillFromCatalogue(barcode: string) {
-    const { suggestion, duplicate } = lookUp(barcode);
-    if (!suggestion || duplicate) return;
-    const values = { ...suggestion, price: amount(suggestion.price) };
-    for (const name of ['name', 'price', 'photoPath'] as const) {
-      const value = values[name];
-      if (!value || form.getValues(name).trim()) continue;
-      set(name, value);
-      setFilled({ barcode, list: suggestion.listName });
-    }
-  }
-
-  function onFound({ barcode, link }: Finding) {
-    if (link) set('link', link);
-    if (!barcode) return;
-    form.setValue('keptBarcode', barcode);
-    set('barcode', barcode);
-    fillFromCatalogue(barcode);
-  }
 
   const takeScanned = useEffectEvent(() => {
     if (!scanned) return;
     stack.setParams({ scanned: undefined });
-    onFound(scanned);
+    take(scanned);
   });
   useEffect(() => stack.addListener('focus', () => takeScanned()), [stack]);
 
@@ -88,7 +64,9 @@ export function BarcodeField({ form, listId, giftId, scanned, beforePick }: Prop
         name="barcode"
         label={t('scanner.barcode')}
         hint={
-          filled?.barcode === typed ? t('scanner.filledFrom', { list: filled.list }) : undefined
+          origin?.barcode === typed
+            ? t('scanner.filledFrom', { list: origin.listNames.join(', ') })
+            : undefined
         }
         onChangeText={onTyped}
         inputMode={/[a-z]/i.test(typed) ? 'text' : 'numeric'}
@@ -97,14 +75,7 @@ export function BarcodeField({ form, listId, giftId, scanned, beforePick }: Prop
           <PillButton small icon="barcode-outline" label={t('scanner.scan')} onPress={scan} />
         }
       />
-      {fieldState.error && canBeShopCode(typed) && (
-        <PillButton
-          small
-          look="plain"
-          label={t('scanner.found.keep')}
-          onPress={() => onFound({ barcode: typed })}
-        />
-      )}
+      {fieldState.error && <KeepTyped typed={typed} onKeep={(barcode) => take({ barcode })} />}
       {duplicate && (
         <Notice
           kind="warning"

@@ -1,32 +1,38 @@
 import { CameraView } from 'expo-camera';
-import { useRef } from 'react';
+import { useImperativeHandle, useRef, type Ref } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import type { Read } from '@/domain/scanner/identify';
 import type { CameraFault } from '@/services/scanner/cameraAccess';
 import { SYMBOLS, toRead } from '@/services/scanner/nativeRead';
 
+/** `shoot` gives the address of a JPEG of what is in view. */
+export type Shutter = { shoot(): Promise<string | undefined> };
+
 export type CameraFeedProps = {
+  ref: Ref<Shutter>;
   /** Reads are not wanted for now, so a feed may save the work. */
   paused: boolean;
   torch: boolean;
-  /** 1, 2 or 3 times. */
-  zoom: number;
+  /** No zoom, some, or more. How much that is depends on the lens. */
+  zoom: 0 | 1 | 2;
   onReady(camera: { hasTorch: boolean }): void;
   onRead(read: Read): void;
   onFault(fault: CameraFault): void;
 };
 
-/** The zoom is a share of the lens's range: exponential on iOS, linear on Android. */
-const zoomShare = (times: number) =>
-  times === 1 ? 0 : Platform.OS === 'ios' ? Math.log(times) / Math.log(100) : times / 8;
+/** Shares of the lens's own range, which is exponential on iOS and linear on Android. */
+const ZOOM_SHARES = Platform.OS === 'ios' ? [0, 0.15, 0.27] : [0, 0.3, 0.6];
 
 const SETTINGS = { barcodeTypes: SYMBOLS };
 /** CameraX's wording, which expo-camera passes on. */
 const NO_CAMERA = /no available camera|available cameras: 0/i;
 
 /** The camera runs for as long as this is mounted. `autofocus` is left off: on, it locks. */
-export function CameraFeed({ torch, zoom, onReady, onRead, onFault }: CameraFeedProps) {
+export function CameraFeed({ ref, torch, zoom, onReady, onRead, onFault }: CameraFeedProps) {
   const camera = useRef<CameraView>(null);
+  useImperativeHandle(ref, () => ({
+    shoot: async () => (await camera.current?.takePictureAsync({ shutterSound: false }))?.uri,
+  }));
 
   async function ready() {
     onReady({ hasTorch: true });
@@ -41,7 +47,7 @@ export function CameraFeed({ torch, zoom, onReady, onRead, onFault }: CameraFeed
       ref={camera}
       style={StyleSheet.absoluteFill}
       enableTorch={torch}
-      zoom={zoomShare(zoom)}
+      zoom={ZOOM_SHARES[zoom]}
       barcodeScannerSettings={SETTINGS}
       onCameraReady={ready}
       onBarcodeScanned={(event) => onRead(toRead(event))}

@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { faultOf, watchCamera } from '@/services/scanner/webCamera';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { faultOf, snapshot, watchCamera } from '@/services/scanner/webCamera';
 import type { CameraFeedProps } from './CameraFeed';
 
 const COVER = {
@@ -13,10 +13,14 @@ const COVER = {
  * In place of expo-camera's web view, which fetches its decoder from a CDN, looks at three frames
  * a second, and leaves the camera on when unmounted while starting.
  */
-export function CameraFeed(props: CameraFeedProps) {
-  const { paused, torch, zoom } = props;
+export function CameraFeed({ ref, ...props }: CameraFeedProps) {
+  const { paused, torch } = props;
+  const zoom = props.zoom + 1;
   const video = useRef<HTMLVideoElement>(null);
   const [torchTrack, setTorchTrack] = useState<MediaStreamTrack>();
+  useImperativeHandle(ref, () => ({
+    shoot: async () => (video.current ? snapshot(video.current) : undefined),
+  }));
 
   const settings = useEffectEvent(() => ({ paused, zoom }));
   const onRead = useEffectEvent(props.onRead);

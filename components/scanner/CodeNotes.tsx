@@ -1,9 +1,11 @@
 import { parseBarcode } from '@/domain/barcode';
+import { isSettled } from '@/domain/guest/gift';
 import type { Knowledge } from '@/domain/scanner/catalogue';
 import { useTexts } from '@/hooks/useTexts';
+import { GiftFacts } from '../gifts/GiftFacts';
 import { Notice } from '../ui/Notice';
-
-const MAX_FRIENDS = 3;
+import { Txt } from '../ui/Txt';
+import { SavedListLink } from './SavedListLink';
 
 /** What is worth knowing about a code: that it is no ordinary product, and which friends want it. */
 export function CodeNotes({ barcode, friends }: { barcode: string } & Pick<Knowledge, 'friends'>) {
@@ -15,14 +17,23 @@ export function CodeNotes({ barcode, friends }: { barcode: string } & Pick<Knowl
       {(kind === 'inStore' || kind === 'case') && (
         <Notice kind="warning" text={t(`scanner.kinds.${kind}`)} />
       )}
-      {friends.slice(0, MAX_FRIENDS).map(({ savedList, gift }) => {
-        const { ownerName: owner, name: list } = savedList.payload;
-        const place = owner
-          ? t('scanner.onFriendsList', { owner, list })
-          : t('scanner.onUnsignedList', { list });
-        const text = gift.taken ? `${place} ${t('scanner.takenThere')}` : place;
-        return <Notice key={savedList.id} text={text} />;
-      })}
+      {friends.map(({ savedList, gift }) => (
+        <SavedListLink
+          key={`${savedList.id} ${gift.number}`}
+          savedList={savedList}
+          giftNumber={gift.number}
+        >
+          <Txt kind="strong" numberOfLines={2}>
+            {gift.name}
+          </Txt>
+          <GiftFacts gift={gift} group={gift.group} />
+          {!gift.taken && isSettled(gift) && (
+            <Txt kind="note" tone="amber">
+              {t('scanner.lookUp.funded')}
+            </Txt>
+          )}
+        </SavedListLink>
+      ))}
     </>
   );
 }

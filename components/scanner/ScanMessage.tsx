@@ -1,5 +1,6 @@
 import { lookUpBarcode } from '@/domain/scanner/catalogue';
 import type { Code } from '@/domain/scanner/identify';
+import { isUnnamed } from '@/domain/scanner/unnamed';
 import { hostOf } from '@/domain/storeLink';
 import type { ScanStatus } from '@/hooks/scanner/useScanFlow';
 import { useCommand } from '@/hooks/useCommand';
@@ -7,50 +8,42 @@ import { useTexts } from '@/hooks/useTexts';
 import { remove } from '@/store/commands/commit';
 import { releasePhotos } from '@/store/commands/photos';
 import { useAppSelector, useAppStore } from '@/store/hooks';
-import { Row } from '../ui/Flex';
 import { Notice } from '../ui/Notice';
-import { PillButton } from '../ui/PillButton';
-import { Txt } from '../ui/Txt';
-import { CodeNotes } from './CodeNotes';
-import { Digits } from './Digits';
+import { AlreadyListed } from './AlreadyListed';
+import { CodeChoices } from './CodeChoices';
+import { ProductLookUp } from './ProductLookUp';
 
-type Keep = { /** Absent where no gift is being made. */ onKeep?(code: Code): void };
+type Target = {
+  /** The list that a run of scanning adds to. */
+  addsTo: string | undefined;
+  /** Absent where no gift is being made. */
+  onKeep?(code: Code): void;
+};
 
-function Added({ giftId, code, onKeep }: { giftId: string; code: Code } & Keep) {
+function Added({ giftId, ...about }: { giftId: string; code: Code } & Target) {
   const { t } = useTexts();
   const { run } = useCommand();
   const store = useAppStore();
   const gift = useAppSelector((state) => state.records.gifts[giftId]);
-  if (!gift) return <AboutCode code={code} onKeep={onKeep} />;
+  if (!gift) return <AboutCode {...about} />;
   const undo = () =>
     run(remove('gifts', giftId)) && store.dispatch(releasePhotos([gift.photoPath]));
   return (
     <Notice
       kind="success"
-      text={t('scanner.added', { name: gift.name })}
+      text={isUnnamed(gift) ? t('scanner.addedUnnamed') : t('scanner.added', { name: gift.name })}
       action={{ label: t('common.undo'), onPress: undo }}
     />
   );
 }
 
-/** A giver in a shop, checking a product against friends' lists. */
-function ProductLookUp({ barcode }: { barcode: string }) {
+function AboutCode({ code, addsTo, onKeep }: { code: Code } & Target) {
   const { t } = useTexts();
-  const { friends } = lookUpBarcode(
-    useAppSelector((state) => state.records),
-    barcode,
+  const listed = useAppSelector(
+    ({ records }) => lookUpBarcode(records, code.text, { listId: addsTo }).duplicate,
   );
-  return (
-    <>
-      <Digits barcode={barcode} />
-      <CodeNotes barcode={barcode} friends={friends} />
-      {friends.length === 0 && <Notice text={t('scanner.found.nowhere')} />}
-    </>
-  );
-}
+  if (listed) return <AlreadyListed key={listed.id} gift={listed} />;
 
-function AboutCode({ code, onKeep }: { code: Code } & Keep) {
-  const { t } = useTexts();
   const keepAs = (label: string) => onKeep && { label, onPress: () => onKeep(code) };
   switch (code.kind) {
     case 'product':
@@ -84,35 +77,18 @@ function AboutCode({ code, onKeep }: { code: Code } & Keep) {
   }
 }
 
-type Props = Keep & { status: ScanStatus; onChoose(code: Code): void };
+type Props = Target & { status: ScanStatus; onChoose(code: Code): void };
 
-export function ScanMessage({ status, onChoose, onKeep }: Props) {
+export function ScanMessage({ status, onChoose, ...target }: Props) {
   const { t } = useTexts();
   switch (status.about) {
     case 'added':
-      return <Added giftId={status.giftId} code={status.code} onKeep={onKeep} />;
+      return <Added giftId={status.giftId} code={status.code} {...target} />;
     case 'code':
-      return <AboutCode code={status.code} onKeep={onKeep} />;
+      return <AboutCode code={status.code} {...target} />;
     case 'picture':
       return <Notice kind="warning" text={t(`scanner.picture.${status.problem}`)} />;
     case 'choices':
-      return (
-        <>
-          <Txt kind="note" center>
-            {t('scanner.found.several')}
-          </Txt>
-          <Row wrap>
-            {status.codes.map((code) => (
-              <PillButton
-                key={code.text}
-                grow
-                small
-                label={code.text}
-                onPress={() => onChoose(code)}
-              />
-            ))}
-          </Row>
-        </>
-      );
+      return <CodeChoices codes={status.codes} onChoose={onChoose} />;
   }
 }

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { parseBarcode } from '@/domain/barcode';
-import { canBeShopCode, identify, type Code } from '@/domain/scanner/identify';
-import { tidy } from '@/domain/text';
+import { identify, type Code } from '@/domain/scanner/identify';
 import { useTexts } from '@/hooks/useTexts';
 import { TextBox } from '../form/TextBox';
 import { PillButton } from '../ui/PillButton';
 import { Sheet } from '../ui/Sheet';
+import { KeepTyped } from './KeepTyped';
 
 type Props = {
   onCode(code: Code): void;
@@ -29,6 +29,8 @@ function TypeCodeForm({ onCode, onKeep }: Props) {
   return (
     <>
       <TextBox
+        // iOS changes the keyboard only for a new box.
+        key={String(wantsLetters)}
         label={t(onKeep ? 'scanner.barcode' : 'scanner.typing.linkLabel')}
         hint={onKeep && t('scanner.typing.hint')}
         error={error}
@@ -52,12 +54,8 @@ function TypeCodeForm({ onCode, onKeep }: Props) {
         }
       />
       <PillButton label={t('scanner.typing.use')} onPress={submit} />
-      {error && onKeep && canBeShopCode(typed) && (
-        <PillButton
-          look="plain"
-          label={t('scanner.found.keep')}
-          onPress={() => onKeep({ kind: 'shopCode', text: tidy(typed) })}
-        />
+      {error && onKeep && (
+        <KeepTyped typed={typed} onKeep={(text) => onKeep({ kind: 'shopCode', text })} />
       )}
     </>
   );

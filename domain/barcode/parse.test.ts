@@ -112,6 +112,19 @@ test.each([
   expect(printedDigits(gtin14)).toBe(want);
 });
 
+test('a Brazilian code typed with a later digit left out never passes', () => {
+  fc.assert(
+    fc.property(fc.constantFrom('789', '790'), digits(9), (prefix, rest) => {
+      expect(outcome(prefix + rest, 'typed')).toMatch(/^(checkDigit|digitMissing)$/);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+  expect(outcome('789100031557', 'typed')).toBe('digitMissing');
+  // Bars have no digit to leave out, and a leading zero says that twelve were meant.
+  expect(outcome('789100031557', 'upc_a')).toBe('00789100031557');
+  expect(outcome('0789100031557', 'typed')).toBe('00789100031557');
+});
+
 test('the digits shown always read back as the same product', () => {
   fc.assert(
     fc.property(fc.oneof(gtin(8), gtin(12), gtin(13), gtin(14)), (code) => {

@@ -9,6 +9,7 @@ type BarcodeRefusal =
   | 'empty'
   | 'length'
   | 'checkDigit'
+  | 'digitMissing'
   | 'allZeros'
   | 'notAProduct'
   | 'otherLink'
@@ -78,7 +79,9 @@ function parseTyped(text: string): Parsed {
   if (![8, 12, 13, 14].includes(digits.length)) return fail('length');
   // An EAN-8 that starts with 0 is a shop's own, so on a product these digits are a UPC-E.
   const upcE = /^0\d{7}$/.test(digits) ? fromUpcE(digits) : undefined;
-  return upcE?.ok ? upcE : fromGtin(digits);
+  const product = upcE?.ok ? upcE : fromGtin(digits);
+  // One time in ten, a Brazilian EAN-13 with a digit left out passes as a UPC-A.
+  return product.ok && /^(789|790)\d{9}$/.test(digits) ? fail('digitMissing') : product;
 }
 
 /** The product in a scanned or typed code. `type` is expo-camera's name for the symbol, or `typed`. */

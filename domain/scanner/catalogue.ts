@@ -12,12 +12,17 @@ function keyOf(barcode: string): string {
   return parsed.ok ? parsed.value.gtin14 : fold(barcode);
 }
 
+/** A gift with the code, on the list named. */
+export type Source = Pick<Gift, 'name' | 'barcode' | 'price' | 'store' | 'photoPath'> & {
+  listName: string;
+};
+
 /** What the phone's own records say about a code. */
 export type Knowledge = {
   /** The gift on the list in hand that already has it. */
   duplicate?: Gift;
-  /** What to fill in, and the name of the list that it comes from. */
-  suggestion?: Pick<Gift, 'name' | 'price' | 'photoPath'> & { listName: string };
+  /** What can fill in a form: own gifts, newest first, then friends'. */
+  sources: Source[];
   friends: { savedList: SavedList; gift: SharedGift }[];
 };
 
@@ -33,27 +38,26 @@ export function lookUpBarcode(
   const own = Object.values(records.gifts)
     .filter((gift) => gift.id !== giftId && matches(gift))
     .sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));
-  const friends = Object.values(records.savedLists).flatMap((savedList) => {
-    const gift = savedList.payload.gifts.find(matches);
-    return gift ? [{ savedList, gift }] : [];
-  });
-
-  // The newest own gift comes first, and each field is taken from the first source that has it.
-  const sources = [
-    ...own.map((gift) => ({ ...gift, listName: records.lists[gift.listId]?.name ?? '' })),
-    ...friends.map(({ savedList, gift }) => ({ ...gift, listName: savedList.payload.name })),
-  ];
-  // A name that holds the code is the default that nobody edited.
-  const named = sources.find(({ name }) => !name.includes(barcode)) ?? sources[0];
+  const friends = Object.values(records.savedLists).flatMap((savedList) =>
+    savedList.payload.gifts.filter(matches).map((gift) => ({ savedList, gift })),
+  );
 
   return {
     duplicate: own.find((gift) => gift.listId === listId),
-    suggestion: named && {
-      name: named.name,
-      listName: named.listName,
-      price: sources.find(({ price }) => price !== undefined)?.price,
-      photoPath: own.find(({ photoPath }) => photoPath)?.photoPath,
-    },
+    sources: [
+      ...own.map((gift) => ({ ...gift, listName: records.lists[gift.listId]?.name ?? '' })),
+      ...friends.map(({ savedList, gift }) => ({ ...gift, listName: savedList.payload.name })),
+    ],
     friends,
   };
 }
+
+/** The saved lists that may hold a product although no code matched, and why. */
+export const blindSpotsOf = (savedLists: readonly SavedList[]) =>
+  savedLists
+    .map((savedList) => ({
+      savedList,
+      withoutCode: savedList.payload.gifts.filter(({ barcode }) => !barcode).length,
+      leftOut: savedList.payload.omitted.gifts,
+    }))
+    .filter(({ withoutCode, leftOut }) => withoutCode + leftOut > 0);

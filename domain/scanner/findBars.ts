@@ -8,7 +8,7 @@ export type Bars = { centre: { x: number; y: number }; degrees: number };
 /** Bars are where many strong edges run the same way: the tile with the most one-sided structure tensor. */
 export function findBars(pixels: Pixels): Bars {
   const { width, height } = pixels;
-  const grey = toGrey(pixels);
+  const grey = toGrey(pixels).levels;
   const at = (index: number) => grey[index] ?? 0;
   let best = { centre: { x: 0.5, y: 0.5 }, degrees: 0 };
   let bestStrength = 0;

@@ -5,7 +5,12 @@ import type { ProductKind } from '../barcode/gtin';
 import { codeText, parseBarcode, printedDigits } from '../barcode/parse';
 
 /** One report from a decoder. `type` is expo-camera's name for the symbol, or `typed`. */
-export type Read = { type: string; text: string };
+export type Read = {
+  type: string;
+  text: string;
+  /** What `crossCheck` made of it. Absent where it could not be run, or was not needed. */
+  check?: 'confirmed' | 'doubtful';
+};
 
 /** What a read turned out to be. `text` is what to show or keep, and is equal for equal codes. */
 export type Code =

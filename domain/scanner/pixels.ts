@@ -1,11 +1,23 @@
+export type Size = { width: number; height: number };
 /** RGBA, as a canvas gives it. */
-export type Pixels = { data: Uint8ClampedArray; width: number; height: number };
+export type Pixels = Size & { data: Uint8ClampedArray<ArrayBuffer> };
+/** One brightness a pixel, from 0 to 255. */
+export type Grey = Size & { levels: Float32Array };
 
-export function toGrey({ data, width, height }: Pixels): Float32Array {
-  const grey = new Float32Array(width * height);
-  for (let i = 0; i < grey.length; i++) {
-    grey[i] =
-      0.3 * (data[4 * i] ?? 0) + 0.59 * (data[4 * i + 1] ?? 0) + 0.11 * (data[4 * i + 2] ?? 0);
+export const brightness = (red = 0, green = 0, blue = 0) => 0.3 * red + 0.59 * green + 0.11 * blue;
+
+export function toGrey({ data, width, height }: Pixels): Grey {
+  const levels = new Float32Array(width * height);
+  for (let i = 0; i < levels.length; i++) {
+    levels[i] = brightness(data[4 * i], data[4 * i + 1], data[4 * i + 2]);
   }
-  return grey;
+  return { levels, width, height };
+}
+
+export function toPixels({ levels, width, height }: Grey): Pixels {
+  const data = new Uint8ClampedArray(4 * levels.length).fill(255);
+  for (let i = 0; i < levels.length; i++) {
+    data[4 * i] = data[4 * i + 1] = data[4 * i + 2] = levels[i] ?? 0;
+  }
+  return { data, width, height };
 }

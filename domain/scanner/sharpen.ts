@@ -19,7 +19,7 @@ function blurLine(from: Float32Array, to: Float32Array, line: Line, radius: numb
 /** An unsharp mask over RGBA pixels, in place and in grey. It restores bars that blur merged. */
 export function sharpen(pixels: Pixels, radius: number) {
   const { data, width, height } = pixels;
-  const grey = toGrey(pixels);
+  const grey = toGrey(pixels).levels;
   const across = new Float32Array(grey.length);
   const blurred = new Float32Array(grey.length);
   for (let y = 0; y < height; y++)

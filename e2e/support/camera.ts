@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
-import { toBuffer } from 'bwip-js/node';
+import { raw, toBuffer } from 'bwip-js/node';
 import { PNG } from 'pngjs';
 import { launchOptions } from './browser';
 
@@ -54,6 +54,42 @@ export async function photograph(...symbols: Printed[]): Promise<Buffer> {
     data: await greyFrame(symbols),
   });
   return PNG.sync.write(png, { colorType: 0, inputColorType: 0, inputHasAlpha: false });
+}
+
+/** `bar` is the pixels across the narrowest bar. `blur` and `ink`, which widens every bar, are per cent of it. */
+type Look = { bar: number; blur: number; degrees: number; ink: number };
+
+/** A twelve-megapixel JPEG of an EAN-13 on grey paper. */
+export async function drawPhoto(page: Page, text: string, look: Look): Promise<Buffer> {
+  // The widths of bars and spaces in turn.
+  const widths = raw('ean13', text, {}).flatMap((part) => ('sbs' in part ? part.sbs : []));
+  const jpeg = await page.evaluate(
+    ({ widths, bar, blur, degrees, ink }) => {
+      const canvas = Object.assign(document.createElement('canvas'), {
+        width: 4000,
+        height: 3000,
+      });
+      const context = canvas.getContext('2d');
+      if (!context) throw new Error('No canvas.');
+      context.fillStyle = '#b8b4ac';
+      context.fillRect(0, 0, 4000, 3000);
+      context.translate(1900, 1400);
+      context.rotate((degrees * Math.PI) / 180);
+      context.filter = `blur(${(bar * blur) / 100}px)`;
+      let left = -47;
+      for (const [index, width] of widths.entries()) {
+        if (index % 2 === 0) {
+          context.rect((left - ink / 200) * bar, -25 * bar, (width + ink / 100) * bar, 50 * bar);
+        }
+        left += width;
+      }
+      context.fillStyle = '#303030';
+      context.fill();
+      return canvas.toDataURL('image/jpeg', 0.8).split(',')[1] ?? '';
+    },
+    { widths, ...look },
+  );
+  return Buffer.from(jpeg, 'base64');
 }
 
 /** Writes the video that the fake camera loops. Chromium reads it anew each time the camera starts. */

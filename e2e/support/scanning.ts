@@ -34,3 +34,9 @@ export async function scanFromList(page: Page) {
   await button(page, /Aniversário/).click();
   await button(page, 'Scan barcodes').click();
 }
+
+/** Starts counting. The result says how many taps there have been since. */
+export async function countTaps(page: Page) {
+  await page.evaluate(`window.taps = 0; addEventListener('pointerdown', () => taps++, true)`);
+  return () => page.evaluate('taps');
+}

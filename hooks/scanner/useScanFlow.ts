@@ -8,9 +8,7 @@ import { pickAndReadPicture, type PictureProblem } from '@/services/scanner/gall
 import { saveNow } from '@/store/commands/wholeState';
 import { useAppStore } from '@/store/hooks';
 import { useCommand } from '../useCommand';
-import { useDialogs } from '../useDialogs';
 import { useStack } from '../useStack';
-import { useTexts } from '../useTexts';
 
 /** With both ids the scanner fills that gift's form; with a list alone it adds gifts in a row. */
 export type ScanTarget = { listId?: string; giftId?: string };
@@ -26,32 +24,24 @@ export type ScanStatus =
 export function useScanFlow({ listId, giftId }: ScanTarget) {
   const store = useAppStore();
   const stack = useStack();
-  const { ensureRoom } = useCommand();
-  const { notify } = useDialogs();
-  const { t } = useTexts();
+  const { withRoom } = useCommand();
   const [status, setStatus] = useState<ScanStatus>();
   const [draft, setDraft] = useState<{ id: string; code: Code; finding: Finding }>();
   const [addedIds, setAddedIds] = useState<string[]>([]);
+  /** The shop typed for an earlier gift of this run. */
+  const [shop, setShop] = useState<string>();
   const [isReadingPicture, setIsReadingPicture] = useState(false);
 
   /** Makes a product, a link or a shop's code part of a gift. */
   function keep(code: Code) {
     if (!listId || !stack.isFocused()) return;
     const { kind, text } = code;
-    setStatus(giftId ? undefined : { about: 'code', code });
     const finding = kind === 'link' ? { link: text } : { barcode: text };
-    const duplicate =
-      finding.barcode &&
-      lookUpBarcode(store.getState().records, text, { listId, giftId }).duplicate;
+    if (giftId) return stack.popTo('GiftEditor', { listId, scanned: finding }, { merge: true });
 
-    if (duplicate) {
-      notify(t('scanner.duplicate', { name: duplicate.name }), { isError: true });
-      stack[giftId ? 'replace' : 'push']('GiftEditor', { listId, giftId: duplicate.id });
-    } else if (giftId) {
-      stack.popTo('GiftEditor', { listId, scanned: finding }, { merge: true });
-    } else if (ensureRoom('gifts', listId)) {
-      setDraft((open) => open ?? { id: newId(), code, finding });
-    }
+    setStatus({ about: 'code', code });
+    if (lookUpBarcode(store.getState().records, text, { listId }).duplicate) return;
+    withRoom('gifts', () => setDraft((open) => open ?? { id: newId(), code, finding }), listId);
   }
 
   function take(code: Code) {
@@ -63,8 +53,6 @@ export function useScanFlow({ listId, giftId }: ScanTarget) {
     else setStatus({ about: 'code', code });
   }
 
-  const offer = (codes: Code[]) => setStatus({ about: 'choices', codes });
-
   async function readFromGallery() {
     setStatus(undefined);
     setIsReadingPicture(true);
@@ -72,14 +60,14 @@ export function useScanFlow({ listId, giftId }: ScanTarget) {
     const found = await pickAndReadPicture();
     setIsReadingPicture(false);
     if (!found.ok) setStatus({ about: 'picture', problem: found.reason });
-    else if (found.value.length > 1) offer(found.value);
-    else found.value.forEach(take);
+    else if (found.value && 'code' in found.value) take(found.value.code);
+    else if (found.value) setStatus({ about: 'choices', codes: found.value.choices });
   }
 
-  function closeDraft(isSaved: boolean) {
-    // A sheet takes taps while it slides away, and the next one may be open by then.
-    setDraft((open) => (open === draft ? undefined : open));
-    if (!draft || !isSaved) return;
+  function onSaved(nextShop: string | undefined) {
+    if (!draft) return;
+    setDraft(undefined);
+    setShop(nextShop);
     setAddedIds((ids) => [...new Set([...ids, draft.id])]);
     setStatus({ about: 'added', giftId: draft.id, code: draft.code });
   }
@@ -87,12 +75,13 @@ export function useScanFlow({ listId, giftId }: ScanTarget) {
   return {
     status,
     draft,
+    shop,
     addedIds,
     isReadingPicture,
     take,
     keep,
-    offer,
     readFromGallery,
-    closeDraft,
+    onSaved,
+    dropDraft: () => setDraft(undefined),
   };
 }

@@ -1,17 +1,19 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import type { Code } from '@/domain/scanner/identify';
+import type { Verdict } from '@/domain/scanner/agreement';
 import { fail, ok, type Result } from '@/types/result';
+import { discardCached } from '../photos/cache';
 import { picturesReadBars, readPicture } from './picture';
 
 export type PictureProblem = 'empty' | 'qrOnly' | 'unreadable';
 
-/** The codes in a picture that the user picks; none when they back out. */
-export async function pickAndReadPicture(): Promise<Result<Code[], PictureProblem>> {
+/** What a picture that the user picks holds; null when they back out. */
+export async function pickAndReadPicture(): Promise<Result<Verdict | null, PictureProblem>> {
   try {
     const picture = (await launchImageLibraryAsync({ quality: 1 })).assets?.[0];
-    if (!picture) return ok([]);
-    const codes = await readPicture(picture.uri);
-    if (codes.length > 0) return ok(codes);
+    if (!picture) return ok(null);
+    // The picker's copy of the picture may hold GPS.
+    const verdict = await readPicture(picture.uri).finally(() => discardCached(picture.uri));
+    if (verdict) return ok(verdict);
     return fail(picturesReadBars() ? 'empty' : 'qrOnly');
   } catch {
     return fail('unreadable');

@@ -23,6 +23,16 @@ export function faultOf(error: unknown): CameraFault {
 export const stopStream = (stream: MediaStream) =>
   stream.getTracks().forEach((track) => track.stop());
 
+/** What the viewfinder shows now, as the address of a JPEG. */
+export function snapshot(video: HTMLVideoElement): string {
+  const { videoWidth, videoHeight, clientWidth, clientHeight } = video;
+  const scale = Math.min(videoWidth / clientWidth, videoHeight / clientHeight);
+  const [width, height] = [clientWidth * scale, clientHeight * scale];
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  canvas.getContext('2d')?.drawImage(video, (width - videoWidth) / 2, (height - videoHeight) / 2);
+  return canvas.toDataURL('image/jpeg', 0.95);
+}
+
 type Watcher = {
   /** Asked before each frame. */
   settings: () => { paused: boolean; zoom: number };
