@@ -13,8 +13,6 @@ export const preferencesSchema = z.object({
   ownerNameAsked: z._default(z.boolean(), false),
   pixNoticeSeen: z._default(z.boolean(), false),
   lastPix: z.optional(z.object({ key: field.label, name: field.label, city: field.label })),
-  /** The store typed last while scanning in a shop. */
-  lastStore: z.optional(field.label),
   /** The name signed on replies to friends' lists. */
   guestName: z.optional(field.label),
 });
