@@ -76,7 +76,9 @@ export function ByGift({ list, giftId, views, onRemind }: Props) {
             {views}
             <KeyNotice list={list} />
             {views && <PaymentTotals listId={list.id} />}
-            {rows.length > 1 && <ReadStatementButton listId={list.id} />}
+            {rows.some((row) => row !== MONEY_GIFTS && 'contribution' in row) && (
+              <ReadStatementButton listId={list.id} />
+            )}
           </>
         }
         empty={

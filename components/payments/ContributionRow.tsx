@@ -1,9 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatDate, formatDayAndMonth } from '@/domain/calendar';
 import { isDue, type Entry } from '@/domain/payments/ledger';
 import { useCommand } from '@/hooks/useCommand';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
+import { useToday } from '@/hooks/useToday';
 import { markPaid } from '@/store/commands/payments';
 import { useAppStore } from '@/store/hooks';
 import { size } from '@/theme/metrics';
@@ -28,9 +30,14 @@ export const ContributionRow = memo(function ContributionRow(props: Props) {
   const stack = useStack();
   const store = useAppStore();
   const { run } = useCommand();
-  const { t, money, date } = useTexts();
-  const { id, contributor: name, amount, status } = entry.contribution;
+  const { t, money, language } = useTexts();
+  const today = useToday();
+  const { id, contributor: name, amount, status, date } = entry.contribution;
   const isPaid = status === 'paid';
+  const day = (date.slice(0, 4) === today.slice(0, 4) ? formatDayAndMonth : formatDate)(
+    date,
+    language,
+  );
   const purpose = entry.gift?.name ?? t('payments.wholeList');
   const edit = () => stack.navigate('ContributionEditor', { listId, contributionId: id });
 
@@ -59,14 +66,16 @@ export const ContributionRow = memo(function ContributionRow(props: Props) {
         />
       )}
       <Tappable onPress={edit} style={styles.body}>
-        <Row spread wrap gap="hair">
-          <Txt kind="strong">{name}</Txt>
+        <Row>
+          <Txt kind="strong" fill>
+            {name}
+          </Txt>
           <Txt kind="strong" tone={isPaid ? 'success' : 'amber'}>
             {money(amount)}
           </Txt>
         </Row>
         <Txt kind="caption" tone="inkHint" numberOfLines={1}>
-          {[t(`payments.statuses.${status}`), namesGift && purpose, date(entry.contribution.date)]
+          {[t(`payments.statuses.${status}`), namesGift && purpose, day]
             .filter(Boolean)
             .join(' · ')}
         </Txt>

@@ -71,7 +71,7 @@ export const GroupCard = memo(function GroupCard({ group, onCharge, onTell }: Pr
           small
           look="soft"
           icon="chatbubbles-outline"
-          label={t('payments.group.title')}
+          label={t('payments.group.action')}
           onPress={() => onTell(giftId)}
         />
       </Row>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useFieldRules } from '@/hooks/useFieldRules';
 import { useTexts } from '@/hooks/useTexts';
 import { ok } from '@/types/result';
@@ -9,21 +9,17 @@ import { Notice } from '../ui/Notice';
 import { PixCode } from './PixCode';
 
 type Props = {
-  account: PixAccount | undefined;
+  account: PixAccount;
   /** Without one, the amount may stay blank, for the payer to type at the bank. */
   suggested?: number;
   /** The gift's own share, offered beside the suggestion. */
   share?: number;
   /** An amount above this gets a warning. */
   remaining?: number;
-  /** Shown in place of the code when there is no account. */
-  noKeyText?: string;
-  /** What follows the code, given the amount. */
-  children?(amount: number): ReactNode;
 };
 
 /** An amount that can be edited, and its Pix code. A mistyped amount shows no code at all. */
-export function PixCharge({ account, suggested, share, remaining, noKeyText, children }: Props) {
+export function PixCharge({ account, suggested, share, remaining }: Props) {
   const rules = useFieldRules();
   const { t, amount: shown, money } = useTexts();
   const [typed, setTyped] = useState(shown(suggested));
@@ -57,9 +53,7 @@ export function PixCharge({ account, suggested, share, remaining, noKeyText, chi
       {remaining !== undefined && amount.ok && (amount.value ?? 0) > remaining && (
         <Notice kind="warning" text={t('payments.tooMuch', { amount: money(remaining) })} />
       )}
-      {account && amount.ok && <PixCode account={account} amount={amount.value} />}
-      {!account && noKeyText && <Notice text={noKeyText} />}
-      {amount.ok && amount.value !== undefined && children?.(amount.value)}
+      {amount.ok && <PixCode account={account} amount={amount.value} />}
     </>
   );
 }

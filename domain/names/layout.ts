@@ -1,6 +1,6 @@
 import type { Line } from '../pasted';
-import { hasContact } from './readPerson';
-import { KEY_DETAIL } from './words';
+import { hasContact, readPerson } from './readPerson';
+import { KEY_DETAIL, PARTICLE } from './words';
 
 // What a line's place among the others says of it, whatever its words.
 
@@ -33,13 +33,15 @@ function aroundItems(block: readonly Line[]): Line[] {
 const TRAITS: ((line: Line) => boolean)[] = [
   (line) => line.heading === 'bold',
   (line) => line.marker === 'emoji' && !/^[❌⏳⌛💰💵💸]/u.test(line.raw),
-  ({ text }) => text.includes(' ') && text === text.toUpperCase(),
+  ({ text }) => text === text.toUpperCase(),
 ];
 
 function titlesIn(blocks: readonly Line[][]): Line[] {
   const below = blocks.flatMap((block) => block.slice(1));
   const isDistinct = (line: Line, others: Line[]) =>
-    others.length > 0 && TRAITS.some((has) => has(line) && !others.some(has));
+    others.length > 0 &&
+    (line.heading === 'bold' || line.text.includes(' ')) &&
+    TRAITS.some((has) => has(line) && !others.some(has));
   const titles = blocks.flatMap(([head, ...rest]) => (head && isDistinct(head, rest) ? head : []));
   const [first, ...others] = blocks.flat();
   if (!first || blocks[0]?.length !== 1 || below.length === 0) return titles;
@@ -57,12 +59,29 @@ function afterKey(block: readonly Line[]): Line[] {
   return at >= 0 && block.length - at <= 4 ? block.slice(at + 1) : [];
 }
 
-/** Titles and footers. */
+const smallWordsOf = ({ text }: Line) =>
+  (text.slice(0, 200).split(/ [-–—] |[(,:]/, 1)[0] ?? '')
+    .split(' ')
+    .filter((word) => /^\p{Ll}/u.test(word) && !PARTICLE.test(word)).length;
+
+/** Among plain names: "Organização: Marta", and a sentence whatever its words. */
+function asides(lines: readonly Line[]): Line[] {
+  const plain = lines.filter((line) => !line.raw.includes(':') && smallWordsOf(line) === 0);
+  if (plain.length < 2) return [];
+  return lines.filter((line) => {
+    const value = /:(.*)/.exec(line.text)?.[1];
+    const saysMore =
+      value === undefined ? smallWordsOf(line) > 2 : readPerson({ ...line, text: value });
+    return saysMore && !line.ticked && readPerson(line)?.paid !== true;
+  });
+}
+
+/** Titles, footers and remarks. */
 export function framingOf(lines: readonly Line[]): Set<Line> {
   const blocks = blocksOf(lines);
   if (lines.filter(isItem).length > 1) return new Set(blocks.flatMap(aroundItems));
   const details = blocks.flatMap(afterKey);
   const hasOtherList = blocks.some((block) => block.length > 1 && afterKey(block).length === 0);
   const titles = titlesIn(blocks).filter(({ ticked }) => !ticked);
-  return new Set([...titles, ...(hasOtherList ? details : [])]);
+  return new Set([...titles, ...asides(lines), ...(hasOtherList ? details : [])]);
 }

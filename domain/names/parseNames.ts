@@ -9,6 +9,8 @@ import { readTable } from './readTable';
 
 export const MAX_PEOPLE = 1000;
 export const MAX_NAMES_LENGTH = 80_000;
+/** The work goes by the word, and a list of the most people has far fewer. */
+const MAX_WORDS = 10_000;
 
 /** `skipped` holds the lines that name nobody, as they were pasted. */
 type Names = { people: Person[]; skipped: string[] };
@@ -25,6 +27,7 @@ export function repeatedIn(people: readonly Person[]): string | undefined {
 /** Reads a list of people as it is kept in a chat, a note or a spreadsheet. */
 export function parseNames(text: string): Result<Names, 'tooMany' | 'tooLong'> | Fault {
   if (text.length > MAX_NAMES_LENGTH) return fail('tooLong');
+  if (text.split(/\P{L}+/u, MAX_WORDS + 1).length > MAX_WORDS) return fail('tooLong');
   const lines = readLines(text);
   const isChat = lines.some(({ sender }) => sender);
   const { people, skipped } = isChat ? readChat(lines) : (readTable(lines) ?? readList(lines));

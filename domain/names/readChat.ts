@@ -23,7 +23,7 @@ function listIn({ lines }: Message): Reading | undefined {
   const { people } = reading;
   const isList = lines.some(isItem)
     ? people.length > 0
-    : people.length > (lines.length > 1 ? 1 : 2) && people.every(isCapitalised);
+    : people.length > 2 && people.every(isCapitalised);
   return isList ? reading : undefined;
 }
 
@@ -42,7 +42,7 @@ function senders(messages: readonly Message[]): Reading {
     const words = lines.map(({ text, remark }) => `${text} ${remark ?? ''}`.trim()).join(' ');
     const name = sender?.replace(/[^\p{L}\p{M}\p{N}).]+$/u, '').replace(/^[^\p{L}\p{N}+(]+/u, '');
     const isQuestion = words.includes('?');
-    if (!name || (DECLINED.test(words) && !isQuestion)) {
+    if (!name || (DECLINED.test(words) && !isQuestion && !/ (?:mas|but) /.test(words))) {
       people.delete(name ?? '');
       skipped.push(...lines.map((line) => ({ ...line, raw: [name, line.raw].join(': ') })));
       continue;

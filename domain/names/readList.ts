@@ -30,7 +30,10 @@ function sectionOf(heading: string): Section {
 function isName({ name }: Person) {
   const head = name.slice(0, 200).split(/ [-–—] |[(,]/, 1)[0] ?? '';
   const words = head.split(' ').filter((word) => word && !PARTICLE.test(word));
-  return words.length <= MAX_NAME_WORDS && !PROSE.test(head) && !DETAIL.test(head);
+  // After the first word, a capital makes a surname of any word: "João Pessoa".
+  const judged = words.filter((word, at) => at === 0 || !/^\p{Lu}\p{Ll}/u.test(word));
+  const isProse = head.search(PROSE) === 0 || PROSE.test(judged.join(' '));
+  return judged.length <= MAX_NAME_WORDS && !isProse && !DETAIL.test(head);
 }
 
 function onItem(line: Line): Person[] {
@@ -68,16 +71,12 @@ function afterLabel({ raw }: Line): Person[] | undefined {
 
 const asPaid = (person: Person): Person => ({ ...person, paid: true });
 
-function peopleIn(line: Line, isWholeList: boolean): Person[] {
-  if (isItem(line)) return onItem(line);
-  return isHeading(line) ? [] : onPlainLine(line, isWholeList);
-}
-
 /** The section that a line without people opens, if any. */
 function sectionAt(line: Line): Section {
   // "✅ pago" explains the ticks, where "✅ Pagos" and "Pago:" head a list.
   const isLegend = line.ticked && !line.heading && !/(?:s|ram)$/i.test(line.text);
-  const isBare = !readPerson(line) || /^(?:quem|who) /i.test(line.text);
+  const opensWith = (words: RegExp) => line.text.slice(0, 200).search(words) === 0;
+  const isBare = [/^(?:quem|who) /i, PAID, UNPAID, DECLINED].some(opensWith);
   return !isLegend && (isBare || isHeading(line)) ? sectionOf(line.text) : undefined;
 }
 
@@ -85,13 +84,20 @@ function sectionAt(line: Line): Section {
 export function readList(lines: readonly Line[]): Reading {
   const reading: Reading = { people: [], skipped: [] };
   const framing = framingOf(lines);
+  // In "Ana:" and "Bia: pago", the colons wait for an answer and head nothing.
+  const isForm =
+    lines.every(({ raw }) => raw.includes(':')) &&
+    lines.some((line, at) => isHeading(line) && isHeading(lines[at + 1] ?? line));
   let section: Section;
   let isUnderHeading = false;
 
   for (const line of lines) {
     if (!/\p{L}|\d\D*\d\D*\d/u.test(line.text.slice(0, 200))) continue;
     const labelled = isItem(line) ? undefined : afterLabel(line);
-    let people = labelled ?? peopleIn(line, lines.length === 1);
+    let people: Person[] = [];
+    if (labelled) people = labelled;
+    else if (isItem(line)) people = onItem(line);
+    else if (isForm || !isHeading(line)) people = onPlainLine(line, lines.length === 1);
 
     const mayHead = people.length === 0 && !labelled && !isItem(line);
     const opened = mayHead ? sectionAt(line) : undefined;

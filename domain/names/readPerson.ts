@@ -9,7 +9,7 @@ export type Person = { name: string; paid?: boolean; amount?: number };
 const MAX_ENTRY_LENGTH = 240;
 
 const CONTACT =
-  /<?[\w.+-]+@[\w-]+\.[\w.-]+>?|https?:\/\/\S+|[0-9a-f]{8}-[0-9a-f-]{27}|[+(]{0,2}\d(?:[-. ()]{0,2}\d){7,}\)?/gi;
+  /000201\S{20}.*|<?[\w.+-]+@[\w-]+\.[\w.-]+>?|https?:\/\/\S+|[0-9a-f]{8}-[0-9a-f-]{27}|[+(]{0,2}\d(?:[-. ()]{0,2}\d){7,}\)?/gi;
 const DAY = /(?:\b(?:em|dia) )?\b\d\d?\/\d\d?(?:\/\d{2,4})?\b/gi;
 const NUMBER = String.raw`\d(?:[\d.,]*\d)?`;
 const MONEY = new RegExp(
@@ -17,9 +17,9 @@ const MONEY = new RegExp(
   'i',
 );
 const LAST_NUMBER = new RegExp(String.raw`(?:([-–—:=(\t>])\s*|\s)(${NUMBER})\)?\s*$`);
-const PAID_SIGN = /[💰💵💸💲🆗]/u;
+const PAID_SIGN = /[💰💵💸💲🆗]|\(x\)/iu;
 const PICTURES = /[\u2190-\u2bff\u{1f000}-\u{1faff}\ufe0f\u200d]/gu;
-const EMPTY_BRACKETS = /[([][^\p{L}\p{N}()[\]]*(?:[)\]]|$)/gu;
+const EMPTY_BRACKETS = /[([][^\p{L}\p{N}()[\]]*(?:[)\]]|$)|\(x\)/giu;
 
 export const hasContact = (text: string) => text.slice(0, MAX_ENTRY_LENGTH).search(CONTACT) >= 0;
 
@@ -35,14 +35,15 @@ export function moneyIn(text: string): { amount?: number; rest: string } {
   return { amount: amountOf(numbers.find(Boolean) ?? ''), rest: text.replace(found, ' ') };
 }
 
-/** "Ana - 35" and "Ana 50" give amounts. "Ana 2" and "Ana apto 305" are names. */
+/** "Ana - 35" and "Ana 50" give amounts. "Ana 2", "Ana 302" and "Ana apto 305" are names. */
 function lastNumberIn(text: string): { amount?: number; rest: string } {
   const found = LAST_NUMBER.exec(text);
   const amount = amountOf(found?.[2] ?? '');
   const rest = text.slice(0, found?.index);
-  if (!amount || amount < 500 || PLACE.test(rest)) return { rest: text };
-  const isSetApart = found?.[1] !== undefined && amount < 100_00;
-  return isSetApart || amount % 500 === 0 ? { amount, rest } : { rest: text };
+  if (!amount || PLACE.test(rest)) return { rest: text };
+  const least = found?.[1] ? 5_00 : 10_00;
+  const isLikely = amount >= least && (amount < 100_00 || amount % 5_00 === 0);
+  return isLikely ? { amount, rest } : { rest: text };
 }
 
 /** Cuts a remark off, from the first word that belongs to one. It may also come before the name. */
@@ -62,7 +63,7 @@ function splitRemark(text: string): [name: string, remark: string] {
 
 function cleanName(text: string): string {
   const words = tidy(text.replace(PICTURES, ' ').replace(EMPTY_BRACKETS, ' '))
-    .replace(/^[^\p{L}\p{N}]*(?:\d{1,3} (?=\p{L}))?/u, '')
+    .replace(/^[^\p{L}\p{N}]*(?:\d{1,3}(?:[.)]| -)? (?=\p{L}))?/u, '')
     .replace(/[*_~"“”]+(?= |$)/g, '')
     // What follows a colon is something that the person said.
     .replace(/:.*/, '');

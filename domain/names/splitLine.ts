@@ -11,8 +11,8 @@ export function splitAt(text: string, separators: string): string[] {
   for (let at = 0; at < text.length; at++) {
     const character = text.charAt(at);
     if (character === '"') isQuoted = !isQuoted;
-    else if (character === '(') depth++;
-    else if (character === ')') depth = Math.max(depth - 1, 0);
+    else if ('(['.includes(character)) depth++;
+    else if (')]'.includes(character)) depth = Math.max(depth - 1, 0);
     else if (separators.includes(character) && depth === 0 && !isQuoted) {
       if (separators !== ',' && IN_NUMBER.test(text.slice(at - 1, at + 5))) continue;
       parts.push(text.slice(start, at));
@@ -30,7 +30,9 @@ const startsSmall = (text: string) => /^\P{L}{0,8}\p{Ll}/u.test(text);
 
 function partsOf(text: string, isWholeList: boolean): string[] {
   const isRow = /^(?:1 ?[-.)\ufe0f\u20e3]|[@•])/.test(text) || isWholeList;
-  const parts = splitAt(isRow ? text.replace(NEXT, ';') : text, ',;\t|').filter(Boolean);
+  const chain = isWholeList ? text.split(/ [-–+] (?=\p{Lu}\p{Ll})/u) : [];
+  const marked = chain.length > 2 ? chain.join(';') : isRow ? text.replace(NEXT, ';') : text;
+  const parts = splitAt(marked, ',;\t|').filter(Boolean);
   // "Ana, Bia e Caio" is three people, but "Ana e Leo" among other lines is a couple paying as one.
   const isSeries = parts.length > 1 ? !/[\t|]/.test(text) : isWholeList;
   const last = parts.pop() ?? '';

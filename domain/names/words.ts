@@ -19,9 +19,9 @@ export const PAID = anywhere(
 export const UNPAID = anywhere(
   `(?:ainda )?${NOT} (?:pag\\p{L}*|pg|fez|fiz|mand\\p{L}+|envi\\p{L}+)|ainda n[ãa]o`,
   `(?:ainda )?(?:faltam?|faltando|deve|devem|devendo)|pendentes?|aguardando|em aberto|a pagar`,
-  `(?:vai|vou|v[ãa]o) (?:pagar|mandar|fazer|transferir)|pagar[áa]?|pag[oa] (?:${LATER})`,
+  `(?:vai|vou|v[ãa]o) (?:pagar|mandar|fazer|transferir|dar)|pagar[áa]?|pag[oa] (?:${LATER})`,
   `pagou (?:s[óo] )?(?:metade|parte)|unpaid|(?:not|ha(?:s|ve)n['’]t) (?:yet )?paid|not yet`,
-  'pending|owes|(?:will|still to|to) pay',
+  '(?<=[-–:] )n[ãa]o$|pending|owes|(?:will|still to|to) pay',
 );
 
 export const DECLINED = anywhere(
@@ -36,11 +36,11 @@ export const I_PAID = anywhere(SENT, PIX_DONE, '^pag[oa](?=\\P{L}*$)', '(?:^|i )
 
 /** What follows a name and tells nothing of the money. */
 export const ASIDE = anywhere(
-  '(?:via |no |por |em )?(?:pix|dinheiro)|confirmad[oa]|confirmou|talvez',
+  '(?:via |no |por |em )?(?:pix|dinheiro)|confirmad[oa]|confirmou|talvez|(?<=[-–:] )sim$',
 );
 
-export const YES = /^(?:sim|s|x|yes|y|true|verdadeiro)$/i;
-export const NO = /^(?:n[ãa]o|n|no|false|falso)$/i;
+export const YES = /^(?:sim|s|x|yes|y|true|verdadeiro)[.!]?$/i;
+export const NO = /^(?:n[ãa]o|n|no|false|falso)[.!]?$/i;
 
 /** The first word of a line about the collection itself. */
 export const DETAIL = atStart(
@@ -57,10 +57,11 @@ export const PROSE = anywhere(
   'vaquinha|rateio|caixinha|coleta|arrecada\\p{L}+|contribui\\p{L}+|pagamentos?|comprovantes?',
   'presentes?|presentinho|lembran\\p{L}+|lista|listinha|nomes|participantes|convidados|confirmados',
   'anivers[áa]rio|niver|ch[áa]|casamento|formatura|churrasco|confraterniza[çc][ãa]o|despedida',
-  'festa|festinha|secreto|oculto|atualiza\\p{L}+|legenda|cada|pessoas?|vagas?|reais|nubank',
+  'festa|festinha|amigo (?:secreto|oculto)|^turma|20\\d\\d|atualiza\\p{L}+|legenda|cada|pessoas?|vagas?|reais|nubank',
   'oi+|ol[áa]|bom dia|boa (?:tarde|noite)|pessoal|gente|galera|meninas|por favor|pfv?|segue[m]?',
-  'obrigad\\p{L}+|obg|valeu|beijos?|bjs?|abra[çc]os?|att|eu|quem|que|qual|vamos|vou|vai|ser[áa]',
+  'obrigad\\p{L}+|obg|valeu|beijos?|bjs?|abra[çc]os?|att|eu \\p{L}+|quem|que|qual|vamos|vou|vai|ser[áa]',
   `para|pra|at[ée]|aqui|abaixo|tamb[ée]m|todos|todo mundo|sim|n[ãa]o|${WEEKDAY}`,
+  'bora|fechado|beleza|claro|topo|t[ôo] dentro|algu[ée]m',
   'list|gift|birthday|wedding|collection|each|people|everyone|hi|hello|please|thanks?|who|for',
 );
 

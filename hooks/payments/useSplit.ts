@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { personKey } from '@/domain/givers/samePerson';
-import { MAX_NAMES_LENGTH, MAX_PEOPLE, parseNames, repeatedIn } from '@/domain/names';
+import { MAX_PEOPLE, parseNames, repeatedIn } from '@/domain/names';
 import { candidatesOf, planSplit, type Correction } from '@/domain/payments/split';
 import { useAppSelector } from '@/store/hooks';
 import { contributionsOf } from '@/store/selectors/payments';
@@ -42,7 +42,7 @@ export function useSplit(gift: Gift) {
     if (read.ok || read.reason === 'noNames') return undefined;
     return t(`payments.split.errors.${read.reason}`, {
       name: 'name' in read ? read.name : '',
-      max: read.reason === 'tooLong' ? MAX_NAMES_LENGTH : MAX_PEOPLE,
+      max: MAX_PEOPLE,
     });
   }
 

@@ -140,6 +140,7 @@ export const payments: Translated<typeof english> = {
     tip: 'Mande também o código sozinho: no meio do texto, ele pode não funcionar.',
   },
   group: {
+    action: 'Avisar o grupo',
     title: 'Mensagem para o grupo',
     heading: '🎁 Vaquinha: {{gift}}',
     share: 'Cota: {{amount}}',
@@ -157,7 +158,7 @@ export const payments: Translated<typeof english> = {
     action: 'Dividir',
     title: 'Dividir o valor',
     names: 'Nomes',
-    namesHint: 'Um por linha, ou cole a lista do grupo, com os ✅ e os valores.',
+    namesHint: 'Um por linha, ou cole a lista do grupo, com os valores e quem já pagou.',
     useCurrent: 'Começar com os nomes atuais',
     total: 'Valor a dividir',
     totalHint: 'Inclui o que já foi pago.',
@@ -179,6 +180,7 @@ export const payments: Translated<typeof english> = {
       paid: 'Já pagou',
       nowPaid: 'Vai ficar como pago',
       difference: 'Pagou {{amount}} · falta a diferença',
+      nowPaidPart: 'Vai ficar pago {{amount}} · falta a diferença',
       covered: 'Já pagou · não deve mais {{amount}}',
       leftOut: 'Fica de fora',
       leftOutPaid: 'Fica de fora · o que pagou continua',
@@ -198,33 +200,11 @@ export const payments: Translated<typeof english> = {
     errors: {
       noNames: 'Digite pelo menos um nome.',
       tooMany: 'Divida entre no máximo {{max}} pessoas.',
-      tooLong: 'Este texto é longo demais. Cole só a lista, com até {{max}} caracteres.',
+      tooLong: 'Este texto é longo demais. Cole só a lista, com até {{max}} pessoas.',
       repeated: '“{{name}}” aparece duas vezes. Coloque o sobrenome ou tire uma.',
       nameTooLong: '“{{name}}…” é longo demais para um nome. Coloque uma pessoa por linha.',
       tooSmall: 'Assim alguém fica sem nada para pagar. Aumente o valor ou deixe a pessoa de fora.',
     },
-  },
-  reply: {
-    title: 'Resposta de convidado',
-    paste: 'Colar resposta de convidado',
-    giving: '{{guest}} vai dar “{{gift}}”',
-    pledging: '{{guest}} vai contribuir com {{amount}} para “{{gift}}”',
-    noProof:
-      'Uma resposta não é comprovante. Marque como pago quando aparecer no extrato do banco.',
-    hasPledge: '{{guest}} já prometeu {{amount}} para este presente.',
-    record: 'Anotar contribuição',
-    replace: 'Substituir o valor anterior',
-    addAnother: 'Anotar como outra contribuição',
-    pledged: 'Contribuição anotada',
-    taken: 'Marcado como já escolhido',
-    unknownList:
-      'Esta resposta é de uma lista que não está neste celular. Encaminhe para quem fez a lista.',
-    unknownGift: 'Este presente não está mais na sua lista. Nada foi anotado.',
-    alreadyTaken:
-      'Este presente já está marcado como escolhido. Se foi por outra pessoa, avise quem respondeu.',
-    alreadyRecorded: 'Esta resposta já foi anotada.',
-    notAGroupGift:
-      'Este presente não tem mais vaquinha. Defina uma meta e abra a resposta de novo.',
   },
   codeErrors: {
     damaged: 'Este código Pix está incompleto. Copie de novo.',

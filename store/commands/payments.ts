@@ -1,10 +1,7 @@
 import { toCalendarDate } from '@/domain/calendar';
 import { deletionOf, savingOf, type MoneyFields } from '@/domain/payments/editMoney';
 import { changeOf, planSplit, type SplitRequest } from '@/domain/payments/split';
-import { byId } from '@/domain/records/tables';
-import type { Reply } from '@/domain/share';
 import { newId } from '@/services/ids';
-import type { Contribution } from '@/types/contribution';
 import type { Command } from '..';
 import { contributionsOf } from '../selectors/payments';
 import { commit, INVALID, MISSING, patch, type Outcome } from './commit';
@@ -36,22 +33,3 @@ export const splitAmong =
     if (!plan.isEnough) return INVALID;
     return dispatch(commit(changeOf(gift, plan, { today: today(), newId })));
   };
-
-const pledge = (id: string, giftId: string, contributor: string, amount: number): Contribution => ({
-  id,
-  giftId,
-  contributor,
-  amount,
-  status: 'pledged',
-  date: today(),
-});
-
-/** Always a pledge: only the owner's bank can say that money arrived. The reply's id stops a repeat. */
-export function recordPledge(
-  reply: Reply & { amount: number },
-  giftId: string,
-  replacedId?: string,
-) {
-  const written = byId([pledge(reply.id, giftId, reply.guest, reply.amount)]);
-  return commit({ contributions: replacedId ? { ...written, [replacedId]: null } : written });
-}

@@ -17,7 +17,9 @@ type Props = { split: Split; onCorrect(candidate: Candidate): void };
 function changeText({ member, pays, owes }: Share, isRedo: boolean, { t, money }: Texts) {
   const { paid = 0, owed = 0 } = member ?? {};
   if (owes > 0 && paid + pays > 0) {
-    return t('payments.split.rows.difference', { amount: money(paid + pays) });
+    return t(`payments.split.rows.${pays > 0 ? 'nowPaidPart' : 'difference'}`, {
+      amount: money(paid + pays),
+    });
   }
   if (pays > 0) return t('payments.split.rows.nowPaid');
   if (owed > 0 && owes === 0) return t('payments.split.rows.covered', { amount: money(owed) });
