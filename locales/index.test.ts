@@ -27,9 +27,9 @@ test('plurals work without Intl.PluralRules', () => {
 
 test.each([`TV 50" d'água <b>`, '{{gift}}', '$t(common.save)', '$& $1'])(
   'the name %s stays as typed',
-  (guest) => {
-    expect(translatorFor('en').t('payments.reply.giving', { guest, gift: 'Bola' })).toBe(
-      `${guest} will give “Bola”`,
+  (name) => {
+    expect(translatorFor('en').t('santa.exclusion.oneWay', { giver: name, receiver: 'Bia' })).toBe(
+      `${name} must not give to Bia`,
     );
   },
 );
