@@ -7,6 +7,9 @@ const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
 /** Normalising is quadratic in a run of accents. Unicode's stream-safe form allows 30. */
 const PILED_MARKS = /(\p{M}{30})\p{M}+/gu;
 
+/** Any spacing but one plain space, which needs no replacing. */
+const ODD_SPACES = /\s{2,}|[^\S ]/g;
+
 /** For codes, numbers and addresses. Not for names: emoji are joined by one of these marks. */
 export const stripInvisible = (text: string) => text.replace(INVISIBLE, '');
 
@@ -15,7 +18,7 @@ export const isBlank = (text: string) => !VISIBLE.test(text);
 
 /** One line with single spaces, as names are stored. Empty if it would show nothing. */
 export const tidy = (text: string) =>
-  isBlank(text) ? '' : text.replace(PILED_MARKS, '$1').normalize('NFC').replace(/\s+/g, ' ').trim();
+  isBlank(text) ? '' : text.replace(PILED_MARKS, '$1').normalize('NFC').replace(ODD_SPACES, ' ').trim();
 
 /** The form in which texts are compared and searched: no case, accents or extra spaces. */
 export const fold = (text: string) =>
@@ -23,7 +26,7 @@ export const fold = (text: string) =>
     .replace(PILED_MARKS, '$1')
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/\s+/g, ' ')
+    .replace(ODD_SPACES, ' ')
     .trim()
     .toLowerCase();
 

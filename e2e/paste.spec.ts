@@ -107,7 +107,7 @@ test('a pasted link keeps what was typed, and replaces what another link filled'
   await expect(field(page, 'Price')).toHaveValue('');
   await expect(field(page, 'Store')).toHaveValue('Amazon');
 
-  await button(page, /^Quantity, category/).click();
+  await button(page, 'Quantity, group gift and more').click();
   await field(page, 'Group payment goal').fill('6000');
   await field(page, 'Share amount (optional)').fill('200');
   await expect(shown(page, /30 shares of R\$.200.00/)).toBeVisible();

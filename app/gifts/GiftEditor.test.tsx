@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { contents } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { photos } from '@/services/photos';
 import { aList } from '@/testing/records';
@@ -7,16 +8,20 @@ import { deviceStorage } from '@/services/storage/deviceStorage';
 import { StateStorage } from '@/store/persistence/stateStorage';
 
 jest.mock('expo-image-picker');
-jest.mock('expo-image-manipulator', () => {
-  const image = {
-    width: 800,
-    height: 600,
-    saveAsync: async () => ({ base64: 'anBlZw==' }),
-    release() {},
-  };
-  const drawing = { renderAsync: async () => image, release() {} };
-  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: () => drawing } };
-});
+jest.mock('expo-image-manipulator', () => require('@/testing/fakeManipulator'));
+
+function picked() {
+  contents.set('file:///cache/a.jpg', Buffer.from('jpeg'));
+  return { assets: [{ uri: 'file:///cache/a.jpg' }] };
+}
+
+/** A kill runs no clean-up, so the storage goes back to how it was at that moment. */
+async function kill() {
+  const atTheKill = await storedState();
+  screen.unmount();
+  await waitFor(async () => expect((await storedState()).device.giftDraft).toBeUndefined());
+  await new StateStorage(deviceStorage).replace(atTheKill);
+}
 
 async function startGift() {
   await renderApp({ lists: [aList()] });
@@ -32,14 +37,8 @@ test('a form and its photo survive Android killing the app during the pick', asy
   await tap('Choose from the gallery');
   await waitFor(() => expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalled());
 
-  // A kill runs no clean-up, so the storage goes back to how it was at that moment.
-  const atTheKill = await storedState();
-  screen.unmount();
-  await waitFor(async () => expect((await storedState()).device.giftDraft).toBeUndefined());
-  await new StateStorage(deviceStorage).replace(atTheKill);
-  ImagePicker.getPendingResultAsync.mockResolvedValue({
-    assets: [{ uri: 'file:///cache/a.heic' }],
-  });
+  await kill();
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce(picked());
   await relaunchApp();
 
   expect(await screen.findByDisplayValue('Patins')).toBeOnTheScreen();
@@ -60,4 +59,28 @@ test('a refused camera is explained, and the form stays', async () => {
   await tap('Take a photo');
   expect(await screen.findByText(/The camera is off for this app/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Patins')).toBeOnTheScreen();
+});
+
+test('a form reopened after a kill has what was typed after the pick too', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true });
+  await startGift();
+  await tap('Choose from the gallery');
+  await typeInto('Store', 'Decathlon');
+  await waitFor(async () => expect((await storedState()).device.giftDraft.values.store).toBe('Decathlon'));
+  await kill();
+  await relaunchApp();
+  expect(await screen.findByDisplayValue('Decathlon')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Patins')).toBeOnTheScreen();
+});
+
+test('Save does not go on without a photo that failed while it waited', async () => {
+  let finish;
+  ImagePicker.launchImageLibraryAsync.mockReturnValue(new Promise((resolve) => (finish = resolve)));
+  await startGift();
+  await tap('Choose from the gallery');
+  await tap('Save');
+  finish({ assets: [{ uri: 'file:///cache/gone.jpg' }] });
+  expect(await screen.findByText(/That photo could not be added/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Patins')).toBeOnTheScreen();
+  expect((await storedState()).records.gifts).toEqual({});
 });

@@ -48,15 +48,16 @@ export function PasteField({ form, name, product, onList, ...box }: Props) {
           isPaste(value, text) ? take(text) : onChange(text.replace(/\n/g, ''))
         }
         error={fieldState.error?.message}
+        // Once there is text, an empty end keeps it off the box's edge.
         trailing={
-          value === '' && (
+          value === '' ? (
             <RoundButton
               icon="clipboard-outline"
               tone="brand"
               label={t(`gifts.pasteInto.${name}`)}
               onPress={paste}
             />
-          )
+          ) : (<Column />)
         }
         {...box}
       />

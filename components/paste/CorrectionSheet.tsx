@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import * as z from 'zod/mini';
 import type { TextGift } from '@/domain/giftText';
+import { isUnnamed } from '@/domain/scanner/unnamed';
 import { shopNameOf } from '@/domain/shops';
 import { useFieldRules } from '@/hooks/useFieldRules';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useTexts } from '@/hooks/useTexts';
 import { MoneyField, TextField } from '../form/fields';
 import { Column, Row } from '../ui/Flex';
+import { Notice } from '../ui/Notice';
 import { PillButton } from '../ui/PillButton';
 import { Sheet } from '../ui/Sheet';
 
@@ -54,7 +56,8 @@ export function CorrectionSheet({ gift, onCorrect, onClose }: Props) {
 
   return (
     <Sheet key={reopenings} title={t('paste.correctTitle')} onClose={close}>
-      <TextField control={control} name="name" label={t('gifts.name')} />
+      {gift.unread && <Notice kind="warning" text={t('paste.unread', { text: gift.unread })} />}
+      <TextField control={control} wraps name="name" label={t('gifts.name')} selectTextOnFocus={isUnnamed(gift)} submitBehavior="blurAndSubmit" />
       <Row gap="cardGap" style={TOP}>
         <Column fill>
           <TextField

@@ -22,7 +22,7 @@ export function PreviewCard({ row, fits, onToggle, onEdit }: Props) {
     gift.price !== undefined && money(gift.price),
     gift.category,
     gift.store,
-    gift.link && hostOf(gift.link),
+    gift.link && (gift.store ? t('gifts.fieldWords.link') : hostOf(gift.link)),
   ].filter(Boolean);
   const warnings = [
     doubt && t(`paste.doubts.${doubt}`),

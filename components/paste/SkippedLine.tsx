@@ -1,7 +1,10 @@
 import { useTexts } from '@/hooks/useTexts';
+import { space } from '@/theme/metrics';
 import { Column, Row } from '../ui/Flex';
 import { PillButton } from '../ui/PillButton';
 import { Txt } from '../ui/Txt';
+
+const SECTION = { paddingTop: space.cardGap };
 
 type Props = { text: string; isFirst: boolean; onBringBack(): void };
 
@@ -10,7 +13,7 @@ export function SkippedLine({ text, isFirst, onBringBack }: Props) {
   return (
     <Column gap="tight">
       {isFirst && (
-        <Column>
+        <Column style={SECTION}>
           <Txt kind="subtitle">{t('paste.skipped.title')}</Txt>
           <Txt kind="note" tone="inkSoft">
             {t('paste.skipped.body')}

@@ -6,7 +6,7 @@ import { readPrice } from './price';
 import { readQuantity } from './quantity';
 import type { Draft } from './types';
 
-const EDGE = /[\s,;:|=–—([\u2190-\u2bff\u{1f000}-\u{1faff}\ufe0f-]/u;
+const EDGE = /[\s,;:|=_–—([\u2190-\u2bff\u{1f000}-\u{1faff}\ufe0f-]/u;
 const LEADING = /^[\s,;:|=–—)\]\u2190-\u2bff\u{1f000}-\u{1faff}\ufe0f-]+/u;
 const QUOTED = /^["“[*_]([^"“”[\]*_]+)["”\]*_]$/;
 const STORE_LAST = /(?: [-–—|] | \()(?:n[ao] )?([^()|–—-]{3,20})\)?$/;

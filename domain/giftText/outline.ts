@@ -1,38 +1,52 @@
 import type { Piece } from './pieces';
 import { isKind, isPlace, isPurpose, isTitle } from './words';
 
-export type Role = Piece['kind'] | 'heading' | 'title';
+type Role = Piece['kind'] | 'heading' | 'title';
+/** A likely heading counts only in a text that has other headings. */
+type Sign = 'sure' | 'likely' | undefined;
 
 const isShouted = ({ words }: Piece) => /\p{Lu}{4}/u.test(words) && !/[\p{Ll}\d]/u.test(words);
 const isBare = ({ draft }: Piece) =>
   draft.link === undefined && draft.price === undefined && draft.quantity === undefined;
+const isTopic = ({ words }: Piece) => isPlace(words) || isKind(words);
 
-/** How far a line's looks and its neighbours say that it heads the lines below. */
-function headingSign(piece: Piece, next: Piece | undefined): 'sure' | 'likely' | undefined {
+/** A bulleted or numbered line heads only lines that are set differently. */
+function listedSign(piece: Piece, next: Piece): Sign {
+  const isOverOthers = next.indent > piece.indent || next.marker !== piece.marker;
+  const looksIt = piece.heading === 'colon' || (next.isListed && (isTopic(piece) || piece.heading));
+  return isOverOthers && looksIt ? 'sure' : undefined;
+}
+
+function plainSign(piece: Piece, next: Piece): Sign {
+  const { heading, marker, startsBlock } = piece;
+  // "Panela:" over "Jarra:" leaves room for a guest's name.
+  const isLikeNext = next.heading === heading && !next.isListed && !isTopic(next);
+  if (heading === 'colon') return isLikeNext ? undefined : 'sure';
+  if (heading === 'bold' && (next.heading !== 'bold' || next.isListed)) {
+    return startsBlock || next.isListed || isTopic(piece) ? 'sure' : 'likely';
+  }
+  if (next.isListed && (isShouted(piece) || marker === 'emoji' || isTopic(piece))) return 'sure';
+  const standsOut = (isShouted(piece) && !isShouted(next)) || (marker === 'emoji' && !next.marker);
+  if (isTopic(piece)) {
+    if (standsOut) return 'sure';
+    return startsBlock && !next.startsBlock ? 'likely' : undefined;
+  }
+  const opensSection = startsBlock || /^0?1\D/.test(next.raw);
+  return (standsOut || next.isListed) && opensSection ? 'likely' : undefined;
+}
+
+/** How far a line's looks and its neighbour say that it heads the lines below. */
+function headingSign(piece: Piece, next: Piece | undefined): Sign {
   if (!isBare(piece) || piece.kind === 'detail') return undefined;
-  if (isPlace(piece.words) || (piece.heading === 'hash' && next?.kind !== 'detail')) return 'sure';
-  if (next?.isListed && !piece.isListed && isPurpose(piece.words)) return 'sure';
-  if (!next || piece.kind === 'talk') return undefined;
-  const isOverDetail = next.kind === 'detail' && !next.isListed;
-  if (isOverDetail) return piece.heading && isKind(piece.words) ? 'sure' : undefined;
-  if (piece.heading === 'colon')
-    return next.kind === 'detail' && piece.isListed ? undefined : 'sure';
-  if (piece.isListed) {
-    const isOverOthers =
-      next.isListed && (next.indent > piece.indent || next.marker !== piece.marker);
-    return isOverOthers && (isKind(piece.words) || piece.heading) ? 'sure' : undefined;
+  if (isPlace(piece.words)) return 'sure';
+  if (!next) return undefined;
+  if (next.kind === 'detail' && !next.isListed) {
+    return piece.heading && isTopic(piece) ? 'sure' : undefined;
   }
-  if (piece.heading === 'bold' && (next.heading !== 'bold' || next.isListed)) {
-    return piece.startsBlock || next.isListed || isKind(piece.words) ? 'sure' : 'likely';
-  }
-  const standsOut =
-    next.isListed ||
-    (isShouted(piece) && !isShouted(next)) ||
-    (piece.marker === 'emoji' && !next.marker);
-  if (isKind(piece.words))
-    return standsOut ? 'sure' : piece.startsBlock && !next.startsBlock ? 'likely' : undefined;
-  if (next.isListed && (isShouted(piece) || piece.marker === 'emoji')) return 'sure';
-  return standsOut && (piece.startsBlock || /^0?1\D/.test(next.raw)) ? 'likely' : undefined;
+  if (piece.heading === 'hash') return 'sure';
+  if (piece.isListed) return listedSign(piece, next);
+  if (next.isListed && isPurpose(piece.words)) return 'sure';
+  return piece.kind === 'talk' ? undefined : plainSign(piece, next);
 }
 
 /** In a list with numbers or bullets, where the plain lines before it end and those after it start. */
@@ -42,41 +56,42 @@ function bodyOf(pieces: readonly Piece[]): [start: number, end: number] {
   if (listed.length < 2 || listed.length < plain.length) return [0, Infinity];
   const first = pieces.findIndex(({ isListed }) => isListed);
   const last = pieces.findLastIndex(({ isListed }) => isListed);
-  const isNumbered = listed.every(({ marker }) => marker === 'number');
   // A plain line just above a bullet, or in a later chat message, is likely a gift too.
-  const start = isNumbered
-    ? first
-    : pieces.findLastIndex((piece, at) => at <= first && piece.startsBlock);
+  if (listed.some(({ marker }) => marker !== 'number')) {
+    return [pieces.findLastIndex((piece, at) => at <= first && piece.startsBlock), Infinity];
+  }
   const end = pieces.findIndex((piece, at) => at > last && piece.startsBlock);
-  return [start, isNumbered && end >= 0 && !pieces[end]?.sender ? end : Infinity];
+  return [first, end < 0 || pieces[end]?.sender ? Infinity : end];
+}
+
+/** A first line that names the list by its looks alone: framed in emoji, exclaimed, or over a heading. */
+function looksLikeTitle(piece: Piece, next: Piece, signs: readonly Sign[], hasSections: boolean) {
+  if (!isBare(piece) || next.kind === 'detail') return false;
+  if (signs[1] === 'sure') return true;
+  const isFramed = piece.marker === 'emoji' && !piece.raw.endsWith(piece.words) && next.marker !== 'emoji';
+  const isApart = next.startsBlock || next.kind === 'talk';
+  if (isApart && (isFramed || piece.words.endsWith('!'))) return true;
+  return !hasSections && (isFramed || (signs[0] === 'sure' && piece.heading !== 'colon'));
 }
 
 /** What each piece is, given the whole text. */
 export function rolesOf(pieces: readonly Piece[]): Role[] {
   const signs = pieces.map((piece, index) => headingSign(piece, pieces[index + 1]));
-  // One line that stands out may be a gift. Several are the list's sections.
-  const hasSections =
-    signs.filter((sign, at) => sign && !isTitle(pieces[at]?.words ?? '')).length > 1;
+  const hasSections = pieces.filter(({ words }, at) => signs[at] && !isTitle(words)).length > 1;
   const [start, end] = bodyOf(pieces);
 
-  return pieces.map((piece, index) => {
-    const { words, kind, isListed, heading, raw, marker } = piece;
+  function namesTheList(piece: Piece, index: number) {
     const next = pieces[index + 1];
-    const isTopic = isPlace(words) || isKind(words);
-    const mayBeTitle =
-      !isListed && !isTopic && piece.draft.price === undefined && next !== undefined;
-    if (mayBeTitle && isTitle(words) && (piece.draft.link || next.kind !== 'detail' || index === 0))
-      return 'title';
-    const isHeading = signs[index] === 'sure' || (signs[index] === 'likely' && hasSections);
-    if (index === 0 && mayBeTitle && isBare(piece) && next.kind !== 'detail') {
-      const isFramed = marker === 'emoji' && !raw.endsWith(words) && next.marker !== 'emoji';
-      const standsAlone = next.startsBlock || next.kind === 'talk' || signs[1] === 'sure';
-      if (isFramed && !hasSections) return 'title';
-      if (isHeading && heading !== 'colon' && !hasSections) return 'title';
-      if (standsAlone && (signs[1] === 'sure' || isFramed)) return 'title';
-    }
-    if (isHeading) return 'heading';
-    const isOutside = (index < start || index >= end) && isBare(piece) && next?.kind !== 'detail';
-    return kind === 'item' && isOutside ? 'talk' : kind;
+    if (!next || piece.isListed || piece.draft.price !== undefined || isTopic(piece)) return false;
+    if (index === 0) return isTitle(piece.words) || looksLikeTitle(piece, next, signs, hasSections);
+    const standsOut = index < 3 || piece.startsBlock || piece.heading !== undefined;
+    return standsOut && next.kind !== 'detail' && isTitle(piece.words);
+  }
+
+  return pieces.map((piece, index) => {
+    if (namesTheList(piece, index)) return 'title';
+    if (signs[index] === 'sure' || (signs[index] === 'likely' && hasSections)) return 'heading';
+    const isOutside = (index < start || index >= end) && pieces[index + 1]?.kind !== 'detail';
+    return piece.kind === 'item' && isOutside && isBare(piece) ? 'talk' : piece.kind;
   });
 }

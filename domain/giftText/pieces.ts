@@ -68,8 +68,10 @@ function piecesOf(line: Line, language: Language): Piece[] {
   const isListed = line.marker === 'number' || line.marker === 'bullet';
   return aroundLinks(line.text.replace(/\t+/g, ' ')).map(({ words, link, isAside }, index) => {
     const piece = { ...line, words, isListed, startsBlock: line.startsBlock && index === 0 };
-    if (words.length > MAX_WORDS_LENGTH)
-      return { ...piece, kind: 'talk', draft: { name: words, link } };
+    if (words.length > MAX_WORDS_LENGTH) {
+      const name = words.slice(0, MAX_LENGTH.notes);
+      return { ...piece, words: words.slice(0, MAX_WORDS_LENGTH), kind: 'talk', draft: { name, link } };
+    }
     const detail = readDetail(words);
     const draft = detail ? { ...detail, link } : readItem(withoutLabel(words), { language, link });
     const isEmpty = Object.values(draft).every((value) => value === undefined);

@@ -29,10 +29,10 @@ export function withoutPitch(
   const isWorded = (part: string, index: number) => index % 2 === 0 && !isFiller(part);
   const first = parts.findIndex(isWorded);
   if (first < 0) return { title: '', wasPitched: true };
-  const kept = parts
-    .slice(first, parts.findLastIndex(isWorded) + 1)
-    .join('')
-    .trim();
+  const end = parts.findLastIndex(isWorded) + 1;
+  // "Quem é você, Alasca?" keeps its mark.
+  const isWhole = !hasLink && parts.slice(end + 1).join('') === '';
+  const kept = parts.slice(first, isWhole ? undefined : end).join('').trim();
   const title = hasLink ? kept.replace(INVITATION, '').replace(WHERE, '') : kept;
   return { title: title.replace(WISH, ''), wasPitched: hasLink && title !== text };
 }

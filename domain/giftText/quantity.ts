@@ -28,7 +28,9 @@ const NOT_COUNTED =
 const SET = /^(?:kit|jogo|conjunto|cj|pacote|caixa|pack|set|box|aparelho de|faqueiro)\b/;
 /** A larger number after these is a size. */
 const SIZED =
-  /\b(?:tenis|sapat\w+|sandalia|chinelo|bota|havaianas?|rasteir\w+|chuteira|pantufa|crocs|patins|calca|jeans|shorts?|bermuda|saia|vestido|camisa|blazer|sutia|anel|alianca|tv|monitor|notebook|iphone|bicicleta|aro|tamanho|tam|numero|shoes|sneakers|boots)\b/;
+  /\b(?:tenis|sapat\w+|calcados?|sandalia|chinelo|bota|havaianas?|rasteir\w+|chuteira|pantufa|crocs|patins|calca|jeans|shorts?|bermuda|saia|vestido|camisa|blazer|sutia|anel|alianca|tv|monitor|notebook|iphone|bicicleta|aro|tamanho|tam|numero|shoes|sneakers|boots)\b/;
+/** After these, "10x" is a size or a zoom. */
+const MAGNIFIED = /\d ?c?m$|\b(?:zoom|aumento|binoculos?|lupa|luneta|microscopio|telescopio)$/;
 const SMALLEST_SIZE = 13;
 const NUMBER_WORDS = new Map(
   Object.entries({
@@ -58,7 +60,7 @@ function countedLast(text: string): Counted | undefined {
   const stated = STATED_LAST.exec(text);
   if (stated) return { name: text.slice(0, stated.index), quantity: countIn(stated) };
   const times = TIMES_LAST.exec(text);
-  if (times && !/\d ?c?m$|zoom$/i.test(text.slice(0, times.index + 1))) {
+  if (times && !MAGNIFIED.test(fold(text.slice(0, times.index + 1)))) {
     return { name: text.slice(0, times.index + 1), quantity: countIn(times) };
   }
   const apart = SET_APART.exec(text);

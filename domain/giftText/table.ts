@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { MAX_QUANTITY, type Language, type Priority } from '../../types/fields';
+import { MAX_LENGTH, MAX_QUANTITY, type Language, type Priority } from '../../types/fields';
 import { parseMoney } from '../money';
 import { readLines } from '../pasted';
 import { isShopName } from '../shops';
@@ -38,14 +38,10 @@ const ROWS_ABOVE_HEADER = 10;
 const MAX_COLUMNS = 50;
 
 function headerOf(cells: Cells): (Column | undefined)[] | undefined {
-  const columns = cells.map((cell) => COLUMNS.find((column) => HEADINGS[column].test(fold(cell))));
+  if (cells.some((cell) => cell.length > MAX_LENGTH.label || /\d/.test(cell))) return undefined;
+  const columns = cells.map(stripInvisible).map(fold).map((cell) => COLUMNS.find((column) => HEADINGS[column].test(cell)));
   const isNamed = columns.includes('name') || columns.includes('description');
-  return isNamed &&
-    cells.filter(Boolean).length > 1 &&
-    columns.filter(Boolean).length > 1 &&
-    !cells.some((cell) => /\d/.test(cell))
-    ? columns
-    : undefined;
+  return isNamed && columns.filter(Boolean).length > 1 ? columns : undefined;
 }
 
 /** Without a header, what most of a column's cells look like tells what it is. */
@@ -125,7 +121,7 @@ function isTabbed(text: string) {
 
 /** Reads cells copied from a spreadsheet, or a CSV or Markdown table with a header. */
 export function readTable(pasted: string, language: Language): Entry[] | undefined {
-  const text = stripInvisible(pasted).replace(/\r\n?/g, '\n');
+  const text = pasted.replace(/\r\n?/g, '\n');
   const headed = ['\t', ';', '|', ','].find((mark) =>
     rowsOf(text, mark, ROWS_ABOVE_HEADER).some(headerOf),
   );

@@ -45,12 +45,13 @@ export const isKind = (text: string) => KIND.test(fold(text));
 export const isPurpose = (text: string) => /^(?:para|pra|pro|for)(?: \S+){1,5}$/i.test(text);
 
 const TITLE =
-  /^(?:(?:a |o )?(?:minha|meu|noss[ao]|my|our) )?(?:lista|listinha|wish ?list|gift (?:list|ideas)|sugest(?:ao|oes)|(?:ideias|dicas|opcoes)(?: de presente|$)|presentes|presente$|itens$|desejos|pedidos|(?:o que|coisas que) |(?:eu )?(?:quero|queria|preciso)(?: de| ganhar| comprar)?$|enxoval d[aeo]|aniversario|niver|casamento|bodas|natal(?: \d| d[aeo]|$)|amigo (?:secreto|oculto)|open house|baby shower|cha(?: d[ao] | de (?:bebe|panela|fralda|casa|cozinha|lingerie)|[ -](?:bar|revelacao|rifa))|casa nova|dia d[ao]s )|\b(?:wish ?list|registry|(?:birthday|christmas|wedding|shower) list|lista de (?:presentes|desejos|casamento))\b/;
+  /^(?:(?:a |o )?(?:minha|meu|noss[ao]|my|our) )?(?:lista|listinha|wish ?list|gift (?:list|ideas)|sugest(?:ao|oes)|(?:ideias|dicas|opcoes)(?: de presente|$)|presentes|presente$|itens$|desejos|pedidos|(?:o que|coisas que) |(?:eu )?(?:quero|queria|preciso)(?: de| ganhar| comprar)?$|enxoval d[aeo]|aniversario|niver|casamento|bodas|natal(?: \d| d[aeo]|$)|amigo (?:secreto|oculto)|open house|baby shower|cha(?: d[ao] | de (?:bebe|panela|fralda|casa|cozinha|lingerie)|[ -](?:bar|revelacao|rifa))|casa nova|dia d[ao]s )|\b(?:wish ?list|registry|faz \d+|(?:birthday|christmas|wedding|shower) list|lista de (?:presentes|desejos|casamento))\b/;
 
 export const isTitle = (text: string) => TITLE.test(fold(text));
 
 const ANNOUNCEMENT = [
-  /^(?:chave(?: pix)?|pix|data|dia|hora|horario|local|endereco|onde|quando|contato|tel|telefone|whats(?:app)?|zap|traje|tema|cores|paleta|cpf|banco|agencia|conta|titular|cupom|codigo|atencao|importante|p\.?s\.?|rsvp|date|time|when|where|address|(?:sub|valor )?total(?: geral| estimado)?)(?: ?[:=(]| [-–—] | ?r\$| \d|$)/,
+  /^(?:traje|tema|cores|paleta(?: de cores)?|banco|conta|titular|codigo|atencao|importante) ?:/,
+  /^(?:chave(?: pix)?|pix|data|dia|hora|horario|local|endereco|onde|quando|contato|tel|telefone|whats(?:app)?|zap|cpf|agencia|cupom|p\.?s\.?|rsvp|date|time|when|where|address|(?:sub|valor )?total(?: geral| estimado)?)(?: ?[:=(]| [-–—] | ?r\$| \d|$)/,
   /\b(?:chave pix|pix ?:|use o cupom|cole este texto|confirm\w+ (?:sua |a )?presenca)|\S@[a-z]|\(\d\d\) ?9?\d{4}-?\d{4}|\bcep:? \d/,
   /^(?:rua|av\.?|avenida|alameda|travessa|estrada|rodovia) .*\d/,
   /^(?:(?:segunda|terca|quarta|quinta|sexta)(?:-feira)?|sabado|domingo|saturday|sunday)(?:$|,| (?:dia |as |- )?\d)/,
@@ -64,7 +65,7 @@ export function isAnnouncement(text: string) {
 }
 
 const SPEECH =
-  /^(?:oi+e?|ola|bom dia|boa (?:tarde|noite)|gente|pessoal|meninas|querid[oa]s|segue|seguem|obrigad[oa]|muito obrigad[oa]|agradec\w+|beijos?|bjs|com (?:carinho|amor)|esper(?:o|amos)|cont(?:o|amos) com|quem|escolham?|coloquem?|marquem?|avisem?|me avis\w+|favor|por favor|nao (?:precisa|esque\w+)|fiquem?|qualquer (?:coisa|duvida)|se (?:quiser|preferir|puder|alguem)|caso|vou|vamos|estou|estamos|fiz|fizemos|montei|aqui (?:esta|vai)|enviado d[eo]|hi|hello(?! kitty)|hey|thanks?|please|here(?:'s| is| are)|sent from)\b(?! mexeu)|\b(?:voces|vcs|sua presenca)\b|\?$/;
+  /^(?:oi+e?|ola|bom dia|boa (?:tarde|noite)|gente|pessoal|meninas|querid[oa]s|segue|seguem|obrigad[oa]|muito obrigad[oa]|agradec\w+|beijos?|bjs|com (?:carinho|amor)|esper(?:o|amos)|cont(?:o|amos) com|quem|escolham?|coloquem?|marquem?|avisem?|me avis\w+|favor|por favor|nao (?:precisa|esque\w+)|fiquem?|qualquer (?:coisa|duvida)|se (?:quiser|preferir|puder|alguem)|caso (?:queira|prefira|nao|alguem)|vou|vamos|estou|estamos|fiz|fizemos|montei|aqui (?:esta|vai)|enviado d[eo]|hi|hello(?! kitty)|hey|thanks?|please|here(?:'s| is| are)|sent from)\b(?! mexeu)|\b(?:voces|vcs|sua presenca)\b|\?$/;
 
 /** Something said to the readers. */
 export const isSpeech = (text: string) => SPEECH.test(fold(text));

@@ -42,7 +42,7 @@ export const gifts = {
   shares_one: '{{count}} share of {{amount}}',
   shares_other: '{{count}} shares of {{amount}}',
   sharesAndRest: '{{shares}}, and one of {{rest}}',
-  moreDetails: 'Quantity, category, notes and group payment',
+  moreDetails: 'Quantity, group gift and more',
   priorities: {
     high: 'High',
     medium: 'Medium',

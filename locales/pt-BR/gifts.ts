@@ -44,7 +44,7 @@ export const gifts: Translated<typeof english> = {
   shares_one: '{{count}} cota de {{amount}}',
   shares_other: '{{count}} cotas de {{amount}}',
   sharesAndRest: '{{shares}} e uma de {{rest}}',
-  moreDetails: 'Quantidade, categoria, observações e vaquinha',
+  moreDetails: 'Quantidade, vaquinha e mais',
   priorities: {
     high: 'Alta',
     medium: 'Média',
