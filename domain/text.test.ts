@@ -1,9 +1,15 @@
 import { fold, isBlank, tidy } from './text';
 
-test.each(['\u200b', '\u200d', '\u3164', '\u2800 ', '\ufe0f', '\u0301', '\u{e0020}', '\u2060\u00a0'])(
-  '%j shows nothing',
-  (text) => expect([isBlank(text), tidy(text)]).toEqual([true, '']),
-);
+test.each([
+  '\u200b',
+  '\u200d',
+  '\u3164',
+  '\u2800 ',
+  '\ufe0f',
+  '\u0301',
+  '\u{e0020}',
+  '\u2060\u00a0',
+])('%j shows nothing', (text) => expect([isBlank(text), tidy(text)]).toEqual([true, '']));
 
 test('emoji and accents survive tidying', () => {
   expect(tidy(' 👩‍🍳 \t Cafe\u0301 ')).toBe('👩‍🍳 Café');

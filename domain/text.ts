@@ -18,7 +18,9 @@ export const isBlank = (text: string) => !VISIBLE.test(text);
 
 /** One line with single spaces, as names are stored. Empty if it would show nothing. */
 export const tidy = (text: string) =>
-  isBlank(text) ? '' : text.replace(PILED_MARKS, '$1').normalize('NFC').replace(ODD_SPACES, ' ').trim();
+  isBlank(text)
+    ? ''
+    : text.replace(PILED_MARKS, '$1').normalize('NFC').replace(ODD_SPACES, ' ').trim();
 
 /** The form in which texts are compared and searched: no case, accents or extra spaces. */
 export const fold = (text: string) =>

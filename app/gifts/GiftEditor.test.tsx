@@ -66,7 +66,9 @@ test('a form reopened after a kill has what was typed after the pick too', async
   await startGift();
   await tap('Choose from the gallery');
   await typeInto('Store', 'Decathlon');
-  await waitFor(async () => expect((await storedState()).device.giftDraft.values.store).toBe('Decathlon'));
+  await waitFor(async () =>
+    expect((await storedState()).device.giftDraft.values.store).toBe('Decathlon'),
+  );
   await kill();
   await relaunchApp();
   expect(await screen.findByDisplayValue('Decathlon')).toBeOnTheScreen();

@@ -57,7 +57,9 @@ export function PasteField({ form, name, product, onList, ...box }: Props) {
               label={t(`gifts.pasteInto.${name}`)}
               onPress={paste}
             />
-          ) : (<Column />)
+          ) : (
+            <Column />
+          )
         }
         {...box}
       />

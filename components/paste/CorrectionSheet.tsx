@@ -57,7 +57,14 @@ export function CorrectionSheet({ gift, onCorrect, onClose }: Props) {
   return (
     <Sheet key={reopenings} title={t('paste.correctTitle')} onClose={close}>
       {gift.unread && <Notice kind="warning" text={t('paste.unread', { text: gift.unread })} />}
-      <TextField control={control} wraps name="name" label={t('gifts.name')} selectTextOnFocus={isUnnamed(gift)} submitBehavior="blurAndSubmit" />
+      <TextField
+        control={control}
+        wraps
+        name="name"
+        label={t('gifts.name')}
+        selectTextOnFocus={isUnnamed(gift)}
+        submitBehavior="blurAndSubmit"
+      />
       <Row gap="cardGap" style={TOP}>
         <Column fill>
           <TextField

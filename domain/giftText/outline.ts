@@ -68,7 +68,8 @@ function bodyOf(pieces: readonly Piece[]): [start: number, end: number] {
 function looksLikeTitle(piece: Piece, next: Piece, signs: readonly Sign[], hasSections: boolean) {
   if (!isBare(piece) || next.kind === 'detail') return false;
   if (signs[1] === 'sure') return true;
-  const isFramed = piece.marker === 'emoji' && !piece.raw.endsWith(piece.words) && next.marker !== 'emoji';
+  const isFramed =
+    piece.marker === 'emoji' && !piece.raw.endsWith(piece.words) && next.marker !== 'emoji';
   const isApart = next.startsBlock || next.kind === 'talk';
   if (isApart && (isFramed || piece.words.endsWith('!'))) return true;
   return !hasSections && (isFramed || (signs[0] === 'sure' && piece.heading !== 'colon'));

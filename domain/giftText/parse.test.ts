@@ -28,7 +28,10 @@ describe.each([...cases, ...moreCases])('$id', ({ input, expect: wanted }) => {
 });
 
 test('skipped lines are given, each with the gift that it would be', () => {
-  const { skipped } = parseGiftText('🎁 Chá da Lia 🎁\n1. Manta\n2. Balde\n\nBeijos!', 'pt-BR').value;
+  const { skipped } = parseGiftText(
+    '🎁 Chá da Lia 🎁\n1. Manta\n2. Balde\n\nBeijos!',
+    'pt-BR',
+  ).value;
   expect(skipped).toMatchObject([
     { text: '🎁 Chá da Lia 🎁', gift: { name: 'Chá da Lia' } },
     { text: 'Beijos!', gift: { name: 'Beijos!' } },
@@ -45,7 +48,18 @@ test('what is no clear price is kept, and not guessed', () => {
 
 test('our own text share reads back as the same gifts', () => {
   const maybe = (arbitrary) => fc.option(arbitrary, { nil: undefined });
-  const words = fc.constantFrom('2 em 1', '3 mamadeiras', 'Balde (2)', 'Cozinha:', 'Vale R$ 50', '*a*', 'Pix', 'x · y', '✅ ok', 'iPhone – 15');
+  const words = fc.constantFrom(
+    '2 em 1',
+    '3 mamadeiras',
+    'Balde (2)',
+    'Cozinha:',
+    'Vale R$ 50',
+    '*a*',
+    'Pix',
+    'x · y',
+    '✅ ok',
+    'iPhone – 15',
+  );
   const gift = fc.record({
     name: fc.array(words, { minLength: 1, maxLength: 2 }).map((parts) => parts.join(' ')),
     price: maybe(fc.nat(10_000_000)),
@@ -62,10 +76,20 @@ test('our own text share reads back as the same gifts', () => {
     eventDate: maybe(fc.constant('2027-02-20')),
     description: maybe(fc.constant('1. Venham\n2. Tragam')),
     pix: maybe(fc.constant({ key: 'ana@example.com', name: 'Ana', city: 'Recife' })),
-    gifts: fc.array(gift, { minLength: 1, maxLength: 5 }).map((all) => all.map((each, number) => ({ ...each, number, taken: false }))),
+    gifts: fc
+      .array(gift, { minLength: 1, maxLength: 5 })
+      .map((all) => all.map((each, number) => ({ ...each, number, taken: false }))),
   });
   const language = fc.constantFrom(...LANGUAGES);
-  const told = ({ name, price, quantity, store, link, notes, priority = 'medium' }) => ({ name, price, quantity, store, link, notes, priority });
+  const told = ({ name, price, quantity, store, link, notes, priority = 'medium' }) => ({
+    name,
+    price,
+    quantity,
+    store,
+    link,
+    notes,
+    priority,
+  });
   fc.assert(
     fc.property(list, language, language, (shared, written, read) => {
       const text = listAsText(shared, wordsFor(shared, written));
@@ -78,7 +102,37 @@ test('our own text share reads back as the same gifts', () => {
 test('any text gives gifts that can be stored', () => {
   const stored = aGift(aList());
   const part = fc.oneof(
-    fc.constantFrom('\n', '\n\n', '\t', ' ', ' - ', '1.', '2x ', '0', '99999999999', 'R$ ', '1,299', ' mil', '(', ')', '*', '"', ':', ',', '✅', '🎁 a\nb\n\n1. ', '🔢 0', 'Cozinha', 'Presente\tQtd\tPreço\n', 'https://a.co/', '%E0', 'Loja: ', 'manta', '😍'.repeat(150), '\u3164'),
+    fc.constantFrom(
+      '\n',
+      '\n\n',
+      '\t',
+      ' ',
+      ' - ',
+      '1.',
+      '2x ',
+      '0',
+      '99999999999',
+      'R$ ',
+      '1,299',
+      ' mil',
+      '(',
+      ')',
+      '*',
+      '"',
+      ':',
+      ',',
+      '✅',
+      '🎁 a\nb\n\n1. ',
+      '🔢 0',
+      'Cozinha',
+      'Presente\tQtd\tPreço\n',
+      'https://a.co/',
+      '%E0',
+      'Loja: ',
+      'manta',
+      '😍'.repeat(150),
+      '\u3164',
+    ),
     fc.string({ unit: 'binary', maxLength: 4 }),
   );
   fc.assert(

@@ -70,7 +70,12 @@ function piecesOf(line: Line, language: Language): Piece[] {
     const piece = { ...line, words, isListed, startsBlock: line.startsBlock && index === 0 };
     if (words.length > MAX_WORDS_LENGTH) {
       const name = words.slice(0, MAX_LENGTH.notes);
-      return { ...piece, words: words.slice(0, MAX_WORDS_LENGTH), kind: 'talk', draft: { name, link } };
+      return {
+        ...piece,
+        words: words.slice(0, MAX_WORDS_LENGTH),
+        kind: 'talk',
+        draft: { name, link },
+      };
     }
     const detail = readDetail(words);
     const draft = detail ? { ...detail, link } : readItem(withoutLabel(words), { language, link });

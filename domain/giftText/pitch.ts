@@ -32,7 +32,10 @@ export function withoutPitch(
   const end = parts.findLastIndex(isWorded) + 1;
   // "Quem é você, Alasca?" keeps its mark.
   const isWhole = !hasLink && parts.slice(end + 1).join('') === '';
-  const kept = parts.slice(first, isWhole ? undefined : end).join('').trim();
+  const kept = parts
+    .slice(first, isWhole ? undefined : end)
+    .join('')
+    .trim();
   const title = hasLink ? kept.replace(INVITATION, '').replace(WHERE, '') : kept;
   return { title: title.replace(WISH, ''), wasPitched: hasLink && title !== text };
 }

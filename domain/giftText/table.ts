@@ -39,7 +39,10 @@ const MAX_COLUMNS = 50;
 
 function headerOf(cells: Cells): (Column | undefined)[] | undefined {
   if (cells.some((cell) => cell.length > MAX_LENGTH.label || /\d/.test(cell))) return undefined;
-  const columns = cells.map(stripInvisible).map(fold).map((cell) => COLUMNS.find((column) => HEADINGS[column].test(cell)));
+  const columns = cells
+    .map(stripInvisible)
+    .map(fold)
+    .map((cell) => COLUMNS.find((column) => HEADINGS[column].test(cell)));
   const isNamed = columns.includes('name') || columns.includes('description');
   return isNamed && columns.filter(Boolean).length > 1 ? columns : undefined;
 }

@@ -10,8 +10,12 @@ const rowsOf = (text, onList = []) =>
   ]);
 
 test('what the list or the text already has comes unticked', () => {
-  const onList = [{ name: 'Berço' }, { name: 'Rede azul', link: 'https://www.amazon.com.br/dp/B0AAAA1111' }];
-  const text = '- berco\n- Rede https://www.amazon.com.br/R/dp/B0AAAA1111?tag=x\n- Manta\n- Balde ✅\n- manta';
+  const onList = [
+    { name: 'Berço' },
+    { name: 'Rede azul', link: 'https://www.amazon.com.br/dp/B0AAAA1111' },
+  ];
+  const text =
+    '- berco\n- Rede https://www.amazon.com.br/R/dp/B0AAAA1111?tag=x\n- Manta\n- Balde ✅\n- manta';
   expect(rowsOf(text, onList)).toEqual([
     ['Berco', 1, 'onList'],
     ['Rede', 1, 'onList'],
@@ -22,7 +26,8 @@ test('what the list or the text already has comes unticked', () => {
 });
 
 test('gifts with different links are different, whatever their names', () => {
-  const text = 'https://a.co/d/1\nhttps://a.co/d/2\nVaso https://l.example/1\nVaso https://l.example/2';
+  const text =
+    'https://a.co/d/1\nhttps://a.co/d/2\nVaso https://l.example/1\nVaso https://l.example/2';
   expect(rowsOf(text).map((row) => row[2])).toEqual([true, true, true, true]);
 });
 
@@ -36,7 +41,10 @@ test('equal numbered slots become one gift', () => {
 test('a field tells a list from a product and from plain words', () => {
   expect(readPaste('Manta\nBalde', 'pt-BR')).toBe('list');
   expect(readPaste('https://a.co/d/1 https://a.co/d/2', 'pt-BR')).toBe('list');
-  expect(readPaste('Manta\nR$ 50\nhttps://a.co/d/1', 'pt-BR')).toMatchObject({ name: 'Manta', price: 5000 });
+  expect(readPaste('Manta\nR$ 50\nhttps://a.co/d/1', 'pt-BR')).toMatchObject({
+    name: 'Manta',
+    price: 5000,
+  });
   expect(readPaste('3 Corações, moído, 500 g', 'pt-BR')).toBeUndefined();
 });
 

@@ -6,8 +6,16 @@ test.each([
   ['markers', '1. A\n2 - B\n(3) C\n4º D\n🔟 E\n• F\n- [ ] G\na) H\n🍳 I', [...'ABCDEFGHI']],
   ['emphasis', '*1. Ana*\n2. _Bia_ 😍\n*3.* Caio;', ['Ana', 'Bia', 'Caio']],
   ['a run of bare numbers', '1 Ana\n2 Bia\n3 Caio\n4', ['Ana', 'Bia', 'Caio', '']],
-  ['bare numbers in no order', '1 berço\n2 lençóis\n6 bodies', ['1 berço', '2 lençóis', '6 bodies']],
-  ['numbers that are no markers', '1.5 L\n2–3 toucas\n10:00\n3-em-1', ['1.5 L', '2–3 toucas', '10:00', '3-em-1']],
+  [
+    'bare numbers in no order',
+    '1 berço\n2 lençóis\n6 bodies',
+    ['1 berço', '2 lençóis', '6 bodies'],
+  ],
+  [
+    'numbers that are no markers',
+    '1.5 L\n2–3 toucas\n10:00\n3-em-1',
+    ['1.5 L', '2–3 toucas', '10:00', '3-em-1'],
+  ],
   ['rules and invisible lines', 'A\n-----\n\u3164\n\u200eB', ['A', 'B']],
 ])('reads %s', (_, text, wanted) => expect(texts(text)).toEqual(wanted));
 

@@ -35,7 +35,8 @@ export type Line = {
 type Source = Pick<Line, 'raw' | 'sender' | 'startsBlock' | 'indent'>;
 
 /** All but the joiner, which emoji need. */
-const INVISIBLE = /[\u200b\u200c\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\u00ad\0-\b\u000e-\u001f]/g;
+const INVISIBLE =
+  /[\u200b\u200c\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\u00ad\0-\b\u000e-\u001f]/g;
 const RULE = /^[-–—_=*~.•━─ ]{3,}$/;
 const HASHES = /^#{1,6}(?: |(?=\p{L}))/u;
 

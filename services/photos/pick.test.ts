@@ -30,6 +30,8 @@ test('a file outside the cache is never deleted', async () => {
 test('a transparent picture reaches the JPEG encoder on white', async () => {
   const clear = PNG.sync.write({ width: 1, height: 1, data: Buffer.alloc(4) });
   const { value } = await pick('file:///cache/ImagePicker/c.png', clear);
-  expect(Buffer.from(await photos.readBase64(value), 'base64').toString('hex', 54, 57)).toBe('ffffff');
+  expect(Buffer.from(await photos.readBase64(value), 'base64').toString('hex', 54, 57)).toBe(
+    'ffffff',
+  );
   expect(inCache()).toEqual([]);
 });
