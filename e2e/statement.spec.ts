@@ -56,7 +56,7 @@ test('a doubtful match says why, and a credit with no pledge goes to a gift', as
       { name: 'JOÃO DA SILVA', amount: 4500 },
     ]),
   );
-  const doubtful = page.getByRole('checkbox', { name: /Ana Paula.*Another pending payment fits/ });
+  const doubtful = page.getByRole('checkbox', { name: /Ana Paula.*also fits another person/ });
   await expect(doubtful).not.toBeChecked();
   await doubtful.click();
   await expectAccessible(page);

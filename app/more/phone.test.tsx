@@ -44,7 +44,8 @@ async function restore(bytes) {
 afterEach(async () => {
   Platform.OS = 'ios';
   contents.clear();
-  await appLock.removePin();
+  await act(appLock.removePin);
+  allowScreenCaptureAsync.mockClear();
 });
 
 test("a backup goes through the phone's picker, files and share sheet", async () => {
@@ -98,7 +99,8 @@ test("erasing everything leaves none of the libraries' files, among them origina
   }
   await returnAfterAMinute();
   await tap('I forgot my PIN');
-  await tap(/^Erase/);
+  await tap('Erase everything');
+  await tap('Yes, erase everything');
   await waitFor(() => expect(appLock.getState().status).toBe('off'));
   expect(filesOutsideDocuments()).toEqual([]);
 });

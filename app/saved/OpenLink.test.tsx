@@ -43,7 +43,7 @@ describe("Android's Share menu", () => {
   beforeEach(() => void (Platform.OS = 'android'));
   afterEach(async () => {
     Platform.OS = 'ios';
-    await appLock.removePin();
+    await act(appLock.removePin);
   });
 
   test("a friend's list is saved, also when the share starts the app", async () => {

@@ -18,8 +18,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 async function openPicker(system) {
   await renderApp();
-  await tap('New list');
   Platform.OS = system;
+  await tap('New list');
   await tap(/date.*, Choose/i);
 }
 const pickChristmas = () =>
@@ -27,7 +27,7 @@ const pickChristmas = () =>
 
 afterEach(async () => {
   Platform.OS = 'ios';
-  await appLock.removePin();
+  await act(appLock.removePin);
 });
 
 test("Android's dialog gives the local day and closes, and cancelling it changes nothing", async () => {

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { formatDayAndMonth } from '@/domain/calendar';
 import { contributorOf } from '@/domain/statement/choices';
 import { pledgesIn, type Line, type Use } from '@/domain/statement/review';
 import { restOf } from '@/domain/statement/settle';
@@ -23,17 +24,19 @@ type Props = {
 /** A credit, and what it would pay. One with no use yet opens the choice of one. */
 export const CreditRow = memo(function CreditRow({ line, listId, onChoose, onEdit }: Props) {
   const styles = useStyles();
-  const { t, money, date } = useTexts();
+  const { t, money, language } = useTexts();
   const nameOf = usePurposeName(listId);
-  const { credit, use, doubt, isTicked } = line;
+  const { credit, use, warning, doubt, isTicked } = line;
   const pledges = pledgesIn(use);
   const targets = use && 'payment' in use ? [use.payment] : pledges;
   const payer = contributorOf(credit) || credit.text || t('statement.noDescription');
   const name = targets[0]?.contributor ?? payer;
+  const date = formatDayAndMonth(credit.date, language);
   const pledged = sumOf(pledges);
   const rest = restOf(line);
   const notes = [
-    doubt && doubt !== 'amount' && t(`statement.doubts.${doubt}`),
+    warning && t(`statement.doubts.${warning}`),
+    doubt && doubt !== 'amount' && doubt !== 'returned' && t(`statement.doubts.${doubt}`),
     pledged > 0 && pledged !== credit.amount && t('statement.pledged', { amount: money(pledged) }),
     rest > 0 && t('statement.rest', { amount: money(rest) }),
   ].filter(Boolean);
@@ -44,7 +47,7 @@ export const CreditRow = memo(function CreditRow({ line, listId, onChoose, onEdi
       <Tappable
         {...(use && { role: 'checkbox', 'aria-checked': isTicked })}
         onPress={() => (use ? onChoose(credit.key, isTicked ? undefined : use) : onEdit(line))}
-        style={styles.body}
+        style={[styles.body, !use && styles.alone]}
       >
         <Icon name={icon} size={24} tone={isTicked ? 'success' : use ? 'outline' : 'brand'} />
         <Column fill>
@@ -55,12 +58,12 @@ export const CreditRow = memo(function CreditRow({ line, listId, onChoose, onEdi
             <Txt kind="strong">{money(credit.amount)}</Txt>
           </Row>
           {use && (
-            <Txt kind="note" tone="inkSoft" numberOfLines={2}>
+            <Txt kind="note" tone="inkSoft" numberOfLines={pledges.length || 1}>
               {targets.map(nameOf).join(' + ')}
             </Txt>
           )}
           <Txt kind="caption" tone="inkHint">
-            {use ? t('statement.source', { payer, date: date(credit.date) }) : date(credit.date)}
+            {use ? t('statement.source', { payer, date }) : date}
           </Txt>
           {notes.length > 0 && (
             <Txt kind="caption" tone="amber">
@@ -90,6 +93,6 @@ const useStyles = themedStyles((colors) => ({
     gap: space.cardGap,
     paddingVertical: space.cardGap,
     paddingLeft: space.cardGap,
-    paddingRight: space.hair,
   },
+  alone: { paddingRight: space.cardGap },
 }));

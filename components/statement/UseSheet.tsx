@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
-import { contributorOf, likeliestFirst } from '@/domain/statement/choices';
+import { choicesFor, contributorOf } from '@/domain/statement/choices';
 import type { KeyedCredit } from '@/domain/statement/creditKeys';
-import { pledgesIn, type Line, type NewPayment, type Use } from '@/domain/statement/review';
+import type { Line, NewPayment, Use } from '@/domain/statement/review';
 import { fold, stripInvisible, tidy } from '@/domain/text';
 import { usePurposeName } from '@/hooks/statement/usePurposeName';
 import { useTexts } from '@/hooks/useTexts';
@@ -34,13 +34,10 @@ export function UseSheet({ credit, lines, listId, onChoose, onClose }: Props) {
   const [query, setQuery] = useState('');
   const [contributor, setContributor] = useState(() => contributorOf(credit));
   const [isNameMissing, setIsNameMissing] = useState(false);
-  const pledges = useMemo(() => {
-    const ticked = new Set(lines.flatMap(({ isTicked, use }) => (isTicked ? pledgesIn(use) : [])));
-    return likeliestFirst(
-      open.filter((pledge) => !ticked.has(pledge)),
-      credit,
-    );
-  }, [open, lines, credit]);
+  const { pledges, hasLikely } = useMemo(
+    () => choicesFor(credit, open, lines),
+    [credit, open, lines],
+  );
 
   const sought = fold(query);
   const fits = (text: string) => !sought || fold(text).includes(sought);
@@ -55,6 +52,21 @@ export function UseSheet({ credit, lines, listId, onChoose, onClose }: Props) {
     if (!stripInvisible(contributor).trim()) return setIsNameMissing(true);
     onChoose({ payment: { ...purpose, contributor: tidy(contributor) } });
   }
+
+  const pledgeRows = foundPledges.length > 0 && (
+    <Column>
+      <Txt kind="subtitle">{t('statement.use.pledges')}</Txt>
+      {foundPledges.slice(0, SHOWN).map((pledge) => (
+        <MenuRow
+          key={pledge.id}
+          icon="person-outline"
+          label={pledge.contributor}
+          detail={`${money(pledge.amount)} · ${nameOf(pledge)}`}
+          onPress={() => onChoose({ pledges: [pledge] })}
+        />
+      ))}
+    </Column>
+  );
 
   return (
     <Sheet title={t('statement.use.title', { amount: money(credit.amount) })} onClose={onClose}>
@@ -71,20 +83,7 @@ export function UseSheet({ credit, lines, listId, onChoose, onClose }: Props) {
           autoCorrect={false}
         />
       )}
-      {foundPledges.length > 0 && (
-        <Column>
-          <Txt kind="subtitle">{t('statement.use.pledges')}</Txt>
-          {foundPledges.slice(0, SHOWN).map((pledge) => (
-            <MenuRow
-              key={pledge.id}
-              icon="person-outline"
-              label={pledge.contributor}
-              detail={`${money(pledge.amount)} · ${nameOf(pledge)}`}
-              onPress={() => onChoose({ pledges: [pledge] })}
-            />
-          ))}
-        </Column>
-      )}
+      {hasLikely && pledgeRows}
       {foundPurposes.length > 0 && (
         <Column gap="tight">
           <Txt kind="subtitle">{t('statement.use.payment')}</Txt>
@@ -111,6 +110,7 @@ export function UseSheet({ credit, lines, listId, onChoose, onClose }: Props) {
           </Column>
         </Column>
       )}
+      {!hasLikely && pledgeRows}
       {foundPledges.length + foundPurposes.length === 0 && (
         <Txt tone="inkSoft">{t(sought ? 'statement.use.noMatch' : 'statement.use.nothing')}</Txt>
       )}

@@ -2,17 +2,29 @@ import type { Contribution } from '../../types/contribution';
 import { MAX_LENGTH } from '../../types/fields';
 import type { KeyedCredit } from './creditKeys';
 import { PARTICLES, wordsOf } from './match/words';
+import { pledgesIn, type Line } from './review';
 
-/** Open pledges for the owner to choose from: first a name in the credit, then its amount. */
-export function likeliestFirst(pledges: readonly Contribution[], { text, amount }: KeyedCredit) {
+/** How well a pledge suits a credit: a name in common counts for more than the amount. */
+function likenessTo({ text, amount }: KeyedCredit) {
   const words = new Set(wordsOf(text).filter((word) => !PARTICLES.has(word)));
-  const scoreOf = (pledge: Contribution) =>
+  return (pledge: Contribution) =>
     2 * wordsOf(pledge.contributor).filter((word) => words.has(word)).length +
     Number(pledge.amount === amount);
-  return pledges
-    .map((pledge) => ({ pledge, score: scoreOf(pledge) }))
-    .sort((a, b) => b.score - a.score)
-    .map(({ pledge }) => pledge);
+}
+
+/** Open pledges for the owner to choose from, and whether any of them suits the credit at all. */
+export function choicesFor(
+  credit: KeyedCredit,
+  open: readonly Contribution[],
+  lines: readonly Line[],
+) {
+  const ticked = new Set(lines.flatMap(({ isTicked, use }) => (isTicked ? pledgesIn(use) : [])));
+  const likeness = likenessTo(credit);
+  const ranked = open
+    .filter((pledge) => !ticked.has(pledge))
+    .map((pledge) => ({ pledge, score: likeness(pledge) }))
+    .sort((a, b) => b.score - a.score);
+  return { pledges: ranked.map(({ pledge }) => pledge), hasLikely: !!ranked[0]?.score };
 }
 
 /** `JOÃO DA SILVA` as a person would write it. */

@@ -3,22 +3,26 @@ import { sumOf } from '../payments/listMoney';
 import { fold } from '../text';
 import type { Credit } from './credit';
 import { findUsed, withKeys, type KeyedCredit } from './creditKeys';
-import { groupBy } from './match/candidates';
+import { groupBy, type Pledge } from './match/candidates';
 import type { Doubt } from './match/doubt';
 import { matchPayments } from './match/matchPayments';
-import { mayBePayment } from './wording';
+import { isTransfer, mayBePayment } from './wording';
 
 export type NewPayment = Pick<Contribution, 'giftId' | 'listId' | 'contributor'>;
 
 /** What a credit pays: one person's pledges, or something that nobody had pledged. */
 export type Use = { pledges: Contribution[] } | { payment: NewPayment };
 
+/** Doubts about the credit itself, which stand whatever it is used for. */
+type Warning = 'returned' | 'notAPayment' | 'maybeUsed';
+
 export type Line = {
   credit: KeyedCredit;
   /** Where the review put it. It stays there whatever the owner chooses. */
   section: 'sure' | 'doubtful' | 'other';
   use?: Use;
-  doubt?: Doubt | 'together' | 'maybeUsed';
+  warning?: Warning;
+  doubt?: Doubt | 'together';
   isTicked: boolean;
 };
 
@@ -30,24 +34,28 @@ export type Review = {
 
 export const pledgesIn = (use?: Use) => (use && 'pledges' in use ? use.pledges : []);
 
+const asPledge = (row: Contribution): Pledge =>
+  row.status === 'paid' ? { ...row, paid: row.creditKey ? 'byStatement' : 'byHand' } : row;
+
+function warningAbout({ isReturned, text }: Credit): Warning | undefined {
+  if (isReturned) return 'returned';
+  return mayBePayment(text) ? undefined : 'notAPayment';
+}
+
 /** What a statement means for the records' money. Only editable pledges are proposed. */
 export function reviewStatement(
   statement: readonly Credit[],
   money: readonly Contribution[],
   isEditable: (pledge: Contribution) => boolean,
 ): Review {
-  const all = withKeys(statement.filter(({ text }) => mayBePayment(text)));
+  const all = withKeys(statement.filter(({ text }) => mayBePayment(text) || isTransfer(text)));
   const { used, maybeUsed } = findUsed(all, money);
   const credits = all.filter((credit) => !used.has(credit));
-  const unlinked = money.filter(({ status, creditKey }) => status === 'pledged' || !creditKey);
-  const matches = matchPayments(
-    credits,
-    unlinked.map((row) => ({ ...row, isPaid: row.status === 'paid' })),
-  );
-  const byId = new Map(unlinked.map((row) => [row.id, row]));
+  const matches = matchPayments(credits, money.map(asPledge));
+  const byId = new Map(money.map((row) => [row.id, row]));
   const byCredit = new Map(matches.map((match) => [match.credit, match]));
   const matched = new Set(matches.map(({ pledgeId }) => pledgeId));
-  const stillOpen = groupBy(unlinked, (row) =>
+  const stillOpen = groupBy(money, (row) =>
     row.status === 'pledged' && !matched.has(row.id) && isEditable(row)
       ? [fold(row.contributor)]
       : [],
@@ -65,18 +73,17 @@ export function reviewStatement(
     const match = byCredit.get(index);
     const pledge = match && byId.get(match.pledgeId);
     if (pledge?.status === 'paid') return [];
-    const warning = credit.isReturned
-      ? 'returned'
-      : maybeUsed.has(credit)
-        ? 'maybeUsed'
-        : undefined;
+    const warning = maybeUsed.has(credit) ? 'maybeUsed' : warningAbout(credit);
     if (!pledge || !isEditable(pledge)) {
-      return [{ credit, section: 'other', doubt: warning, isTicked: false }];
+      return [{ credit, section: 'other', warning, isTicked: false }];
     }
     const together = match.doubt === 'amount' ? paidTogether(pledge, credit) : undefined;
-    const doubt = warning ?? (together ? 'together' : match.doubt);
+    const doubt = together ? 'together' : match.doubt;
+    const isSure = !doubt && !warning;
     const use = { pledges: together ?? [pledge] };
-    return [{ credit, section: doubt ? 'doubtful' : 'sure', use, doubt, isTicked: !doubt }];
+    return [
+      { credit, section: isSure ? 'sure' : 'doubtful', use, warning, doubt, isTicked: isSure },
+    ];
   });
   lines.sort((a, b) => Date.parse(b.credit.date) - Date.parse(a.credit.date));
   return { lines, recorded: all.length - lines.length };
@@ -86,7 +93,10 @@ export function reviewStatement(
 export function withChoice(lines: readonly Line[], key: string, use: Use | undefined): Line[] {
   const claimed = new Set(pledgesIn(use).map(({ id }) => id));
   return lines.map((line) => {
-    if (line.credit.key === key) return { ...line, use: use ?? line.use, isTicked: !!use };
+    if (line.credit.key === key) {
+      const isOwnChoice = use && use !== line.use;
+      return { ...line, ...(isOwnChoice && { use, doubt: undefined }), isTicked: !!use };
+    }
     const isRival = line.isTicked && pledgesIn(line.use).some(({ id }) => claimed.has(id));
     return isRival ? { ...line, isTicked: false } : line;
   });

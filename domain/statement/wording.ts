@@ -10,7 +10,9 @@ const startsAsBalance = says(/(^|- )\W*(s ?a ?l ?d ?o|sdo|(sub)?tota(l|is))\b|\b
 export const isBalance = (text: string) =>
   startsAsBalance(text) && (/^\W*(saldo|tota)/i.test(text) || !isTransfer(text));
 
-export const isRefund = says(/\b(devol\w*|dev|estorn\w*|est|reembols\w*|refund\w*|revers\w*)\b/);
+export const isRefund = says(
+  /\b(devol|estorn|reembols|refund|revers)|\b(dev|est)\W+(pix|ted|transf)|\bpix\W+(dev|est)\b/,
+);
 
 const isSent = says(/\b(enviad[oa](?! por\b)|envio|env|emitid[oa]|emit|sent|pix para)\b/);
 

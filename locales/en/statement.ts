@@ -40,10 +40,11 @@ export const statement = {
   },
   doubts: {
     returned: 'The statement also shows a refund of this amount.',
+    notAPayment: 'The bank describes it as a refund or the like.',
     early: 'It arrived well before this was noted.',
     late: 'It arrived months after this was noted.',
     similarName: 'The name is only similar.',
-    otherPledge: 'Another pending payment fits this name too.',
+    otherPledge: 'This name also fits another person or payment.',
     paidByHand: 'It may be a payment that you have marked as paid already.',
     otherCredit: 'More than one transfer fits this name.',
     otherName: 'The amount agrees, but the name does not.',

@@ -42,10 +42,11 @@ export const statement: Translated<typeof english> = {
   },
   doubts: {
     returned: 'O extrato também mostra uma devolução desse valor.',
+    notAPayment: 'Pela descrição do banco, parece uma devolução ou algo assim.',
     early: 'Chegou bem antes de isso ser anotado.',
     late: 'Chegou meses depois de isso ser anotado.',
     similarName: 'O nome é só parecido.',
-    otherPledge: 'Esse nome também combina com outro pagamento que falta.',
+    otherPledge: 'Esse nome também combina com outra pessoa ou outro pagamento.',
     paidByHand: 'Pode ser um pagamento que você já marcou como pago.',
     otherCredit: 'Mais de uma transferência combina com esse nome.',
     otherName: 'O valor bate, mas o nome não.',

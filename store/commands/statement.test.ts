@@ -70,7 +70,7 @@ test('a credit that another export recorded without a name is never sure', async
   const payment = { giftId: stove.id, contributor: 'Alguém' };
   settle([{ credit, use: { payment }, isTicked: true }]);
   expect(review([from('ANA LIMA', 3000)]).lines).toMatchObject([
-    { doubt: 'maybeUsed', isTicked: false },
+    { warning: 'maybeUsed', isTicked: false },
   ]);
 });
 

@@ -38,7 +38,10 @@ Crédito,Pix,"66,67","R$ 0,00","R$ 66,67",Grátis,02/12/2026 09:14,Recebida,Lia 
 Crédito,Pix,"66,67","R$ 66,67","R$ 66,67",Grátis,02/12/2026 10:14,Cancelada,Lia Prado,STONE IP S.A.,Bruna Lins,***.111.222-**,ITAÚ
 Crédito,TED,"1.250,00","R$ 66,67","R$ 1.316,67",Grátis,03/12/2026 18:40,Recebida,Lia Prado,STONE IP S.A.,João Valadares,***.333.444-**,NU PAGAMENTOS
 Débito,Pix,"40,00","R$ 1.316,67","R$ 1.276,67",Grátis,04/12/2026 10:00,Enviada,Davi Torres,PICPAY,Lia Prado,***.555.666-**,STONE IP S.A.`,
-  'the id first': `CODIGO DA TRANSACAO;DATA;TIPO;DESCRICAO;VALOR
+  'a summary table, and the id first': `Data inicial;Data final;Entradas;Saídas
+01/12/2026;10/12/2026;1.316,67;40,00
+
+CODIGO DA TRANSACAO;DATA;TIPO;DESCRICAO;VALOR
 6b00a0c0-0000-4000-8000-00000000000a;02/12/2026;Pix recebido;Marta Quintela;66,67
 6b00a0c0-0000-4000-8000-00000000000b;03/12/2026;Pix recebido;João Valadares;1250
 6b00a0c0-0000-4000-8000-00000000000c;04/12/2026;Pix enviado;Davi Torres;-40`,

@@ -10,8 +10,11 @@ export type Pledge = {
   contributor: string;
   amount: number;
   date: string;
-  /** Marked as paid by hand on `date`. Its credit is in the statement too, and must pay nothing else. */
-  isPaid?: boolean;
+  /**
+   * Paid on `date`. One marked by hand has its credit in the statement too, and that must pay nothing
+   * else. One paid from a statement only shows that there is someone of this name.
+   */
+  paid?: 'byHand' | 'byStatement';
 };
 
 export type Owed = Pledge & { person: Person; pairs: Pair[] };
@@ -21,7 +24,7 @@ export type Received = Credit & { index: number; payer?: Payer; pairs: Pair[] };
 export type Pair = { owed: Owed; received: Received; fit: Fit; days: number };
 
 /** Days from the pledge to the credit, within which one may be the other's at all. */
-const REACH = { pledged: [-120, 365], paid: [-45, 4] } as const;
+const REACH = { open: [-120, 365], byHand: [-45, 4], byStatement: [-120, 120] } as const;
 
 export const isWithin = (days: number, [from, to]: readonly [number, number]) =>
   days >= from && days <= to;
@@ -66,7 +69,7 @@ export function candidatesAmong(credits: readonly Credit[], pledges: readonly Pl
       ...longForms,
     ])) {
       const days = daysBetween(owed.date, received.date);
-      const isInReach = isWithin(days, REACH[owed.isPaid ? 'paid' : 'pledged']);
+      const isInReach = isWithin(days, REACH[owed.paid ?? 'open']);
       const fit = isInReach && fitOf(owed.person, payer);
       if (!fit) continue;
       const pair = { owed, received, fit, days };

@@ -16,15 +16,16 @@ export type Doubt =
 const SURE = [-7, 60] as const;
 export const LIKELY = [-21, 120] as const;
 
-export const hasSameAmount = ({ owed, received }: Pair) => owed.amount === received.amount;
+export const hasSameAmount = ({ owed, received }: Pair) =>
+  owed.amount === received.amount && owed.paid !== 'byStatement';
 const nameLength = ({ owed }: Pair) => owed.person.words.length;
 
 /** Whether another pledge could claim this pair's credit. */
 function isRivalPledge(pair: Pair, other: Pair) {
-  if (other === pair || (!other.owed.isPaid && other.days < LIKELY[0])) return false;
+  if (other === pair || (!other.owed.paid && other.days < LIKELY[0])) return false;
   // "Ana Paula" may have paid part of her pledge, with just the amount that "Ana" owes.
   if (!hasSameAmount(other)) {
-    return !other.owed.isPaid && other.fit === 'full' && nameLength(other) > nameLength(pair);
+    return other.fit === 'full' && nameLength(other) > nameLength(pair);
   }
   // Nothing tells "Ana" from "Ana do RH", but "Ana Reis" is told from her by a surname.
   return other.fit !== 'first' || nameLength(pair) === 1;
@@ -46,8 +47,8 @@ export function doubtAbout(pair: Pair): Doubt | undefined {
   if (received.isReturned) return 'returned';
   if (!hasSameAmount(pair)) return 'amount';
   if (fit !== 'full') return 'similarName';
-  if (!owed.isPaid && !isWithin(days, SURE)) return days < 0 ? 'early' : 'late';
+  if (!owed.paid && !isWithin(days, SURE)) return days < 0 ? 'early' : 'late';
   const rival = received.pairs.find((other) => isRivalPledge(pair, other));
-  if (rival) return rival.owed.isPaid ? 'paidByHand' : 'otherPledge';
+  if (rival) return rival.owed.paid && hasSameAmount(rival) ? 'paidByHand' : 'otherPledge';
   if (owed.pairs.some((other) => isRivalCredit(pair, other))) return 'otherCredit';
 }

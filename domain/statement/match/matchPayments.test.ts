@@ -34,6 +34,11 @@ test.each([
   ['Marta Esteves', 'PIX TRANSF MARTA E05/12', 'sure'],
   ['Marta', 'Você recebeu um Pix de Marta Quintela via Nubank', 'sure'],
   ['Marta', 'PIX E18236120202612021214s0a1b2c3 MARTA QUINTELA', 'sure'],
+  ['Ana, mãe do João', 'Pix recebido de ANA DE SA', 'sure'],
+  ['Marta Esteves', 'PIX 05/12 11122233300MARTA EST', 'sure'],
+  ['Clara', 'PIX 11122233300ANA CLARA', 'similarName'],
+  ['Mãe Pedro', 'Pix recebido de PEDRO REIS', 'similarName'],
+  ['João', 'Transferência para JOAO REIS', 'similarName'],
   ['Marta Neves', 'Pix recebido de MARTA QUINTELA', 'similarName'],
   ['Mãe do João', 'Pix recebido de JOAO REIS', 'similarName'],
   ['Ana & Léo', 'Pix recebido de LEO PRADO', 'similarName'],
@@ -63,6 +68,8 @@ test.each([
   ['otherPledge', [ana], [pledge('Ana Reis'), pledge('Ana Reis', { id: 'other gift' })]],
   ['sure', [ana], [pledge('Ana Reis'), pledge('Ana Reis', { id: 'other gift', amount: 500 })]],
   ['sure', [ana], [pledge('Ana Reis'), pledge('Ana Lima')]],
+  ['otherPledge', [ana], [pledge('Ana'), pledge('Ana Paula', { paid: 'byStatement' })]],
+  ['sure', [ana], [pledge('Ana'), pledge('Ana', { id: 'last month', paid: 'byStatement' })]],
   ['otherCredit', [ana, ana], [pledge('Ana Reis')]],
   ['otherCredit', [ana, credit('Pix de ANA LIMA', { amount: 1500 })], [pledge('Ana')]],
   ['sure', [{ ...ana, date: '2026-10-05' }, ana], [pledge('Ana Reis')]],
@@ -73,9 +80,13 @@ test.each([
   [
     'paidByHand',
     [ana],
-    [pledge('Ana'), pledge('Ana', { id: 'paid', isPaid: true, date: '2027-01-10' })],
+    [pledge('Ana'), pledge('Ana', { id: 'paid', paid: 'byHand', date: '2027-01-10' })],
   ],
-  ['sure', [ana], [pledge('Ana'), pledge('Ana', { id: 'paid', isPaid: true, date: '2026-11-25' })]],
+  [
+    'sure',
+    [ana],
+    [pledge('Ana'), pledge('Ana', { id: 'paid', paid: 'byHand', date: '2026-11-25' })],
+  ],
   [undefined, [credit('PIX RECEBIDO')], [pledge('Ana'), pledge('Bia')]],
 ])('rivals %#: %s', (verdict, credits, pledges) => {
   expect(verdictOn(credits, pledges)).toBe(verdict);

@@ -18,7 +18,7 @@ const FIT_RANK = { full: 0, close: 1, first: 2 };
 
 /** With another amount or at a far date, only a full name is worth proposing. */
 const isWorthProposing = (pair: Pair) =>
-  pair.owed.isPaid
+  pair.owed.paid
     ? hasSameAmount(pair) && pair.fit !== 'first'
     : (hasSameAmount(pair) && (pair.fit === 'full' || isWithin(pair.days, LIKELY))) ||
       (pair.fit === 'full' && isWithin(pair.days, LIKELY));
@@ -29,7 +29,7 @@ const rankOf = (pair: Pair) =>
 const bestFirst = (a: Pair, b: Pair) =>
   rankOf(a) - rankOf(b) ||
   b.owed.person.words.length - a.owed.person.words.length ||
-  Number(a.owed.isPaid ?? false) - Number(b.owed.isPaid ?? false) ||
+  Number(!!a.owed.paid) - Number(!!b.owed.paid) ||
   Math.abs(a.days) - Math.abs(b.days);
 
 const isNear = (owed: Owed, { date }: Received) => isWithin(daysBetween(owed.date, date), LIKELY);
@@ -55,7 +55,7 @@ export function matchPayments(credits: readonly Credit[], pledges: readonly Pled
   function proposeBy(keysOf: (amount: number, words: string[]) => string[], doubt?: Doubt) {
     const keysOfOwed = ({ amount, person }: Owed) => keysOf(amount, person.words);
     const open = groupBy(
-      owing.filter((owed) => isFree(owed) && !owed.isPaid),
+      owing.filter((owed) => isFree(owed) && !owed.paid),
       keysOfOwed,
     );
     const unused = groupBy(receiving.filter(isFree), ({ amount, text }) =>

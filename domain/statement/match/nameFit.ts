@@ -22,6 +22,10 @@ const TITLES = setOf(`
   namorado filha filho amiga amigo vizinha vizinho comadre compadre dona seu sr sra srta dr dra prof
   profa professor professora pastor pastora padre chefe familia aunt uncle grandma grandpa cousin mr mrs`);
 
+/** In a phone's contacts, "Mãe Pedro" is Pedro's mother. */
+const SOMEONES = setOf('mae pai esposa esposo marido namorada namorado familia');
+const ALSO_SURNAMES = setOf('filho filha sobrinho primo pastor');
+
 /** Nicknames that are not the start of the name. */
 const NICKNAMES = new Map(
   `ze:jose zeca:jose bia:beatriz,bianca duda:eduarda dudu:eduardo cadu:carlos chico:francisco
@@ -38,14 +42,18 @@ const MAX_NICKNAME = 4;
 export function personNamed(contributor: string): Person {
   const all = wordsOf(contributor.replace(/\(.*/, '').replace(/[&+/]/g, ' e '));
   const start = all.findIndex((word) => !TITLES.has(word));
-  const named = start < 0 ? [] : all.slice(start);
+  // "Ana, mãe do João" is Ana.
+  const end = all.findIndex(
+    (word, at) => at > start && TITLES.has(word) && !ALSO_SURNAMES.has(word),
+  );
+  const named = start < 0 ? [] : all.slice(start, end < 0 ? undefined : end);
   const partner = named.includes('e') ? named[named.indexOf('e') + 1] : undefined;
   const words = named.filter((word) => !PARTICLES.has(word));
   const firsts = [words[0], partner].filter((word) => word !== undefined);
   return {
     words,
     aliases: firsts.flatMap((word) => [word, ...(NICKNAMES.get(word) ?? [])]).map(soundOf),
-    isIndirect: PARTICLES.has(named[0] ?? '') || (start > 0 && all[0] === 'familia'),
+    isIndirect: PARTICLES.has(named[0] ?? '') || SOMEONES.has(all[0] ?? ''),
   };
 }
 

@@ -32,8 +32,7 @@ const ENDS_NAME = setOf('pix ted via pelo pela para cpf cnpj ag agencia conta ba
 
 const PAYERS_BANK =
   /^(banco|bco|bank|nu|nubank|caixa|cef|itau|bradesco|santander|inter|picpay|mercado pago|pagseguro|pagbank|btg|neon|stone|cora|coop|cooperativa|ccla|ip|s a|sa)\b/;
-const COMPANY =
-  /\b(ltda|eireli|epp|mei|cia|comercio|servicos|industria|associacao)\b| (me|s a|sa)$/;
+const COMPANY = /\b(ltda|eireli|epp|mei|cia|comercio|servicos|industria|associacao)\b| (me|s a)$/;
 
 /** Banks cut names at 7 to 14 characters beside a date or a CPF, and elsewhere at 20 or more. */
 const CUTS_SHORT = /\d\d\/\d\d|\d{11}/;
@@ -42,10 +41,11 @@ const LONG_NAME = 20;
 function nameIn(part: string) {
   const written = part.split(' ').filter((piece) => wordsOf(piece).length > 0);
   const start = written.findIndex((piece) => !wordsOf(piece).every(isBankWord));
-  if (start < 0) return undefined;
+  // After "para" comes whoever received it.
+  if (start < 0 || /^para$/i.test(written[start - 1] ?? '')) return undefined;
   const rest = written.slice(start);
   const end = rest.findIndex((piece, index) => index > 0 && ENDS_NAME.has(wordsOf(piece).join('')));
-  const name = (end < 0 ? rest : rest.slice(0, end)).join(' ');
+  const name = (end < 0 ? rest : rest.slice(0, end)).join(' ').replace(/^[.-]+/, '');
   const words = wordsOf(name);
   return PAYERS_BANK.test(words.join(' ')) || words.join('').length < 3
     ? undefined
@@ -58,8 +58,8 @@ function nameIn(part: string) {
  */
 export function payerIn(text: string): Payer | undefined {
   const names = text
-    // Ids that mix letters and digits, but not a name with its date glued on.
-    .replace(/\b(?=[\w-]*\d[a-z])[\w-]+/gi, ';')
+    // Ids that mix letters and digits, but not a name with a CPF or a date glued on.
+    .replace(/\b(?=[\w-]*(?:\d[a-z]+\d|[a-z]\d+[a-z]))[\w-]+/gi, ';')
     .replace(/\b(pix|ted|doc|recebid[oa]|transf)[-_]/gi, '$1 ')
     .replace(/\b(rem|remet|transf|cred|receb|rec)\./gi, '$1 ')
     .split(/\s[-–—]|[-–—]\s|\d+[-–—]?|[<>:;,|/"“”()[\]*•#$_]+/)

@@ -3,6 +3,7 @@ import { stripInvisible } from '../../text';
 import { readAmount } from './amounts';
 import { looksLikeDate } from './dates';
 import { isHeader } from './header';
+import { MAX_TEXT } from './movement';
 
 export type Row = readonly string[];
 
@@ -12,7 +13,7 @@ const MAX_COLUMNS = 100;
 
 /** Spreadsheets keep a number as text by writing `="0012"` or `'0012`. */
 const clean = (cell: string) =>
-  stripInvisible(cell)
+  stripInvisible(cell.trim().slice(0, MAX_TEXT))
     .replace(/[\s\x00-\x1f]+/g, ' ')
     .trim()
     .replace(/^'|^=?"(.*)"$/, '$1');

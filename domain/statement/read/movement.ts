@@ -6,7 +6,7 @@ export type Movement = Pick<Credit, 'date' | 'amount' | 'text'>;
 export type Reading = { ok: true; value: Movement[] } | StatementFailure;
 
 /** Longer than any bank's description. It bounds the work that one row can ask for. */
-const MAX_TEXT = 400;
+export const MAX_TEXT = 400;
 
 export const describe = (parts: readonly string[]) =>
   [...new Set(parts.filter(Boolean))].join(' - ').slice(0, MAX_TEXT).normalize('NFC');

@@ -46,7 +46,7 @@ const looksLikeCardBill = (movements: Movement[]) =>
   movements.some(({ amount, text }) =>
     amount > 0
       ? /\bparc(ela|\.)? ?\d/i.test(text)
-      : /compra . vista|pagamento recebido|parcela \d/i.test(text),
+      : /compra . vista|pagamento recebido|^pagamento efetuado$|parcela \d/i.test(text),
   );
 
 export function readCsv(text: string): Reading {
@@ -66,7 +66,9 @@ export function readCsv(text: string): Reading {
     const { header, rows } = table;
     const columns = header ? columnsByHeader(header, rows) : columnsByShape(rows);
     if (!columns && tables.length === 1) return fail('notAStatement');
-    const reading = columns ? readTable(table, columns, periodEnd) : ok([]);
+    // Beside other tables, one without descriptions is a summary.
+    if (!columns || (columns.text.length === 0 && tables.length > 1)) continue;
+    const reading = readTable(table, columns, periodEnd);
     if (!reading.ok) return reading;
     read.push(reading.value);
   }

@@ -13,7 +13,7 @@ export type Table = { rows: Row[]; header?: Row };
 /** `identity` is how another table's copy of it is known. */
 export type TableRow = Movement & { identity: string };
 
-const DEBIT_MARK = /^(d|db|deb|debito|debit|saida|despesa|out)$/;
+const DEBIT_MARK = /^(d|db|deb|debitos?|debit|saidas?|despesas?|out)$/;
 const NOT_DONE =
   /^((cancel|recus|rejeit|neg|agend|expir|estorn)ad[oa]|devolvid[oa]|pendente|falh(a|ou)|em analise|pending|failed|cancell?ed|declined)$/;
 const MAX_MARK = 12;
