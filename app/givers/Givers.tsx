@@ -11,6 +11,7 @@ import { EmptyCard } from '@/components/ui/EmptyCard';
 import { Row } from '@/components/ui/Flex';
 import { Gone } from '@/components/ui/Gone';
 import { Page } from '@/components/ui/Page';
+import { useIsNarrow } from '@/components/ui/insets';
 import { PillButton } from '@/components/ui/PillButton';
 import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
 import { TopBar } from '@/components/ui/TopBar';
@@ -28,6 +29,7 @@ const FEW = 6;
 export function Givers({ route }: ScreenProps<{ listId: string; search?: string }>) {
   const { listId, search = '' } = route.params;
   const { t } = useTexts();
+  const isNarrow = useIsNarrow();
   const list = useAppSelector((state) => state.records.lists[listId]);
   const hasGifts = useAppSelector((state) => giftsOf(state, listId).length > 0);
   const givers = useAppSelector((state) => giversOfList(state, listId));
@@ -50,7 +52,7 @@ export function Givers({ route }: ScreenProps<{ listId: string; search?: string 
             grow
             small
             look="soft"
-            icon="megaphone-outline"
+            icon={isNarrow ? undefined : 'megaphone-outline'}
             label={t('givers.status.action')}
             onPress={() => setSheet({ kind: 'status' })}
           />

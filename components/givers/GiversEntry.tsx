@@ -3,6 +3,7 @@ import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
 import { Row } from '../ui/Flex';
+import { useIsNarrow } from '../ui/insets';
 import { PillButton } from '../ui/PillButton';
 import { PasteRepliesButton } from './PasteRepliesButton';
 
@@ -10,6 +11,7 @@ import { PasteRepliesButton } from './PasteRepliesButton';
 export function GiversEntry({ listId }: { listId: string }) {
   const stack = useStack();
   const { t } = useTexts();
+  const isNarrow = useIsNarrow();
   const isInUse = useAppSelector(
     ({ records }) =>
       records.lists[listId]?.sharedVersion !== undefined ||
@@ -23,7 +25,7 @@ export function GiversEntry({ listId }: { listId: string }) {
         grow
         small
         look="soft"
-        icon="people-outline"
+        icon={isNarrow ? undefined : 'people-outline'}
         label={t('givers.title')}
         onPress={() => stack.navigate('Givers', { listId })}
       />

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTexts } from '@/hooks/useTexts';
 import { PasteLinkSheet } from '../sheets/PasteLinkSheet';
+import { useIsNarrow } from '../ui/insets';
 import { PillButton } from '../ui/PillButton';
 
 export function PasteRepliesButton() {
   const title = useTexts().t('givers.paste');
+  const isNarrow = useIsNarrow();
   const [isPasting, setIsPasting] = useState(false);
   return (
     <>
@@ -12,7 +14,7 @@ export function PasteRepliesButton() {
         grow
         small
         look="soft"
-        icon="clipboard-outline"
+        icon={isNarrow ? undefined : 'clipboard-outline'}
         label={title}
         onPress={() => setIsPasting(true)}
       />

@@ -59,8 +59,9 @@ export class Worksheet {
     return answer;
   }
 
-  /** An entry without a source, as a moved one or release 1's, is the guest's if their log lists it. */
-  isOwn = ({ id, reply }: Entry) => (reply ? reply.mark === this.mark : this.loggedIds.has(id));
+  /** What the guest's log lists, unless another reply took it over. A moved entry has no source. */
+  isOwn = ({ id, reply }: Entry) =>
+    this.loggedIds.has(id) && (reply?.mark ?? this.mark) === this.mark;
 
   ownAmong = (recordIds: readonly string[] = []) =>
     recordIds.flatMap((id) => this.setting.draft.entry(id) ?? []).filter(this.isOwn);
