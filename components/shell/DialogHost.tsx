@@ -1,27 +1,18 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { DialogsContext, type Dialogs, type Question, type ToastSpot } from '@/hooks/useDialogs';
 import { ConfirmSheet } from './ConfirmSheet';
+import { TapShield } from './TapShield';
 import { ToastLayer } from './ToastLayer';
 import { useToast } from './useToast';
-
-const DOUBLE_TAP_MS = 350;
 
 export function DialogHost({ children }: { children: ReactNode }) {
   const [question, setQuestion] = useState<Question>();
   const settle = useRef<(isConfirmed: boolean) => void>(undefined);
   const [offers, setOffers] = useState<{ spot: ToastSpot }[]>([]);
-  const [isAbsorbing, setIsAbsorbing] = useState(false);
-  const absorbSecondTap = useCallback(() => setIsAbsorbing(true), []);
+  const [shields, setShields] = useState(0);
+  const absorbSecondTap = useCallback(() => setShields((count) => count + 1), []);
   const { notify, height } = useToast(absorbSecondTap);
-
-  // Timed from when the new screen is drawn, however long that took.
-  useEffect(() => {
-    if (!isAbsorbing) return;
-    const timer = setTimeout(() => setIsAbsorbing(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [isAbsorbing]);
 
   const dialogs = useMemo<Dialogs>(
     () => ({
@@ -55,7 +46,7 @@ export function DialogHost({ children }: { children: ReactNode }) {
         {question && <ConfirmSheet question={question} onAnswer={answer} />}
       </BottomSheetModalProvider>
       <ToastLayer spot={offer?.spot ?? 'top'} toastHeight={height} />
-      {isAbsorbing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {shields > 0 && <TapShield key={shields} />}
     </DialogsContext>
   );
 }

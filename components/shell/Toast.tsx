@@ -7,6 +7,7 @@ import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { PillButton } from '../ui/PillButton';
 import { Txt } from '../ui/Txt';
+import { TapShield } from './TapShield';
 
 type Props = Pick<ViewProps, 'onLayout'> & {
   message: string;
@@ -35,6 +36,8 @@ export function Toast({ message, isError, actions, onLayout }: Props) {
             <PillButton key={label} small look="plain" label={label} onPress={onPress} />
           ))}
         </Row>
+        {/* It may appear under a finger that is about to tap again. */}
+        <TapShield key={message} />
       </Row>
     </PaletteContext>
   );

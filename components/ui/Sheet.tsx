@@ -48,7 +48,7 @@ export function Sheet({ title, onClose, children }: Props) {
   const { t } = useTexts();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const { offerToastSpot } = useDialogs();
+  const { offerToastSpot, absorbSecondTap } = useDialogs();
   const modal = useRef<BottomSheetModal>(null);
   const isRendered = useRef(false);
   const close = useEffectEvent(onClose);
@@ -62,8 +62,9 @@ export function Sheet({ title, onClose, children }: Props) {
       isRendered.current = false;
       // Left to itself, the library stops closing when the keyboard hides, and the sheet stays.
       sheet?.dismiss();
+      absorbSecondTap();
     };
-  }, []);
+  }, [absorbSecondTap]);
 
   // The sheet floats above the navigator, so it must not outstay its screen.
   useEffect(() => navigation.addListener('blur', () => close()), [navigation]);

@@ -13,7 +13,7 @@ export function useTransfer(transfer: Transfer, onDone: () => void) {
   const stack = useStack();
   const leave = useLeave();
   const { run } = useCommand();
-  const { notify, absorbSecondTap } = useDialogs();
+  const { notify } = useDialogs();
   const { t } = useTexts();
   const isDone = useRef(false);
   const { kind } = transfer;
@@ -35,7 +35,6 @@ export function useTransfer(transfer: Transfer, onDone: () => void) {
       onUnlocked: () => sendTo(to),
     });
     if (!isDone.current) return;
-    absorbSecondTap();
     onDone();
     if (kind === 'carry') leave();
     if (kind === 'duplicate') {
