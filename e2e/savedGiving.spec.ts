@@ -64,13 +64,12 @@ test('several gifts go in one reply, are remembered, and a newer link says how e
   await card(page, 'Fralda M').click();
   await button(page, 'I’ll give this').click();
   await field(page, 'How many').fill('6');
+  await field(page, 'Your name').fill('Rosa');
   await button(page, 'Choose more gifts').click();
   await card(page, 'Manta').click();
   await button(page, 'I’ll give this').click();
   await button(page, 'Choose more gifts').click();
   await expectAccessible(page);
-  await button(page, 'Tell Ana').click();
-  await field(page, 'Your name').fill('Rosa');
   await button(page, 'Tell Ana').click();
   await button(page, 'Back to the list').click();
   const first = await replyIn(page);

@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { ListHero } from '@/components/lists/ListHero';
 import { ListPix } from '@/components/payments/ListPix';
 import { GiftFilters } from '@/components/saved/GiftFilters';
@@ -26,6 +27,7 @@ import { useLeave, type ScreenProps } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import type { ImportNews } from '@/store/commands/saved';
 import { useAppSelector } from '@/store/hooks';
+import { space } from '@/theme/metrics';
 import type { SavedList as Saved } from '@/types/savedList';
 import type { SharedGift } from '@/types/sharedList';
 
@@ -72,9 +74,6 @@ function Contents({ saved, news, giftNumber }: Arrival & { saved: Saved }) {
           onPress={list.premium ? () => openChoice() : undefined}
         />
       )}
-      <Txt kind="caption" tone="inkHint">
-        {t('saved.asOf', { date: date(list.asOf) })}
-      </Txt>
       <GiftFilters browsing={browsing} giftCount={list.gifts.length} />
     </>
   );
@@ -111,6 +110,11 @@ function Contents({ saved, news, giftNumber }: Arrival & { saved: Saved }) {
         )}
         header={header}
         empty={empty}
+        footer={
+          <Txt kind="caption" tone="inkHint" center style={styles.asOf}>
+            {t('saved.asOf', { date: date(list.asOf) })}
+          </Txt>
+        }
       />
       {step && (
         <GivingSheet
@@ -130,3 +134,5 @@ export function SavedList({ route }: ScreenProps<Arrival & { savedListId: string
   const saved = useAppSelector((state) => state.records.savedLists[savedListId]);
   return saved ? <Contents saved={saved} {...arrival} /> : <Gone />;
 }
+
+const styles = StyleSheet.create({ asOf: { paddingTop: space.tight } });

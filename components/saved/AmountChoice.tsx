@@ -72,7 +72,7 @@ export function AmountChoice(props: Props) {
         <>
           <CountBox
             label={guest.choose.shares}
-            hint={`${guest.gift.shares(count, money(shares.amount))} = ${money(count * shares.amount)}`}
+            hint={`${count} × ${money(shares.amount)} = ${money(count * shares.amount)}`}
             count={count}
             most={Math.max(shares.left, count)}
             onChange={(wanted) => onChange(wanted * shares.amount)}

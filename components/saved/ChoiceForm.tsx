@@ -8,7 +8,6 @@ import { useTexts } from '@/hooks/useTexts';
 import type { SharedGift } from '@/types/sharedList';
 import { PixCode } from '../payments/PixCode';
 import { Notice } from '../ui/Notice';
-import { PillButton } from '../ui/PillButton';
 import { Txt } from '../ui/Txt';
 import { AmountChoice } from './AmountChoice';
 import { QuantityChoice } from './QuantityChoice';
@@ -58,22 +57,22 @@ export function ChoiceForm({ giving, gift, onTold, onKept }: Props) {
           onChange={(typed) => setChoice({ ...choice, amount: typed })}
         />
       )}
-      {amount !== undefined && choice.quantity !== undefined && (
-        <Txt kind="strong" center>
-          {t('saved.pixOf', { amount: money(amount) })}
-        </Txt>
+      {account && amount !== undefined && (
+        <>
+          <Txt kind="note" tone="inkSoft" center>
+            {`${t('saved.pixOf', { amount: money(amount) })} ${guest.tell.reminder(giving.owner)}`}
+          </Txt>
+          <PixCode folded account={account} amount={amount} />
+        </>
       )}
-      {account && amount !== undefined && <PixCode folded account={account} amount={amount} />}
       {!account && (gift?.group || amount) && <Notice text={guest.pix.none} />}
       <TellOwner
         giving={giving}
         hint={others > 0 ? guest.tell.alsoTells(others) : undefined}
-        beforeTelling={keep}
+        storeChoice={keep}
         onTold={onTold}
+        onKept={list.gifts.length > (gift ? 1 : 0) ? onKept : undefined}
       />
-      {list.gifts.length > (gift ? 1 : 0) && (
-        <PillButton look="soft" label={guest.choose.keep} onPress={() => keep() && onKept()} />
-      )}
     </>
   );
 }

@@ -38,13 +38,16 @@ export function ListImport({ list, giftNumber }: Props) {
     }
     return result;
   }
-  const offerPremium = () => explain({ ok: false, reason: 'limit', limit: 'savedLists' }, attempt);
+  const offerPremium = () => explain({ ok: false, reason: 'limit', limit: 'savedLists' });
 
   const start = useEffectEvent(() => {
     const result = attempt();
     if (result?.ok === false && result.reason === 'limit') offerPremium();
   });
   useEffect(() => start(), []);
+  // Back from the paywall, there may be room.
+  const retry = useEffectEvent(attempt);
+  useEffect(() => stack.addListener('focus', () => void retry()), [stack]);
 
   if (!obstacle) return null;
   if (obstacle.reason === 'pixChanged') {

@@ -1,13 +1,16 @@
+import { StyleSheet } from 'react-native';
 import { choiceText } from '@/domain/guest/message';
 import { isGivenUp, needsTelling, type Commitment } from '@/domain/guest/status';
 import type { Giving } from '@/hooks/saved/useGiving';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useHandOff } from '@/hooks/useHandOff';
 import { useTexts } from '@/hooks/useTexts';
+import { space } from '@/theme/metrics';
 import type { SharedGift } from '@/types/sharedList';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
 import { PillButton } from '../ui/PillButton';
+import { Tappable } from '../ui/Tappable';
 import { Txt } from '../ui/Txt';
 import { StatusLine } from './StatusLine';
 
@@ -26,13 +29,11 @@ function ChoiceRow({ giving, row, onOpen }: Omit<Props, 'onSendAgain'> & { row: 
   const title = choiceText(choice, guest.message, money);
   const link = choice.amount === undefined && gift?.link;
   const action = (label: string, onPress: () => unknown) => (
-    <PillButton
-      small
-      look="plain"
-      label={label}
-      spokenLabel={`${label}: ${title}`}
-      onPress={onPress}
-    />
+    <Tappable aria-label={`${label}: ${title}`} onPress={onPress} style={styles.action}>
+      <Txt kind="label" tone="brand">
+        {label}
+      </Txt>
+    </Tappable>
   );
 
   function toggle() {
@@ -47,7 +48,7 @@ function ChoiceRow({ giving, row, onOpen }: Omit<Props, 'onSendAgain'> & { row: 
         {title}
       </Txt>
       <StatusLine row={row} owner={giving.owner} />
-      <Row wrap gap="hair">
+      <Row wrap style={styles.actions}>
         {isGivenUp(row) ? (
           action(guest.mine.keepAfterAll, toggle)
         ) : (
@@ -92,3 +93,8 @@ export function MyChoices({ giving, onOpen, onSendAgain }: Props) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { columnGap: space.gutter, rowGap: 0 },
+  action: { justifyContent: 'center' },
+});

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { sharesOf } from '@/domain/guest/gift';
 import { draftFor } from '@/domain/guest/memory';
 import { canGive, ownGifts } from '@/domain/guest/status';
+import { progressOf } from '@/domain/payments/groupGift';
 import type { Giving, Told } from '@/hooks/saved/useGiving';
+import { useDialogs } from '@/hooks/useDialogs';
 import { useTexts } from '@/hooks/useTexts';
 import type { SharedGift } from '@/types/sharedList';
 import { GiftExtras } from '../gifts/GiftExtras';
@@ -26,28 +27,29 @@ type Props = {
 /** A friend's gift in full, and the way to give it. */
 export function SavedGift({ giving, gift, startsGiving, onTold, onKept }: Props) {
   const { t, guest, date, money } = useTexts();
+  const { absorbSecondTap } = useDialogs();
   const { list, memory, commitments } = giving;
   const row = commitments.find(({ choice }) => choice.gift?.number === gift.number);
   const isMine = ownGifts(commitments).includes(gift.number);
   const [isGiving, setIsGiving] = useState(startsGiving || !!draftFor(memory, gift)?.amount);
   const isOpen = canGive(memory, list, gift);
-  const shares = sharesOf(gift);
+  const showsForm = isOpen && isGiving;
+  const missing = gift.group ? progressOf(gift.group).remaining : 0;
   const invitation = gift.group ? guest.gift.chipIn : guest.gift.give;
   return (
     <>
       <SavedGiftFacts gift={gift} isMine={isMine} />
+      {gift.group && !showsForm && <GiftProgress sums={gift.group} />}
       {gift.group && (
-        <>
-          <GiftProgress sums={gift.group} />
-          <Txt kind="caption" tone="inkHint">
-            {shares && `${guest.gift.shares(shares.total, money(shares.amount))}. `}
-            {t('saved.asOf', { date: date(list.asOf) })}
-          </Txt>
-        </>
+        <Txt kind="caption" tone="inkHint">
+          {showsForm && missing > 0
+            ? guest.choose.missing(money(missing), date(list.asOf))
+            : t('saved.asOf', { date: date(list.asOf) })}
+        </Txt>
       )}
       <GiftExtras gift={gift} />
       {row && <StatusLine row={row} owner={giving.owner} />}
-      {isOpen && isGiving ? (
+      {showsForm ? (
         <ChoiceForm giving={giving} gift={gift} onTold={onTold} onKept={onKept} />
       ) : (
         <>
@@ -55,7 +57,10 @@ export function SavedGift({ giving, gift, startsGiving, onTold, onKept }: Props)
             <PillButton
               icon="gift-outline"
               label={isMine ? guest.gift.change : invitation}
-              onPress={() => setIsGiving(true)}
+              onPress={() => {
+                absorbSecondTap();
+                setIsGiving(true);
+              }}
             />
           )}
           <PlanGiftButton shareId={list.shareId} ownerName={list.ownerName} gift={gift} />

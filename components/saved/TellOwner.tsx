@@ -3,7 +3,8 @@ import type { Giving, Told } from '@/hooks/saved/useGiving';
 import { useFieldRules } from '@/hooks/useFieldRules';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useTexts } from '@/hooks/useTexts';
-import { useAppSelector } from '@/store/hooks';
+import { updatePreferences } from '@/store/commands/settings';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { TextField } from '../form/fields';
 import { PillButton } from '../ui/PillButton';
 
@@ -11,14 +12,17 @@ type Props = {
   giving: Giving;
   hint?: string | undefined;
   /** Stores the choice on screen first, and returns whether it is complete. */
-  beforeTelling?(): boolean;
+  storeChoice?(): boolean;
   onTold(told: Told): void;
+  /** Offers to keep the choice and the name, and to tell the owner later. */
+  onKept?: (() => void) | undefined;
 };
 
 /** The guest's name, and the button that sends the owner all that they give. */
-export function TellOwner({ giving, hint, beforeTelling, onTold }: Props) {
+export function TellOwner({ giving, hint, storeChoice = () => true, onTold, onKept }: Props) {
+  const dispatch = useAppDispatch();
   const rules = useFieldRules();
-  const { tell: words } = useTexts().guest;
+  const { tell: words, choose } = useTexts().guest;
   const knownName = useAppSelector(
     ({ preferences }) => preferences.guestName ?? preferences.ownerName,
   );
@@ -26,8 +30,15 @@ export function TellOwner({ giving, hint, beforeTelling, onTold }: Props) {
     name: knownName ?? '',
   });
   const tell = form.handleSubmit(async ({ name }) => {
-    if (beforeTelling?.() !== false) onTold(await giving.tell(name));
+    if (storeChoice()) onTold(await giving.tell(name));
   });
+
+  function keep() {
+    const name = rules.label(form.getValues('name'));
+    if (name.ok && name.value) dispatch(updatePreferences({ guestName: name.value }));
+    if (storeChoice()) onKept?.();
+  }
+
   return (
     <>
       <TextField
@@ -39,6 +50,7 @@ export function TellOwner({ giving, hint, beforeTelling, onTold }: Props) {
         autoComplete="name"
       />
       <PillButton icon="chatbubble-outline" label={words.button(giving.owner)} onPress={tell} />
+      {onKept && <PillButton look="soft" label={choose.keep} onPress={keep} />}
     </>
   );
 }

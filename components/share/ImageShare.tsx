@@ -54,8 +54,7 @@ export function ImageShare({ input, markGiven }: ListShare) {
     if (!(await sendPicture(card.current, name))) return;
     const sentNow = new Set(sent).add(index);
     setSent(sentNow);
-    // Guests have the list once they have every page with a gift on it.
-    if (pages.every(({ gifts }, at) => sentNow.has(at) || gifts.length === 0)) markGiven();
+    if (sentNow.size === pages.length) markGiven();
     if (index < pages.length - 1) turn(1);
   }
 

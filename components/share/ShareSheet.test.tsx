@@ -51,7 +51,7 @@ test('a cancelled share does not count as shared, and is no error', async () => 
   await waitFor(() => expect(isFlagged()).toBe(false));
 });
 
-test('an image counts as shared once every gift is out, and leaves no capture behind', async () => {
+test('an image counts as shared once every page is out, and leaves no capture behind', async () => {
   await openShare(times(20, () => ({})));
   await tap('Image', 'tab');
   await tap('Send page 1');

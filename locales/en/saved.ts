@@ -68,6 +68,6 @@ export const saved = {
     keep: 'Keep my saved copy',
     accept: 'Accept the update',
   },
-  pixOf: 'Pix of {{amount}}',
+  pixOf: 'Make a Pix of {{amount}}.',
   backToList: 'Back to the list',
 } as const;

@@ -70,6 +70,6 @@ export const saved: Translated<typeof english> = {
     keep: 'Manter a cópia salva',
     accept: 'Aceitar a atualização',
   },
-  pixOf: 'Pix de {{amount}}',
+  pixOf: 'Faça um Pix de {{amount}}.',
   backToList: 'Voltar para a lista',
 };
