@@ -1,6 +1,6 @@
 import { aList } from '../testing/records';
 import { button, expectAccessible, field, openApp, shown } from './support/app';
-import { photograph, pickPicture } from './support/camera';
+import { drawPhoto, photograph, pickPicture } from './support/camera';
 import { ean, openGiftForm, qr, test } from './support/scanning';
 import { expect } from './support/test';
 
@@ -33,7 +33,7 @@ test('every kind of product symbol fills the barcode', async ({ page, aimAt }) =
   await field(page, 'Gift name').fill('Livro');
   await button(page, 'Save').click();
   await button(page, /Livro/).click();
-  await expect(button(page, /9788535902778.*Search the web/)).toBeVisible();
+  await expect(button(page, /Search for this product.*9788535902778/)).toBeVisible();
 });
 
 test('the decoder is fetched only for scanning, and its failure can be retried', async ({
@@ -122,6 +122,21 @@ test('the gallery reads a picture, and says when it cannot', async ({ page }) =>
   await pickPicture(page, await photograph(qr('https://marca.example'), ean(DOLL)));
   await expect(field(page, 'Barcode')).toHaveValue(DOLL);
 });
+
+// Left to itself, the decoder reads other digits from most copies of these.
+for (const [ink, code, look] of [
+  ['too little', '7897411821255', { bar: 14, blur: 12, degrees: 122, ink: -50 }],
+  ['too much', '7897521475072', { bar: 7, blur: 7, degrees: 129, ink: 48 }],
+]) {
+  test(`a print with ${ink} ink gives its own digits, or a question`, async ({ page }) => {
+    await scanFromForm(page);
+    await pickPicture(page, await drawPhoto(page, code, look));
+    const barcode = field(page, 'Barcode');
+    await expect(barcode.or(button(page, code))).toBeVisible({ timeout: 60_000 });
+    if (await button(page, code).isVisible()) await button(page, code).click();
+    await expect(barcode).toHaveValue(code);
+  });
+}
 
 test('leaving ends the camera, even while it is starting', async ({ page }) => {
   await page.addInitScript(() => {

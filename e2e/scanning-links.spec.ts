@@ -47,7 +47,7 @@ test('a guest’s reply goes to its own import', async ({ page, aimAt }) => {
   await aimAt(qr(encodeReplyLink(reply, VIEWER)));
   await openApp(page, { lists: [list], gifts: [gift] });
   await scanFromList(page);
-  await expect(shown(page, 'Bia will give “Patins”')).toBeVisible();
+  await expect(button(page, 'Record 1 reply')).toBeVisible();
 });
 
 test('on the Saved tab a product is looked up, and a foreign link is named', async ({

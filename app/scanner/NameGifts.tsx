@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { TextBox } from '@/components/form/TextBox';
 import { GiftPhoto } from '@/components/gifts/GiftPhoto';
@@ -8,14 +8,16 @@ import { Gone } from '@/components/ui/Gone';
 import { useBottomInset } from '@/components/ui/insets';
 import { Page } from '@/components/ui/Page';
 import { PillButton } from '@/components/ui/PillButton';
+import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
 import { Tag } from '@/components/ui/Tag';
 import { TopBar } from '@/components/ui/TopBar';
 import { barcodeSearchUrl } from '@/domain/barcode/search';
 import { useNaming } from '@/hooks/scanner/useNaming';
 import { useHandOff } from '@/hooks/useHandOff';
+import { useReadOnly } from '@/hooks/useReadOnly';
 import type { ScreenProps } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
-import { space } from '@/theme/metrics';
+import { size, space } from '@/theme/metrics';
 import { MAX_LENGTH } from '@/types/fields';
 
 /** Steps through a list's unnamed gifts. One box serves them all, so the keyboard stays open. */
@@ -26,7 +28,15 @@ export function NameGifts({ route }: ScreenProps<{ listId: string }>) {
   const { width } = useWindowDimensions();
   const [room, setRoom] = useState(0);
   const paddingBottom = useBottomInset() + space.cardGap;
+  const box = useRef<TextInput>(null);
+  const limit = useReadOnly('gifts', gift?.id);
   if (!gift) return <Gone />;
+
+  /** In a browser, a tap on a button takes the keyboard away. */
+  function thenType(move: () => void) {
+    box.current?.focus();
+    move();
+  }
 
   const { barcode, link, price, store } = gift;
   const page = barcode ? barcodeSearchUrl(barcode) : link;
@@ -45,9 +55,15 @@ export function NameGifts({ route }: ScreenProps<{ listId: string }>) {
               setRoom(Math.min(layout.width, layout.height))
             }
           >
-            <GiftPhoto name={gift.photoPath} size={room} />
+            <GiftPhoto
+              name={gift.photoPath}
+              size={gift.photoPath ? room : Math.min(room, size.photoSlot)}
+            />
           </View>
+          <ReadOnlyNotice limit={limit} />
           <TextBox
+            ref={box}
+            readOnly={limit !== undefined}
             value={typed}
             onChangeText={setTyped}
             maxLength={MAX_LENGTH.name}
@@ -78,14 +94,14 @@ export function NameGifts({ route }: ScreenProps<{ listId: string }>) {
                 small
                 look="soft"
                 label={t('scanner.naming.previous')}
-                onPress={previous}
+                onPress={() => thenType(previous)}
               />
             )}
             <PillButton
               small
               grow
               label={t(step + 1 < total ? 'scanner.naming.next' : 'scanner.naming.finish')}
-              onPress={next}
+              onPress={() => thenType(next)}
             />
           </Row>
         </Column>

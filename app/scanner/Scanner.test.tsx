@@ -14,7 +14,7 @@ jest.mock('expo-image-manipulator', () => {
   const image = {
     width: 8,
     height: 6,
-    saveAsync: async () => ({ base64: 'anBlZw==' }),
+    saveAsync: async () => ({ uri: 'file:///cache/b.jpg', base64: 'anBlZw==' }),
     release() {},
   };
   const drawing = { renderAsync: async () => image, release() {} };

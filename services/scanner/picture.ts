@@ -3,7 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 import { crossCheck, type Lens, type Located } from '@/domain/scanner/crossCheck';
-import { fromPng, toBmp } from '@/domain/scanner/imageFiles';
+import { fromPng, toBmp } from '@/domain/scanner/greyFiles';
 import { readCopies } from '@/domain/scanner/picture';
 import type { Grey } from '@/domain/scanner/pixels';
 import { newId } from '../ids';
