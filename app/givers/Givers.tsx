@@ -23,7 +23,8 @@ import { useAppSelector } from '@/store/hooks';
 import { giftsOf } from '@/store/selectors/gifts';
 import { giversOfList } from '@/store/selectors/givers';
 
-const FEW = 6;
+/** With more people than this, the screen has a search. */
+const FEW = 8;
 
 /** Who gives what on one list, by person. */
 export function Givers({ route }: ScreenProps<{ listId: string; search?: string }>) {

@@ -14,7 +14,7 @@ import { Sheet } from '../ui/Sheet';
 /** `forReplies` only changes the words: either sheet takes both lists and replies. */
 type Props = { title: string; forReplies?: boolean; onClose(): void };
 
-/** More than this would make the box slow, and nobody corrects it there. */
+/** Nobody corrects a longer text in the box, so it goes straight on, and is read only once. */
 const MAX_SHOWN = 10_000;
 
 /** Takes friends' lists and guests' replies, as links or as whole chat messages. */
@@ -33,8 +33,8 @@ export function PasteLinkSheet({ title, forReplies, onClose }: Props) {
 
   function open(text: string) {
     if (!text.trim()) return setError(t('fields.required'));
-    const paste = sortPaste(text, store.getState().records.lists);
-    if (paste.kind === 'refused') setError(pasteProblem(paste.reason, texts));
+    const paste = text.length > MAX_SHOWN ? undefined : sortPaste(text, store.getState().records.lists);
+    if (paste?.kind === 'refused') setError(pasteProblem(paste.reason, texts));
     else if (stack.isFocused()) stack.navigate('OpenLink', { text });
   }
 

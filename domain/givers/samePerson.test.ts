@@ -10,6 +10,7 @@ test.each([
   ['Maria', 'Maria (2)', 'alike'],
   ['João S.', 'João da Silva', 'alike'],
   ['Maria Silva', 'Maria Souza', 'different'],
+  ['Edu', 'Duda', 'different'],
   ['Mariana', 'Marina', 'different'],
   ['🌻', '🎸', 'different'],
 ])('%s and %s are %s', (a, b, verdict) => {

@@ -6,7 +6,7 @@ const TITLES = new Set(
   ),
 );
 
-/** Common short forms that are not simply the start of the name. */
+/** Common short forms. Any other is known only if it is the start of the name. */
 const NICKNAMES = new Map(
   Object.entries({
     bia: 'beatriz',
@@ -16,6 +16,7 @@ const NICKNAMES = new Map(
     cida: 'aparecida',
     duda: 'eduarda',
     dudu: 'eduardo',
+    edu: 'eduardo',
     guto: 'augusto',
     malu: 'maria',
     nanda: 'fernanda',

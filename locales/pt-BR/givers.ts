@@ -39,7 +39,7 @@ export const givers: Translated<typeof english> = {
   },
   send: 'Enviar',
   status: {
-    action: 'O que ainda falta',
+    action: 'O que falta',
     wanted: 'Ainda falta:',
     toGo: 'Faltam {{amount}}',
     more: 'e mais {{count}}',

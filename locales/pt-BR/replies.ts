@@ -2,13 +2,13 @@ import type { replies as english } from '../en/replies';
 import type { Translated } from '../translated';
 
 export const replies: Translated<typeof english> = {
-  title_one: 'Resposta de convidado',
-  title_other: 'Respostas dos convidados',
+  title_one: 'Resposta',
+  title_other: 'Respostas',
   linksTitle: 'Links da mensagem',
   record_one: 'Anotar 1 resposta',
   record_other: 'Anotar {{count}} respostas',
-  waiting_one: '1 resposta depende de uma decisão sua.',
-  waiting_other: '{{count}} respostas dependem de uma decisão sua.',
+  waiting_one: '1 resposta depende de você.',
+  waiting_other: '{{count}} respostas dependem de você.',
   nothingNew: 'Não há nada novo para anotar.',
   noProof: 'Resposta não é comprovante. Marque como pago quando aparecer no extrato.',
   tooMany: 'É muita coisa para ler de uma vez. Cole até {{max}} respostas por vez.',
@@ -20,7 +20,7 @@ export const replies: Translated<typeof english> = {
     title_one: '1 resposta anotada',
     title_other: '{{count}} respostas anotadas',
     body: 'Os convidados só veem o que já foi escolhido em um link novo.',
-    send: 'Enviar a lista atualizada',
+    send: 'Enviar lista atualizada',
     sendOf: 'Enviar “{{name}}”',
   },
   statuses: {
@@ -74,7 +74,7 @@ export const replies: Translated<typeof english> = {
     otherPerson: 'Outra pessoa',
     thisGift: 'É {{gift}}',
     movedGift: '{{gift}}, em {{name}}',
-    thatOne: 'É isso mesmo',
+    thatOne: 'É o que já anotei',
     replaceAmount: 'Mudar para {{amount}}',
     replaceQuantity: 'Mudar para {{units}}',
     difference: 'Anotar só a diferença, {{amount}}',

@@ -47,6 +47,16 @@ describe('an undo is refused', () => {
     expect(store.dispatch(undo).reason).toBe('changedSince');
   });
 
+  test('when the deleted payment’s bank credit has paid for another', async () => {
+    const [first, second] = [{ status: 'paid', creditKey: 'k' }, {}].map((fields) =>
+      aContribution({}, { listId: list.id, ...fields }),
+    );
+    const { store } = await ownerOf({ contributions: [first, second] });
+    const { undo } = store.dispatch(remove('contributions', first.id));
+    store.dispatch(patch('contributions', second.id, { status: 'paid', creditKey: 'k' }));
+    expect(store.dispatch(undo).reason).toBe('changedSince');
+  });
+
   test('when givers have filled a raised quantity', async () => {
     const { store, paste } = await ownerOf();
     const { undo } = store.dispatch(patch('gifts', book.id, { quantity: 3 }));

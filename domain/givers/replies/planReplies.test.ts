@@ -160,6 +160,12 @@ describe('people', () => {
     ]);
   });
 
+  test('hundreds of namesakes each get a name of their own', async () => {
+    const owner = await ownerOf();
+    owner.paste(times(300, () => aGuest('M'.repeat(80))(list, [fridge, 0, 100])));
+    expect(new Set(owner.entries()).size).toBe(300);
+  });
+
   test('one Maria in two browsers counts once, when the owner says so', async () => {
     const owner = await ownerOf();
     const texts = times(2, () => aGuest('Maria')(list, [fridge, 0, 10_000]));
