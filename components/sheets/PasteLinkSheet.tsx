@@ -33,7 +33,8 @@ export function PasteLinkSheet({ title, forReplies, onClose }: Props) {
 
   function open(text: string) {
     if (!text.trim()) return setError(t('fields.required'));
-    const paste = text.length > MAX_SHOWN ? undefined : sortPaste(text, store.getState().records.lists);
+    const paste =
+      text.length > MAX_SHOWN ? undefined : sortPaste(text, store.getState().records.lists);
     if (paste?.kind === 'refused') setError(pasteProblem(paste.reason, texts));
     else if (stack.isFocused()) stack.navigate('OpenLink', { text });
   }

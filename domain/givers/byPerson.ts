@@ -37,9 +37,7 @@ function givenIn(entries: readonly Entry[], gifts: Tables['gifts']): Given[] {
   const things = [...claims].map((claim) => ({ id: claim.id, gift: gifts[claim.giftId], claim }));
   // By gift and id, so that ticking a line never moves it.
   const placeOf = ({ gift }: Given) => gift?.number ?? Number.MAX_SAFE_INTEGER;
-  return [...things, ...money].sort(
-    (a, b) => placeOf(a) - placeOf(b) || (a.id < b.id ? -1 : 1),
-  );
+  return [...things, ...money].sort((a, b) => placeOf(a) - placeOf(b) || (a.id < b.id ? -1 : 1));
 }
 
 /** Everyone who gives something on a list, by name. Those without a name come last. */

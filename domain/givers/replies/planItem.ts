@@ -85,7 +85,10 @@ function placeForMoney(sheet: Worksheet, item: Choice, gift: Gift, own: Entry[])
 export function planItem(sheet: Worksheet, item: Choice, own: Entry[], used: Set<string>): Entry[] {
   const { quantity, amount } = item;
   let place = giftOf(sheet, own) ?? placeFor(sheet, item, used);
-  const said = { ...lineSaying(sheet, item), ...(typeof place === 'object' && { gift: place.name }) };
+  const said = {
+    ...lineSaying(sheet, item),
+    ...(typeof place === 'object' && { gift: place.name }),
+  };
   let claims: Entry[] = [];
   if (typeof place === 'object' && quantity) {
     const planned = planClaim(sheet, { ...item, quantity }, place, own);

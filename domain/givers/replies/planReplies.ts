@@ -81,7 +81,8 @@ function judge(sheet: Worksheet, newestRevision: number, seen: Set<string>) {
 
   if (status) verdict.status = status;
   else planReply(sheet);
-  if (verdict.lines.length === 0) verdict.lines = reply.items.map((item) => lineSaying(sheet, item));
+  if (verdict.lines.length === 0)
+    verdict.lines = reply.items.map((item) => lineSaying(sheet, item));
 }
 
 function givesUp({ setting, listId, reply }: Worksheet) {

@@ -4,12 +4,17 @@ import { aGuest } from '@/testing/replies';
 import { sortPaste } from './sortPaste';
 
 const [own, friends, another] = [aList(), aList(), aList()];
-const linkTo = (list) => encodeShareLink({ list, gifts: [], contributions: [] }, 'https://x.example/').url;
+const linkTo = (list) =>
+  encodeShareLink({ list, gifts: [], contributions: [] }, 'https://x.example/').url;
 const reply = aGuest('Ana')(own);
 const cut = reply.slice(0, -20);
 
 test.each([
-  ['a friend’s list, once cut and once whole', [linkTo(friends).slice(0, -20), linkTo(friends)], { kind: 'list' }],
+  [
+    'a friend’s list, once cut and once whole',
+    [linkTo(friends).slice(0, -20), linkTo(friends)],
+    { kind: 'list' },
+  ],
   ['only the owner’s list', [linkTo(own)], { kind: 'list' }],
   ['two lists', [linkTo(friends), linkTo(another)], { links: Array(2).fill({}) }],
   ['the owner’s list and a reply', [linkTo(own), reply], { links: Array(1).fill({}) }],
