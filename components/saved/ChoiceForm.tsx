@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { hasRoomFor } from '@/domain/guest/memory';
+import { hasRoomFor, holds } from '@/domain/guest/memory';
 import { payableAccount } from '@/domain/guest/payee';
 import { mostOf } from '@/domain/guest/status';
 import { useChoiceDraft } from '@/hooks/saved/useChoiceDraft';
@@ -60,7 +60,9 @@ export function ChoiceForm({ giving, gift, onTold, onKept }: Props) {
       {account && amount !== undefined && (
         <>
           <Txt kind="note" tone="inkSoft" center>
-            {`${t('saved.pixOf', { amount: money(amount) })} ${guest.tell.reminder(giving.owner)}`}
+            {holds(memory.items, choice)
+              ? t('saved.pixIfUnpaid', { amount: money(amount) })
+              : `${t('saved.pixOf', { amount: money(amount) })} ${guest.tell.reminder(giving.owner)}`}
           </Txt>
           <PixCode folded account={account} amount={amount} />
         </>

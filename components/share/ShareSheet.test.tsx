@@ -27,7 +27,7 @@ jest.mock('react-native-view-shot', () => {
   };
 });
 
-const isFlagged = () => screen.queryByText(/changed since you last shared/) !== null;
+const isFlagged = () => screen.queryByText(/changed since you last shared/i) !== null;
 
 /** Opens the share sheet of a list that has changed since it was shared. */
 async function openShare(giftFields = [{}]) {

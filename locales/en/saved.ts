@@ -69,5 +69,6 @@ export const saved = {
     accept: 'Accept the update',
   },
   pixOf: 'Make a Pix of {{amount}}.',
+  pixIfUnpaid: 'If you haven’t paid yet, make a Pix of {{amount}}.',
   backToList: 'Back to the list',
 } as const;

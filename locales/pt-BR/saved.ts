@@ -71,5 +71,6 @@ export const saved: Translated<typeof english> = {
     accept: 'Aceitar a atualização',
   },
   pixOf: 'Faça um Pix de {{amount}}.',
+  pixIfUnpaid: 'Se ainda não pagou, faça um Pix de {{amount}}.',
   backToList: 'Voltar para a lista',
 };
