@@ -35,7 +35,7 @@ export function GroupMessageSheet({ list, group, onClose }: Props) {
     suggested: (amount: number) => t('payments.suggested', { amount: money(amount) }),
     paid: (count: number) => t('payments.group.paid', { count }),
     pending: (count: number) => t('payments.group.pending', { count }),
-    pay: t('payments.group.pay'),
+    pay: t(list.pixKey ? 'payments.group.pay' : 'payments.group.see'),
     thanks: t('payments.group.thanks'),
     money,
   };

@@ -45,7 +45,6 @@ function claimed(records: Records, money: Contribution, stamp: Stamp): Change['c
     quantity: Math.min(Math.max(bought, 1), wanted),
     received: false,
     thanked: false,
-    reply: money.reply,
   };
   return { [claim.id]: claim };
 }

@@ -22,7 +22,9 @@ export type Group = { gift: Gift; sums: ReturnType<typeof tally>; entries: Entry
 export type Accounts = { groups: Group[]; moneyGifts: Entry[] };
 
 const byPerson = (a: Entry, b: Entry) =>
-  compareText(a.person, b.person) || compareText(a.contribution.id, b.contribution.id);
+  compareText(a.person, b.person) ||
+  compareText(a.giftName, b.giftName) ||
+  compareText(a.contribution.id, b.contribution.id);
 
 function entriesOf(money: readonly Contribution[], gift?: Gift, isFunded = false): Entry[] {
   if (money.length === 0) return [];

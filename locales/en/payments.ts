@@ -145,6 +145,7 @@ export const payments = {
     paid: 'Paid ({{count}}):',
     pending: 'Still to pay ({{count}}):',
     pay: 'Open this link to pay by Pix:',
+    see: 'Open this link to see the gift:',
     thanks: 'Goal reached. Thanks, everyone!',
     withNames: 'Say who has paid and who has not',
     namesHint: 'Names go only in this text, never in the link.',

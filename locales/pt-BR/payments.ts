@@ -148,6 +148,7 @@ export const payments: Translated<typeof english> = {
     paid: 'Quem já pagou ({{count}}):',
     pending: 'Falta pagar ({{count}}):',
     pay: 'Para pagar por Pix, abra o link:',
+    see: 'Para ver o presente, abra o link:',
     thanks: 'Meta atingida. Valeu, pessoal!',
     withNames: 'Dizer quem pagou e quem falta',
     namesHint: 'Os nomes vão só neste texto, nunca no link.',
