@@ -5,7 +5,15 @@ import { sampleList } from '../bench/sampleList';
 import { encodeQrLink, encodeShareLink } from '../domain/share';
 import { serve } from './support/server';
 import { expect, test } from './support/test';
-import { clipboardOf, giftCard, giftNames, listWith, scanPix, viewerLink } from './support/viewer';
+import {
+  clipboardOf,
+  giftCard,
+  giftNames,
+  listWith,
+  openGift,
+  scanPix,
+  viewerLink,
+} from './support/viewer';
 
 const wishes = listWith([
   { name: 'Bola', price: 4990, category: 'Lazer', store: 'Feira', notes: 'Tamanho 5' },
@@ -23,7 +31,8 @@ test('shows the list and every detail of its gifts', async ({ page }) => {
   await expect(page.getByRole('banner')).toContainText('Wedding · Lia’s list');
   await expect(page.getByRole('banner')).toContainText('3 days to go 18 September 2027');
   await expect(page.getByText('As of 3 January 2027')).toBeVisible();
-  await expect(giftCard(page, 'Bola')).toContainText(/49\.90.*Medium priority.*Feira.*Tamanho 5/);
+  await expect(giftCard(page, 'Bola')).toContainText(/49\.90Lazer · FeiraTamanho 5/);
+  await expect(giftCard(page, 'Chá')).toContainText('Low priority');
   await expect(giftCard(page, 'TV')).toContainText('R$ 0.00');
   await expect(giftCard(page, 'Chá')).not.toContainText('R$');
   await expect(giftCard(page, 'Abajur')).toContainText('Taken');
@@ -33,7 +42,7 @@ test('shows the list and every detail of its gifts', async ({ page }) => {
     'https://www.loja.example/p?cor=azul',
   );
   await expect(
-    page.getByRole('link', { name: 'Search the web for 7891000100103' }),
+    page.getByRole('link', { name: 'Search for this product 7891000100103' }),
   ).toHaveAttribute('href', /q=7891000100103$/);
 });
 
@@ -47,15 +56,47 @@ test('the countdown says today on the day, and stops after it', async ({ page })
   await expect(page.getByRole('banner')).not.toContainText(/Today|to go/);
 });
 
-test('sorts by priority or price, and filters by category', async ({ page }) => {
+test('sorts by priority or price, and filters by budget and category', async ({ page }) => {
   await page.goto(link);
   await expect(giftNames(page)).toHaveText([/TV/, /Água/, /Bola/, /Chá/, /Abajur/]);
   await page.getByLabel('Sort').selectOption('Lowest price');
-  await expect(giftNames(page)).toHaveText([/TV/, /Bola/, /Abajur/, /Água/, /Chá/]);
+  await expect(giftNames(page)).toHaveText([/TV/, /Bola/, /Água/, /Chá/, /Abajur/]);
   await page.getByLabel('Sort').selectOption('Highest price');
-  await expect(giftNames(page)).toHaveText([/Água/, /Abajur/, /Bola/, /TV/, /Chá/]);
+  await expect(giftNames(page)).toHaveText([/Água/, /Bola/, /TV/, /Chá/, /Abajur/]);
+  await page.getByRole('button', { name: 'Up to R$ 100' }).click();
+  await expect(giftNames(page)).toHaveText([/Bola/, /TV/, /Abajur/]);
+  await page.getByRole('button', { name: 'Up to R$ 100' }).click();
   await page.getByRole('button', { name: 'Casa', exact: true }).click();
   await expect(giftNames(page)).toHaveText([/TV/, /Chá/]);
+});
+
+test('on a small phone, three gifts fit past the header, and the drawing is clear of the title', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  const input = sampleList(30);
+  input.list.description = 'Venham comemorar com a gente! '.repeat(30);
+  await page.goto(viewerLink(input));
+  await expect(page.locator('body')).toHaveClass(/with-fonts/);
+  const boxes = await page
+    .locator('.gift')
+    .evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect()));
+  expect(Math.max(...boxes.slice(2).map(({ bottom }, at) => bottom - boxes[at].top))).toBeLessThan(
+    640,
+  );
+
+  const art = await page.locator('.art').boundingBox();
+  const titleEnd = await page.locator('h1').evaluate((title) => {
+    const range = document.createRange();
+    range.selectNodeContents(title);
+    return range.getBoundingClientRect().right;
+  });
+  expect(titleEnd).toBeLessThanOrEqual(art.x);
+
+  const heroHeight = async () => (await page.getByRole('banner').boundingBox()).height;
+  expect(await heroHeight()).toBeLessThan(340);
+  await page.getByRole('button', { name: 'Read more' }).click();
+  expect(await heroHeight()).toBeGreaterThan(600);
 });
 
 test('a long list arrives whole, and can be searched', async ({ page }) => {
@@ -63,7 +104,7 @@ test('a long list arrives whole, and can be searched', async ({ page }) => {
   input.gifts[500].name = 'Xilofone elétrico';
   await page.goto(viewerLink(input));
   await expect(page.locator('li')).toHaveCount(1000);
-  await page.getByLabel('Search gifts').fill('XILOFONE ele');
+  await page.getByLabel('Search gifts').fill('ele XILOFONE');
   await expect(giftNames(page)).toHaveText(['Xilofone elétrico']);
   await page.getByLabel('Search gifts').fill('zzz');
   await page.getByRole('button', { name: 'Show all gifts' }).click();
@@ -82,12 +123,13 @@ test('says what a lighter link left out, and when a list is empty', async ({ pag
 test.describe('for a Brazilian reader', () => {
   test.use({ locale: 'pt-BR' });
 
-  test('is in Portuguese, and can switch', async ({ page }) => {
+  test('is in Portuguese, and remembers a switch', async ({ page }) => {
     await page.goto(link);
     await expect(page.locator('html')).toHaveAttribute('lang', 'pt-BR');
     await expect(giftCard(page, 'colônia')).toContainText(/R\$\s1\.249,90.*Vou dar este/);
     await page.getByRole('button', { name: 'English' }).click();
     await expect(page.locator('html')).toHaveAttribute('lang', 'en');
+    await page.reload();
     await expect(giftCard(page, 'colônia')).toContainText('R$ 1,249.90');
   });
 });
@@ -117,7 +159,11 @@ for (const [problem, address, message] of [
   ['an empty', 'viewer/#', 'There is no list in this link'],
   ['a cut', link.slice(0, -20), 'This link is incomplete'],
   ['a nearly all cut', 'viewer/#eN', 'This link is incomplete'],
-  ['an altered', `${link.slice(0, -6)}AAAA${link.slice(-2)}`, 'This link is damaged'],
+  [
+    'an altered',
+    link.replace(/.(?=..$)/, (inChecksum) => (inChecksum === 'A' ? 'B' : 'A')),
+    'This link is damaged',
+  ],
   ['a foreign', 'viewer/#something-else', 'This link is damaged'],
   ['a newer', deflated('[2]'), 'This link is from a newer version'],
   ['an enormous', deflated(' '.repeat(20_000_000)), 'This list is too large to open'],
@@ -180,16 +226,38 @@ test('a shop is not told where its visitor came from', async ({ page, context, s
   expect(await shop.evaluate(() => [document.referrer, window.opener])).toEqual(['', null]);
 });
 
-test('needs one request of at most 40 KB gzipped before the gifts show', async ({ page }) => {
-  expect(gzipSync(readFileSync('dist/viewer/index.html')).length).toBeLessThanOrEqual(40_000);
-  const others = [];
+test('needs one request of at most 28 KB gzipped before the gifts show, and a tap waits for the rest', async ({
+  page,
+}) => {
+  expect(gzipSync(readFileSync('dist/viewer/index.html')).length).toBeLessThanOrEqual(28_000);
+  const held = [];
   await page.route(
     (url) => url.pathname !== '/viewer/',
-    (route) => void others.push(route.request().resourceType()),
+    (route) => void held.push(route),
   );
   await page.goto(link, { waitUntil: 'commit' });
-  await expect(giftNames(page).first()).toBeVisible();
-  await expect.poll(() => others).toEqual(['font', 'font', 'font']);
+  const sheet = await openGift(page, 'Bola');
+  await expect(page.getByRole('status')).toHaveText('Loading…');
+  await expect
+    .poll(() => held.map((route) => route.request().resourceType()).sort())
+    .toEqual(['font', 'font', 'font', 'script']);
+  await Promise.all(held.map((route) => route.continue()));
+  await expect(sheet.getByRole('heading')).toHaveText('Bola');
+});
+
+test('a later script that was altered does not run, and the page offers to try again', async ({
+  page,
+}) => {
+  await page.route(/later-/, (route) =>
+    route.fulfill({ contentType: 'text/javascript', body: 'document.title = "ran"' }),
+  );
+  await page.goto(link);
+  const sheet = await openGift(page, 'Bola');
+  await expect(page.getByRole('status')).toContainText('Couldn’t load');
+  await expect(page).toHaveTitle('Casamento Lia e Téo');
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(sheet.getByRole('heading')).toHaveText('Bola');
 });
 
 test('works from a sub-folder of a plain file server, and from a file', async ({ page }, info) => {
@@ -204,4 +272,5 @@ test('works from a sub-folder of a plain file server, and from a file', async ({
 
   await page.goto(encodeShareLink(wishes, pathToFileURL('dist/viewer/index.html').href).url);
   await expect(giftNames(page)).toHaveCount(5);
+  expect(await scanPix(page)).toContain('lia@example.com');
 });

@@ -8,7 +8,8 @@ const input = sampleList(14, 3);
 const longWord = 'Inconstitucionalissimamente'.repeat(2);
 input.list.name = longWord;
 Object.assign(input.gifts[0], { name: longWord, category: longWord, notes: longWord });
-input.claims = [{ id: 'c', giftId: input.gifts[0].id, quantity: 1 }];
+for (const gift of input.gifts) gift.quantity = 3;
+input.claims = [{ id: 'c', giftId: input.gifts[0].id, quantity: 3 }];
 input.gifts[1].link = `https://${longWord}.example/`;
 
 async function expectAccessibleWithFonts(page) {
@@ -32,15 +33,29 @@ for (const [colorScheme, width] of [
       await expectAccessibleWithFonts(page);
     }
 
-    await page.getByRole('button', { name: 'Chip in' }).first().click();
-    await page.getByLabel('Your name').fill(longWord);
+    const sheet = page.getByRole('dialog');
+    await page.getByRole('button', { name: 'I’ll give this' }).first().click();
+    await sheet.getByLabel('Your name').fill(longWord);
+    await expectAccessibleWithFonts(page);
     await page.keyboard.press('Enter');
-    await expect(page.getByRole('button', { name: 'Copy message' })).toBeVisible();
+    await sheet.getByText('Show the message').click();
+    await expectAccessibleWithFonts(page);
+
+    await page.goBack();
+    await page.getByRole('button', { name: 'Chip in' }).first().click();
+    await sheet.getByLabel('Amount').fill('999999');
+    await sheet.getByRole('button', { name: 'Copy Pix code' }).click();
+    await expectAccessibleWithFonts(page);
+
+    await page.goto(
+      viewerLink({ ...input, list: { ...input.list, version: 0, pixKey: 'b@example.com' } }),
+    );
+    await expect(page.getByText('Anyone can forge').first()).toBeVisible();
     await expectAccessibleWithFonts(page);
 
     const reply = { shareId: input.list.shareId, giftNumber: 1, giftName: 'Bola', guest: longWord };
     await page.goto(encodeReplyLink(reply, 'viewer/'));
-    await expect(page.getByText('will give')).toBeVisible();
+    await expect(page.getByText('Will give')).toBeVisible();
     await expectAccessibleWithFonts(page);
 
     await page.goto('viewer/');

@@ -29,9 +29,17 @@ export const viewerLink = (input) => encodeShareLink(input, 'viewer/').url;
 export const giftNames = (page: Page) => page.getByRole('listitem').getByRole('heading');
 
 export const giftCard = (page: Page, name: string) =>
-  page.getByRole('listitem').filter({ hasText: name });
+  page.locator('.gift').filter({ hasText: name });
 
 export const clipboardOf = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
 
 export const scanPix = async (area: Locator | Page) =>
   readQr(await area.getByRole('img', { name: 'Pix QR code' }).screenshot());
+
+/** Opens a gift's sheet by its row's button. */
+export async function openGift(page: Page, name: string) {
+  await giftCard(page, name).getByRole('button').click();
+  return page.getByRole('dialog');
+}
+
+export const pinned = (page: Page) => page.getByRole('region', { name: 'You’re giving' });

@@ -5,8 +5,13 @@ import { ART_STYLE, OCCASION_ART } from '../../theme/occasionArt';
 import type { SharedList } from '../../types/sharedList';
 import { usePageTexts } from '../texts';
 
-/** Surely more than the three lines that a folded description shows on a phone. */
-const LONG_TEXT = /[^]{150}|(\n.*){3}/;
+const MAX_TEXT_WIDTH = 704;
+const PIXELS_PER_LETTER = 7;
+
+/** Surely more than the three lines that a folded description shows. Measuring would delay the gifts. */
+const isTooLong = (text: string) =>
+  text.split('\n').length > 3 ||
+  text.length > (3 * Math.min(innerWidth, MAX_TEXT_WIDTH)) / PIXELS_PER_LETTER;
 
 function Countdown({ to }: { to: string }) {
   const { t, date } = usePageTexts();
@@ -22,7 +27,7 @@ function Countdown({ to }: { to: string }) {
 function Description({ text }: { text: string }) {
   const { t } = usePageTexts();
   const [isOpen, setIsOpen] = useState(false);
-  const isLong = LONG_TEXT.test(text);
+  const isLong = isTooLong(text);
   return (
     <div className="description">
       <p className={isLong && !isOpen ? 'typed folded' : 'typed'}>{text}</p>

@@ -51,7 +51,7 @@ export const giving = {
   pix: {
     premiumIntro: 'Give any amount to the list as a whole.',
     copy: 'Copy Pix code',
-    copyFor: (amount: string) => `Copy Pix code for ${amount}`,
+    copyFor: (amount: string) => `Copy Pix code: ${amount}`,
     show: 'Show the QR code and the code',
     paste: 'In your bank’s app, choose “Pix Copia e Cola” and paste it.',
     open: 'You type the amount at the bank.',
@@ -93,11 +93,6 @@ export const giving = {
     toPay: 'The message does not pay: make the Pix at your bank, if you haven’t.',
     copy: 'Copy message',
     show: 'Show the message',
-    title: 'Tell the owner',
-    giving: (guest: string, gift: string) => `Hi, it’s ${guest}! I’ll give “${gift}” 🎁`,
-    pledging: (guest: string, gift: string, amount: string) =>
-      `Hi, it’s ${guest}! I’m chipping in ${amount} for “${gift}” 🎁`,
-    tap: 'Open this to add it to your list:',
   },
   message: {
     greeting: (guest: string) => `Hi, it’s ${guest}! 🎁`,

@@ -76,11 +76,6 @@ export const giving: GivingTexts = {
     toPay: 'A mensagem não paga nada: faça o Pix no seu banco, se ainda não fez.',
     copy: 'Copiar mensagem',
     show: 'Ver a mensagem',
-    title: 'Avisar quem fez a lista',
-    giving: (guest, gift) => `Oi, aqui é ${guest}! Vou dar “${gift}” 🎁`,
-    pledging: (guest, gift, amount) =>
-      `Oi, aqui é ${guest}! Vou contribuir com ${amount} para “${gift}” 🎁`,
-    tap: 'Abra para anotar na sua lista:',
   },
   message: {
     greeting: (guest) => `Oi, aqui é ${guest}! 🎁`,

@@ -11,11 +11,12 @@ import { useChoice } from '../useChoice';
 import type { Guest } from '../useGuest';
 import { AmountControls, QuantityControls } from './ChoiceControls';
 import { closeSheet } from './Dialog';
+import { Folded } from './Folded';
 import { withdraw } from './Mine';
 import { CopyPix, Payee, RawPix } from './PixCode';
 import { useNameField } from './useNameField';
 
-/** A reader at a desk has a phone to scan with. */
+/** A reader at a desk has a phone to scan with, so there the QR code comes early. */
 const DESK = '(min-width: 56rem)';
 
 /** Without a gift, it takes money for the list as a whole, and stands in the page. */
@@ -64,6 +65,7 @@ export function GivingForm({ gift, guest, sheets }: Props) {
   const rawPix = account && !form.amountFault && (
     <RawPix account={account} amount={choice.amount} />
   );
+  const isAtDesk = matchMedia(DESK).matches;
   const chooseMore = gift && (
     <button type="button" className="button" onClick={keepForLater}>
       {t.choose.keep}
@@ -76,16 +78,12 @@ export function GivingForm({ gift, guest, sheets }: Props) {
       ) : (
         <AmountControls form={form} gift={gift} list={list} />
       )}
-      {isMoney && !account && <p className="notice">{t.pix.none}</p>}
+      {form.paysByPix && !account && <p className="notice">{t.pix.none}</p>}
       {account && <Payee list={list} account={account} />}
+      {isAtDesk && rawPix}
       {name.field}
-      {gift && rawPix && (
-        <details open={matchMedia(DESK).matches}>
-          <summary className="plain">{t.pix.show}</summary>
-          {rawPix}
-        </details>
-      )}
-      {othersCount > 0 && <p className="hint">{t.tell.alsoTells(othersCount)}</p>}
+      {!isAtDesk && gift && rawPix && <Folded label={t.pix.show}>{rawPix}</Folded>}
+      {othersCount > 0 && <p className="hint screen-only">{t.tell.alsoTells(othersCount)}</p>}
       {account && chooseMore}
       {gift && row && (
         <button
@@ -113,7 +111,7 @@ export function GivingForm({ gift, guest, sheets }: Props) {
         </button>
         {!account && chooseMore}
       </div>
-      {!gift && rawPix}
+      {!isAtDesk && !gift && rawPix}
     </form>
   );
 }

@@ -54,12 +54,12 @@ export function RawPix(payment: Payment) {
 type CopyProps = Payment & CopyOptions & { afterPaying?: string };
 
 export function CopyPix({ account, amount, afterPaying, ...options }: CopyProps) {
-  const { t, money } = useTexts();
+  const { t, roundMoney } = useTexts();
   return (
     <Copyable
       {...options}
       text={codeOf({ account, amount })}
-      label={amount ? t.pix.copyFor(money(amount)) : t.pix.copy}
+      label={amount ? t.pix.copyFor(roundMoney(amount)) : t.pix.copy}
       next={[t.pix.paste, !amount && t.pix.open, afterPaying].filter(Boolean).join(' ')}
     />
   );

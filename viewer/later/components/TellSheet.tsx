@@ -8,6 +8,7 @@ import { useTexts } from '../texts';
 import type { Guest } from '../useGuest';
 import { Copyable } from './Copyable';
 import { BackToList, SheetBody } from './Dialog';
+import { Folded } from './Folded';
 import { useNameField } from './useNameField';
 
 type Props = { guest: Guest; sheets: Sheets };
@@ -90,10 +91,9 @@ export function TellSheet({ guest, sheets, ...props }: Props & { outcome: Outcom
         {isHandedOff && memory.items.some(({ amount }) => !amount) && <p>{t.tell.toBuy}</p>}
         {isHandedOff && <LeftToPay guest={guest} sheets={sheets} />}
         {outcome ? (
-          <details open={outcome === 'refused'}>
-            <summary className="plain">{t.tell.show}</summary>
+          <Folded label={t.tell.show} isOpen={outcome === 'refused'}>
             <Copyable text={guest.message()} label={t.tell.copy} onCopy={guest.noteTold} showText />
-          </details>
+          </Folded>
         ) : (
           name.field
         )}

@@ -37,6 +37,13 @@
   cursor: default;
 }
 
+.amount .chips {
+  gap: 6px;
+}
+.amount .chip {
+  padding-inline: var(--cardGap);
+}
+
 .segments {
   flex-wrap: nowrap;
   gap: 0;

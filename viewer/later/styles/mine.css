@@ -72,6 +72,9 @@
   font-weight: 700;
 }
 
+html:has(.floating) {
+  scroll-padding-bottom: 5rem;
+}
 .floating {
   position: fixed;
   inset: auto var(--gutter) var(--fieldGap);

@@ -31,6 +31,10 @@ figure {
   shape-rendering: crispEdges;
   forced-color-adjust: none;
 }
+/* A camera must not catch the list's code behind a gift's. */
+html:has(dialog[open]) .pix .qr {
+  visibility: hidden;
+}
 .qr rect {
   fill: var(--qrPaper);
 }

@@ -18,7 +18,7 @@ export const en = {
   forget: {
     ask: 'Forget me on this browser',
     warning:
-      'This erases your name, language, choices and opened links, for every list. It does not take back a message that you sent.',
+      'This erases your name, language, choices and opened links, for every list. A message that you sent still stands, and can no longer be changed from here.',
     confirm: 'Forget everything',
     cancel: 'Cancel',
     done: 'Forgotten.',

@@ -19,7 +19,7 @@ export const ptBR: LaterTexts = {
   forget: {
     ask: 'Apagar meus dados deste navegador',
     warning:
-      'Isso apaga seu nome, o idioma, as escolhas e os links abertos, de todas as listas. Uma mensagem já enviada continua valendo.',
+      'Isso apaga seu nome, o idioma, as escolhas e os links abertos, de todas as listas. Uma mensagem já enviada continua valendo, e não dá mais para mudá-la por aqui.',
     confirm: 'Apagar tudo',
     cancel: 'Cancelar',
     done: 'Dados apagados.',
