@@ -90,6 +90,8 @@ test('deleting a gift can be undone, with its contributions', async ({ page }) =
   await button(page, /Aniversário/).click();
   await button(page, /Geladeira/).click();
   await button(page, 'Delete').click();
+  const question = page.getByRole('dialog', { name: 'Delete “Geladeira”?' });
+  await question.getByRole('button', { name: 'Delete' }).click();
   await expect(giftNames(page)).toHaveCount(0);
   await button(page, 'Undo').click();
   await expect(giftNames(page)).toContainText('Group gift · 50%');
@@ -147,7 +149,7 @@ test('a long list keeps its place behind the gift form, and draws only what is n
   await button(page, /Aniversário/).click();
   await giftNames(page).first().hover();
   await page.mouse.wheel(0, 1200);
-  await button(page, /Presente 21\D/).click();
+  await button(page, 'Presente 21').click();
   await button(page, 'Edit').click();
   await field(page, 'Store').fill('Feira');
   await button(page, 'Save').click();

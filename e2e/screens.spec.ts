@@ -59,6 +59,7 @@ const TOURS = {
     'Editar',
     'Adicionar foto',
   ],
+  selecting: [/^Casamento/, 'Mais ações', 'Selecionar presentes', 'Marcar todos', 'Categoria', 'Fechar', 'Mover', 'Nova lista'],
   sharing: [/^Casamento/, 'Compartilhar', tab('Texto'), tab('Imagem'), tab('QR code')],
   payments: [
     /^Casamento/,
@@ -69,7 +70,7 @@ const TOURS = {
     'Voltar',
     'Dividir',
     'Voltar',
-    tab('Extrato'),
+    tab('Quem pagou'),
     /^Lembrar/,
   ],
   saved: [tab('Salvas'), 'Importar lista', 'Fechar', /Importada em/, /Geladeira/, 'Contribuir'],
@@ -87,12 +88,12 @@ const TOURS = {
   ],
 };
 
-for (const [width, colorScheme, isPremium] of [
-  [320, 'dark', false],
-  [430, 'light', true],
+for (const [width, colorScheme, isPremium, reducedMotion] of [
+  [320, 'dark', false, 'no-preference'],
+  [430, 'light', true, 'reduce'],
 ]) {
   test.describe(`${width} wide, ${colorScheme}, in Portuguese, with long names`, () => {
-    test.use({ viewport: { width, height: width * 2 }, colorScheme, locale: 'pt-BR' });
+    test.use({ viewport: { width, height: width * 2 }, colorScheme, locale: 'pt-BR', contextOptions: { reducedMotion } });
     for (const [name, steps] of Object.entries(TOURS)) {
       test(`the ${name} screens fit and pass axe`, async ({ page }, info) => {
         await openApp(page, await longNames(isPremium));

@@ -11,6 +11,8 @@ jest.mock('./Labelled', () => {
 });
 
 async function renderedByTyping(label) {
+  // The first keystroke makes the form dirty, which its screen may want to know.
+  await typeInto(label, '1');
   mockRendered.length = 0;
   await typeInto(label, '12');
   return [...new Set(mockRendered)];
