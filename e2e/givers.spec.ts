@@ -90,9 +90,9 @@ test('one tap marks a gift as taken, and its giver is named, thanked and kept fr
   await expect(page.getByRole('checkbox', { name: 'Thanked Ana' })).toBeChecked();
   expect(await clipboard(page)).toContain('6 × Fralda M and Livro');
 
-  await button(page, 'What is still wanted').click();
+  await button(page, 'Still wanted').click();
   await page
-    .getByRole('dialog', { name: 'What is still wanted' })
+    .getByRole('dialog', { name: 'Still wanted' })
     .getByRole('button', { name: 'Send' })
     .click();
   await expect.poll(() => clipboard(page)).toMatch(/Fralda M.*44 of 50[^]*#eN/);

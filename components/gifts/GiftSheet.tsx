@@ -68,7 +68,7 @@ export function GiftSheet({ gift, onClose }: { gift: Gift; onClose(): void }) {
           look="soft"
           icon="trash-outline"
           label={t('common.delete')}
-          onPress={deleteGift}
+          onPress={() => void deleteGift()}
         />
         {!limit && (
           <PillButton

@@ -1,5 +1,5 @@
 export { encodeQrLink, encodeShareLink } from './encodeLink';
 export { decodeShareLink, readLink, readLinks, toAppLink } from './readLink';
-export { encodeReplyLink, type Reply } from './reply';
+export { encodeReplyLink } from './reply';
 export { shortenStoreLink } from './shortenStoreLink';
 export { toSharedList, type ShareInput } from './toSharedList';

@@ -37,7 +37,7 @@ export const givers = {
   },
   send: 'Send',
   status: {
-    action: 'What is still wanted',
+    action: 'Still wanted',
     wanted: 'Still wanted:',
     toGo: '{{amount}} to go',
     more: 'and {{count}} more',

@@ -54,7 +54,7 @@ export const replies = {
     differs: 'This person has another reply, and there is no telling which is newer.',
     person: 'You already have {{name}}. Is this the same person?',
     whichGift:
-      'The reply says “{{gift}}”, and no gift has that name in its place now. Which is it?',
+      'The reply says “{{gift}}”, but the list has changed. Which gift is it?',
     giftGone: '“{{gift}}” is no longer on the list.',
     noGoal: '{{gift}} is no longer a group gift.',
     hasPaid: '{{name}} has already paid {{amount}} for {{gift}}.',

@@ -36,13 +36,15 @@ export const saveClaim =
     return dispatch(commit(changeOf([claim, ...money])));
   };
 
-/** A pledge of the gift's value goes with its claim. Money that was paid stays. */
+/** A pledge of the gift's value goes with its giver's last claim. Money that was paid stays. */
 export const removeClaims =
   (ids: readonly string[]): Command<Outcome> =>
   (dispatch, getState) => {
     const claims = ids.flatMap((id) => getState().records.claims[id] ?? []);
     if (claims.length === 0) return MISSING;
-    const money = claims.flatMap((claim) => valueSentFor(getState(), claim));
+    const hasAnother = ({ giftId, giver }: Claim) =>
+      claimsOf(getState(), giftId).some((other) => other.giver === giver && !ids.includes(other.id));
+    const money = claims.flatMap((claim) => (hasAnother(claim) ? [] : valueSentFor(getState(), claim)));
     return dispatch(commit(changeOf([], [...claims, ...money.filter((row) => !hasArrived(row))])));
   };
 

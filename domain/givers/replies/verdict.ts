@@ -67,7 +67,7 @@ export const replyIndexOf = (id: string) => parseInt(id, 10);
 /** The owner's picks: an option's `valueOf`, by question id. */
 export type Answers = Record<string, string>;
 
-export type Note = Facts & {
+type Note = Facts & {
   kind: 'giftGone' | 'paidStays' | 'receivedStays' | 'movedStays' | 'alreadySettled' | 'renamed';
 };
 
