@@ -6,6 +6,8 @@ const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
 
 /** Normalising is quadratic in a run of accents. Unicode's stream-safe form allows 30. */
 const PILED_MARKS = /(\p{M}{30})\p{M}+/gu;
+const SHORT = 500;
+const unpiled = (text: string) => (text.length > SHORT ? text.replace(PILED_MARKS, '$1') : text);
 
 /** Any spacing but one plain space, which needs no replacing. */
 const ODD_SPACES = /\s{2,}|[^\S ]/g;
@@ -20,13 +22,11 @@ export const isBlank = (text: string) => !VISIBLE.test(text);
 export const tidy = (text: string) =>
   isBlank(text)
     ? ''
-    : text.replace(PILED_MARKS, '$1').normalize('NFC').replace(ODD_SPACES, ' ').trim();
+    : unpiled(text).normalize('NFC').replace(ODD_SPACES, ' ').trim();
 
 /** The form in which texts are compared and searched: no case, accents or extra spaces. */
 export const fold = (text: string) =>
-  text
-    .replace(PILED_MARKS, '$1')
-    .normalize('NFD')
+  unpiled(text).normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(ODD_SPACES, ' ')
     .trim()

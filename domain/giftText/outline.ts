@@ -56,12 +56,12 @@ function bodyOf(pieces: readonly Piece[]): [start: number, end: number] {
   if (listed.length < 2 || listed.length < plain.length) return [0, Infinity];
   const first = pieces.findIndex(({ isListed }) => isListed);
   const last = pieces.findLastIndex(({ isListed }) => isListed);
-  // A plain line just above a bullet, or in a later chat message, is likely a gift too.
-  if (listed.some(({ marker }) => marker !== 'number')) {
-    return [pieces.findLastIndex((piece, at) => at <= first && piece.startsBlock), Infinity];
-  }
   const end = pieces.findIndex((piece, at) => at > last && piece.startsBlock);
-  return [first, end < 0 || pieces[end]?.sender ? Infinity : end];
+  // A plain line just above a bullet, or in a later chat message, is likely a gift too.
+  const start = listed.every(({ marker }) => marker === 'number')
+    ? first
+    : pieces.findLastIndex((piece, at) => at <= first && piece.startsBlock);
+  return [start, end < 0 || pieces[end]?.sender ? Infinity : end];
 }
 
 /** A first line that names the list by its looks alone: framed in emoji, exclaimed, or over a heading. */
@@ -80,6 +80,8 @@ export function rolesOf(pieces: readonly Piece[]): Role[] {
   const signs = pieces.map((piece, index) => headingSign(piece, pieces[index + 1]));
   const hasSections = pieces.filter(({ words }, at) => signs[at] && !isTitle(words)).length > 1;
   const [start, end] = bodyOf(pieces);
+  // Under a heading, plain lines are gifts again.
+  const resumed = signs.findIndex((sign, at) => at >= end && sign === 'sure');
 
   function namesTheList(piece: Piece, index: number) {
     const next = pieces[index + 1];
@@ -92,7 +94,7 @@ export function rolesOf(pieces: readonly Piece[]): Role[] {
   return pieces.map((piece, index) => {
     if (namesTheList(piece, index)) return 'title';
     if (signs[index] === 'sure' || (signs[index] === 'likely' && hasSections)) return 'heading';
-    const isOutside = (index < start || index >= end) && pieces[index + 1]?.kind !== 'detail';
+    const isOutside = (index < start || (index >= end && (resumed < 0 || index < resumed))) && pieces[index + 1]?.kind !== 'detail';
     return piece.kind === 'item' && isOutside && isBare(piece) ? 'talk' : piece.kind;
   });
 }

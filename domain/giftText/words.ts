@@ -65,7 +65,7 @@ export function isAnnouncement(text: string) {
 }
 
 const SPEECH =
-  /^(?:oi+e?|ola|bom dia|boa (?:tarde|noite)|gente|pessoal|meninas|querid[oa]s|segue|seguem|obrigad[oa]|muito obrigad[oa]|agradec\w+|beijos?|bjs|com (?:carinho|amor)|esper(?:o|amos)|cont(?:o|amos) com|quem|escolham?|coloquem?|marquem?|avisem?|me avis\w+|favor|por favor|nao (?:precisa|esque\w+)|fiquem?|qualquer (?:coisa|duvida)|se (?:quiser|preferir|puder|alguem)|caso (?:queira|prefira|nao|alguem)|vou|vamos|estou|estamos|fiz|fizemos|montei|aqui (?:esta|vai)|enviado d[eo]|hi|hello(?! kitty)|hey|thanks?|please|here(?:'s| is| are)|sent from)\b(?! mexeu)|\b(?:voces|vcs|sua presenca)\b|\?$/;
+  /^(?:oi+e?|ola|bom dia|boa (?:tarde|noite)|gente|pessoal|meninas|querid[oa]s|segue|seguem|obrigad[oa]|muito obrigad[oa]|agradec\w+|beijos?|bjs|com (?:carinho|amor)|esper(?:o|amos)|cont(?:o|amos) com|quem|escolham?|coloquem?|marquem?|avisem?|me avis\w+|favor|por favor|nao (?:precisa|esque\w+)|fiquem?|qualquer (?:coisa|duvida)|se (?:quiser|preferir|puder|alguem)|caso (?:queira|prefira|nao|alguem)|vou|vamos|estou|estamos|fiz|fizemos|montei|aqui (?:esta|vai)|enviado d[eo]|hi|hello(?! kitty)|hey|thanks?|please|here(?:'s| is| are)|sent from)\b(?! mexeu)|\b(?:voces|vcs|sua presenca)\b|\?$|^(?:\S+ ){3,}\S+!$/;
 
 /** Something said to the readers. */
 export const isSpeech = (text: string) => SPEECH.test(fold(text));

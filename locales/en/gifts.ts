@@ -48,8 +48,6 @@ export const gifts = {
     medium: 'Medium',
     low: 'Low',
   },
-  priorityTags: guest.gift.priorities,
-  taken: guest.gift.taken,
   markTaken: 'Mark as taken',
   takenHint: 'Guests see it, so that two people don’t buy it.',
   groupGift: 'Group gift · {{percent}}%',

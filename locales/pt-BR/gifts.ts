@@ -50,8 +50,6 @@ export const gifts: Translated<typeof english> = {
     medium: 'Média',
     low: 'Baixa',
   },
-  priorityTags: guest.gift.priorities,
-  taken: guest.gift.taken,
   markTaken: 'Marcar como já escolhido',
   takenHint: 'Os convidados veem, para ninguém comprar repetido.',
   groupGift: 'Vaquinha · {{percent}}%',
