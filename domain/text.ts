@@ -20,13 +20,12 @@ export const isBlank = (text: string) => !VISIBLE.test(text);
 
 /** One line with single spaces, as names are stored. Empty if it would show nothing. */
 export const tidy = (text: string) =>
-  isBlank(text)
-    ? ''
-    : unpiled(text).normalize('NFC').replace(ODD_SPACES, ' ').trim();
+  isBlank(text) ? '' : unpiled(text).normalize('NFC').replace(ODD_SPACES, ' ').trim();
 
 /** The form in which texts are compared and searched: no case, accents or extra spaces. */
 export const fold = (text: string) =>
-  unpiled(text).normalize('NFD')
+  unpiled(text)
+    .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(ODD_SPACES, ' ')
     .trim()

@@ -32,6 +32,9 @@ test('with no list yet, shared gifts start one', async () => {
   await waitFor(async () => {
     const { lists, gifts } = (await storedState()).records;
     expect(Object.values(lists)).toMatchObject([{ name: 'My wishes', lastGiftNumber: 2 }]);
-    expect(Object.values(gifts)).toMatchObject([{ name: 'Manta' }, { name: 'Baldes', quantity: 2 }]);
+    expect(Object.values(gifts)).toMatchObject([
+      { name: 'Manta' },
+      { name: 'Baldes', quantity: 2 },
+    ]);
   });
 });

@@ -1,2 +1,2 @@
-export { MAX_PASTED, parseGiftText, type GiftTextRefusal } from './parse';
+export { MAX_PASTED, parseGiftText } from './parse';
 export type { GiftText, TextGift } from './types';

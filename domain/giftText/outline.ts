@@ -94,7 +94,9 @@ export function rolesOf(pieces: readonly Piece[]): Role[] {
   return pieces.map((piece, index) => {
     if (namesTheList(piece, index)) return 'title';
     if (signs[index] === 'sure' || (signs[index] === 'likely' && hasSections)) return 'heading';
-    const isOutside = (index < start || (index >= end && (resumed < 0 || index < resumed))) && pieces[index + 1]?.kind !== 'detail';
+    const isOutside =
+      (index < start || (index >= end && (resumed < 0 || index < resumed))) &&
+      pieces[index + 1]?.kind !== 'detail';
     return piece.kind === 'item' && isOutside && isBare(piece) ? 'talk' : piece.kind;
   });
 }

@@ -11,7 +11,6 @@ import { readTable } from './table';
 import type { Draft, GiftText, TextGift } from './types';
 
 export const MAX_PASTED = { lines: 20_000, characters: 1_000_000 };
-export type GiftTextRefusal = 'tooLong';
 
 /** Never through the middle of an emoji. */
 const clip = (text: string | undefined, max: number) =>
@@ -61,7 +60,7 @@ function finished(draft: Draft, position: number, isLiteral: boolean): TextGift 
 }
 
 /** Reads gifts from a list, a table, a chat or a shop's message, in time linear in its length. */
-export function parseGiftText(text: string, language: Language): Result<GiftText, GiftTextRefusal> {
+export function parseGiftText(text: string, language: Language): Result<GiftText, 'tooLong'> {
   if (text.length > MAX_PASTED.characters) return fail('tooLong');
   if (text.split(/\r\n?|\n/).length > MAX_PASTED.lines) return fail('tooLong');
   const lines = readLines(text);

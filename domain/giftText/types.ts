@@ -18,7 +18,7 @@ export type TextGift = Partial<Pick<Gift, Told>> & {
 export type Draft = Partial<TextGift>;
 
 /** A line that gave no gift, with the gift that it would be. */
-export type SkippedLine = { text: string; gift: TextGift };
+type SkippedLine = { text: string; gift: TextGift };
 
 export type GiftText = { gifts: TextGift[]; skipped: SkippedLine[] };
 

@@ -65,7 +65,10 @@ export function isAnnouncement(text: string) {
 }
 
 const SPEECH =
-  /^(?:oi+e?|ola|bom dia|boa (?:tarde|noite)|gente|pessoal|meninas|querid[oa]s|segue|seguem|obrigad[oa]|muito obrigad[oa]|agradec\w+|beijos?|bjs|com (?:carinho|amor)|esper(?:o|amos)|cont(?:o|amos) com|quem|escolham?|coloquem?|marquem?|avisem?|me avis\w+|favor|por favor|nao (?:precisa|esque\w+)|fiquem?|qualquer (?:coisa|duvida)|se (?:quiser|preferir|puder|alguem)|caso (?:queira|prefira|nao|alguem)|vou|vamos|estou|estamos|fiz|fizemos|montei|aqui (?:esta|vai)|enviado d[eo]|hi|hello(?! kitty)|hey|thanks?|please|here(?:'s| is| are)|sent from)\b(?! mexeu)|\b(?:voces|vcs|sua presenca)\b|\?$|^(?:\S+ ){3,}\S+!$/;
+  /^(?:oi+e?|ola|bom dia|boa (?:tarde|noite)|gente|pessoal|meninas|querid[oa]s|segue|seguem|obrigad[oa]|muito obrigad[oa]|agradec\w+|beijos?|bjs|com (?:carinho|amor)|esper(?:o|amos)|cont(?:o|amos) com|quem|escolham?|coloquem?|marquem?|avisem?|me avis\w+|favor|por favor|nao (?:precisa|esque\w+)|fiquem?|qualquer (?:coisa|duvida)|se (?:quiser|preferir|puder|alguem)|caso (?:queira|prefira|nao|alguem)|vou|vamos|estou|estamos|fiz|fizemos|montei|aqui (?:esta|vai)|enviado d[eo]|hi|hello(?! kitty)|hey|thanks?|please|here(?:'s| is| are)|sent from)\b(?! mexeu)|\b(?:voces|vcs|sua presenca)\b|\?$/;
+
+/** With no capital or number after its first word, which a product's title would have. */
+const EXCLAMATION = /^\S+(?: [^\sA-Z\d]+){3,}!$/;
 
 /** Something said to the readers. */
-export const isSpeech = (text: string) => SPEECH.test(fold(text));
+export const isSpeech = (text: string) => SPEECH.test(fold(text)) || EXCLAMATION.test(text);

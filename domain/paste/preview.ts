@@ -6,7 +6,7 @@ import { shortenStoreLink } from '../share/shortenStoreLink';
 import { fold } from '../text';
 
 /** Why a row comes unticked. */
-export type Doubt = 'onList' | 'repeated' | 'ticked';
+type Doubt = 'onList' | 'repeated' | 'ticked';
 
 export type PreviewRow = {
   gift: TextGift;
