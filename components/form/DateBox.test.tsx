@@ -19,7 +19,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 async function openPicker(system) {
   await renderApp();
   Platform.OS = system;
-  await tap('New list');
+  await tap('Create a list');
   await tap(/date.*, Choose/i);
 }
 const pickChristmas = () =>
