@@ -17,8 +17,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 async function openPicker(system) {
-  await renderApp();
   Platform.OS = system;
+  await renderApp();
   await tap('Create a list');
   await tap(/date.*, Choose/i);
 }

@@ -3,7 +3,6 @@ import type { Credit } from '../credit';
 import { mayBePayment } from '../wording';
 import { fitOf, personNamed, type Fit, type Person } from './nameFit';
 import { payerIn, type Payer } from './payer';
-import { soundOf } from './words';
 
 export type Pledge = {
   id: string;
@@ -17,8 +16,17 @@ export type Pledge = {
   paid?: 'byHand' | 'byStatement';
 };
 
-export type Owed = Pledge & { person: Person; pairs: Pair[] };
-export type Received = Credit & { index: number; payer?: Payer; pairs: Pair[] };
+export type Owed = Pick<Pledge, 'id' | 'amount' | 'paid'> & {
+  day: number;
+  person: Person;
+  pairs: Pair[];
+};
+export type Received = Omit<Credit, 'date'> & {
+  index: number;
+  day: number;
+  payer?: Payer;
+  pairs: Pair[];
+};
 
 /** A pledge and a credit whose first names may be the same. */
 export type Pair = { owed: Owed; received: Received; fit: Fit; days: number };
@@ -26,8 +34,8 @@ export type Pair = { owed: Owed; received: Received; fit: Fit; days: number };
 /** Days from the pledge to the credit, within which one may be the other's at all. */
 const REACH = { open: [-120, 365], byHand: [-45, 4], byStatement: [-120, 120] } as const;
 
-export const isWithin = (days: number, [from, to]: readonly [number, number]) =>
-  days >= from && days <= to;
+export const isWithin = (days: number, span: readonly [number, number]) =>
+  days >= span[0] && days <= span[1];
 
 export function groupBy<T, Key>(items: readonly T[], keysOf: (item: T) => Iterable<Key>) {
   const groups = new Map<Key, T[]>();
@@ -41,41 +49,42 @@ export function groupBy<T, Key>(items: readonly T[], keysOf: (item: T) => Iterab
   return groups;
 }
 
-const PREFIXES = [2, 3, 4, 5, 6, 7];
+const dayOf = (date: string) => daysBetween('2000-01-01', date);
+
+const startsOf = (word: string) => [2, 3, 4, 5, 6, 7].map((length) => word.slice(0, length));
+
+function pairUp(owed: Owed, received: Received) {
+  const days = received.day - owed.day;
+  if (!received.payer || !isWithin(days, REACH[owed.paid ?? 'open'])) return;
+  const fit = fitOf(owed.person, received.payer);
+  if (!fit || (fit === 'first' && owed.amount !== received.amount)) return;
+  const pair = { owed, received, fit, days };
+  owed.pairs.push(pair);
+  received.pairs.push(pair);
+}
 
 /** Each side, with its pairs. Only names that start alike are compared. */
 export function candidatesAmong(credits: readonly Credit[], pledges: readonly Pledge[]) {
-  const owing = pledges.map((pledge): Owed => ({
-    ...pledge,
-    person: personNamed(pledge.contributor),
-    pairs: [],
-  }));
-  const receiving = credits.flatMap((credit, index): Received[] =>
-    mayBePayment(credit.text) ? [{ ...credit, index, payer: payerIn(credit.text), pairs: [] }] : [],
+  // Named fields, not a spread: objects of one shape make the loop below several times faster.
+  const owing = pledges.map(({ id, contributor, amount, date, paid }): Owed => {
+    return { id, amount, paid, day: dayOf(date), person: personNamed(contributor), pairs: [] };
+  });
+  const receiving = credits.flatMap(({ date, amount, text, isReturned }, index): Received[] =>
+    mayBePayment(text)
+      ? [{ index, amount, text, isReturned, day: dayOf(date), payer: payerIn(text), pairs: [] }]
+      : [],
   );
   const byAlias = groupBy(owing, ({ person }) => person.aliases);
-  const byStart = groupBy(owing, ({ person: { aliases } }) =>
-    PREFIXES.map((length) => aliases[0]?.slice(0, length)),
-  );
+  const byStart = groupBy(owing, ({ person }) => startsOf(person.sounds[0] ?? ''));
 
-  for (const received of receiving) {
-    const { payer } = received;
-    if (!payer) continue;
-    const sound = soundOf(payer.words[0] ?? '');
-    const shortForms = [sound, ...PREFIXES.map((length) => sound.slice(0, length))];
-    const longForms = payer.words.length === 1 ? (byStart.get(sound.slice(0, 7)) ?? []) : [];
-    for (const owed of new Set([
-      ...shortForms.flatMap((key) => byAlias.get(key) ?? []),
-      ...longForms,
-    ])) {
-      const days = daysBetween(owed.date, received.date);
-      const isInReach = isWithin(days, REACH[owed.paid ?? 'open']);
-      const fit = isInReach && fitOf(owed.person, payer);
-      if (!fit) continue;
-      const pair = { owed, received, fit, days };
-      owed.pairs.push(pair);
-      received.pairs.push(pair);
-    }
+  for (const [sound, namesakes] of groupBy(
+    receiving,
+    ({ payer }) => payer?.sounds.slice(0, 1) ?? [],
+  )) {
+    const shorter = [sound, ...startsOf(sound)].flatMap((start) => byAlias.get(start) ?? []);
+    const longer = byStart.get(startsOf(sound).at(-1) ?? '') ?? [];
+    const alike = [...new Set([...shorter, ...longer])];
+    for (const received of namesakes) alike.forEach((owed) => pairUp(owed, received));
   }
   return { owing, receiving };
 }

@@ -1,4 +1,3 @@
-import { daysBetween } from '../../calendar';
 import type { Credit } from '../credit';
 import {
   candidatesAmong,
@@ -32,7 +31,7 @@ const bestFirst = (a: Pair, b: Pair) =>
   Number(!!a.owed.paid) - Number(!!b.owed.paid) ||
   Math.abs(a.days) - Math.abs(b.days);
 
-const isNear = (owed: Owed, { date }: Received) => isWithin(daysBetween(owed.date, date), LIKELY);
+const isNear = (owed: Owed, { day }: Received) => isWithin(day - owed.day, LIKELY);
 const theOnly = <T>(items: readonly T[] = []) => (items.length === 1 ? items[0] : undefined);
 
 /** At most one credit for each pledge, and one pledge for each credit. */
@@ -46,10 +45,16 @@ export function matchPayments(credits: readonly Credit[], pledges: readonly Pled
     matches.push({ pledgeId: owed.id, credit: received.index, sure: !doubt, doubt });
   }
 
-  for (const pair of owing.flatMap(({ pairs }) => pairs.filter(isWorthProposing)).sort(bestFirst)) {
-    const { owed, received } = pair;
-    if (isFree(owed) && isFree(received)) propose(owed, received, doubtAbout(pair));
+  function proposeAmong(isWanted: (pair: Pair) => boolean) {
+    const pairs = owing.filter(isFree).flatMap((owed) => owed.pairs.filter(isWanted));
+    for (const pair of pairs.filter(isWorthProposing).sort(bestFirst)) {
+      const { owed, received } = pair;
+      if (isFree(owed) && isFree(received)) propose(owed, received, doubtAbout(pair));
+    }
   }
+  // Pairs that share only a first name are the most by far, and few are left after the others.
+  proposeAmong(({ fit }) => fit !== 'first');
+  proposeAmong(({ fit, received }) => fit === 'first' && isFree(received));
 
   // What is left is only a hint, and is given only where it points to one pledge and one credit.
   function proposeBy(keysOf: (amount: number, words: string[]) => string[], doubt?: Doubt) {

@@ -4,6 +4,7 @@ import { PARTICLES, setOf, soundOf, wordsOf } from './words';
 /** A contributor's name as the owner wrote it, without titles and remarks. */
 export type Person = {
   words: string[];
+  sounds: string[];
   /** The first names by which the bank might know them: both of a couple, or a nickname's. */
   aliases: string[];
   /** "Mãe do João" is not João, and "Ana e Léo" may pay from either account. */
@@ -52,6 +53,7 @@ export function personNamed(contributor: string): Person {
   const firsts = [words[0], partner].filter((word) => word !== undefined);
   return {
     words,
+    sounds: words.map(soundOf),
     aliases: firsts.flatMap((word) => [word, ...(NICKNAMES.get(word) ?? [])]).map(soundOf),
     isIndirect: PARTICLES.has(named[0] ?? '') || SOMEONES.has(all[0] ?? ''),
   };
@@ -73,18 +75,23 @@ function laterNamesAgree(names: string[], payers: string[], mayBeCut: boolean) {
   return true;
 }
 
-export function fitOf({ words, aliases, isIndirect }: Person, payer: Payer): Fit | undefined {
-  const [first = '', payersFirst = ''] = [words[0], payer.words[0]];
+export function fitOf(
+  { words, sounds, aliases, isIndirect }: Person,
+  payer: Payer,
+): Fit | undefined {
+  const first = words[0] ?? '';
+  const payersFirst = payer.words[0] ?? '';
   const isPlain = !isIndirect && !payer.isCompany;
   if (first === payersFirst && laterNamesAgree(words, payer.words, payer.mayBeCut)) {
     return isPlain && first.length > 1 ? 'full' : 'close';
   }
-  const [sound, payersSound] = [soundOf(first), soundOf(payersFirst)];
+  const sound = sounds[0] ?? '';
+  const payersSound = payer.sounds[0] ?? '';
   const isCutToOneWord = payer.mayBeCut && payer.words.length === 1;
   if (isCutToOneWord && sound.startsWith(payersSound)) return 'close';
   if (sound === payersSound) {
     // The bank's name may also be the shorter one, cut or not.
-    const isAlike = laterNamesAgree(words.map(soundOf), payer.words.map(soundOf), true);
+    const isAlike = laterNamesAgree(sounds, payer.sounds, true);
     return isAlike || payer.words.length === 1 ? 'close' : 'first';
   }
   const isShortForm =

@@ -1,9 +1,10 @@
-import { PARTICLES, setOf, wordsOf } from './words';
+import { PARTICLES, setOf, soundOf, wordsOf } from './words';
 
 export type Payer = {
   /** As the bank wrote it. */
   name: string;
   words: string[];
+  sounds: string[];
   /** The bank may have cut the name short, even in the middle of its last word. */
   mayBeCut: boolean;
   isCompany: boolean;
@@ -70,9 +71,11 @@ export function payerIn(text: string): Payer | undefined {
     .filter((other) => other.words[0]?.startsWith(first.words[0] ?? ''))
     .reduce((longest, other) => (other.name.length > longest.name.length ? other : longest));
   const last = words.at(-1) ?? '';
+  const kept = words.filter((word) => !PARTICLES.has(word) || (word === 'e' && word === last));
   return {
     name,
-    words: words.filter((word) => !PARTICLES.has(word) || (word === 'e' && word === last)),
+    words: kept,
+    sounds: kept.map(soundOf),
     mayBeCut: last.length <= 2 || name.length >= LONG_NAME || CUTS_SHORT.test(text),
     isCompany: COMPANY.test(words.join(' ')),
   };
