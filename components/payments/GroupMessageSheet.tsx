@@ -4,10 +4,13 @@ import { groupMessage } from '@/domain/payments/groupMessage';
 import type { Group } from '@/domain/payments/ledger';
 import { atGift } from '@/domain/share/giftAddress';
 import { useListLink } from '@/hooks/share/useListLink';
+import { useHandOff } from '@/hooks/useHandOff';
 import { useTexts } from '@/hooks/useTexts';
+import { useAppSelector } from '@/store/hooks';
 import type { WishList } from '@/types/wishList';
 import { SwitchRow } from '../form/SwitchRow';
 import { Row } from '../ui/Flex';
+import { Notice } from '../ui/Notice';
 import { PillButton } from '../ui/PillButton';
 import { Quote } from '../ui/Quote';
 import { Sheet } from '../ui/Sheet';
@@ -21,7 +24,11 @@ const SHOWN_OF_LINK = 36;
 export function GroupMessageSheet({ list, group, onClose }: Props) {
   const { t, money } = useTexts();
   const link = useListLink(list.id);
+  const handOff = useHandOff();
   const [withNames, setWithNames] = useState(true);
+  const wasWarned = useAppSelector((state) => state.preferences.pixNoticeSeen);
+  // This may be the first link that carries the key.
+  const [warnsOfPix] = useState(!wasWarned && list.pixKey !== undefined);
   const { gift, sums } = group;
   const { funded, percent } = progressOf(sums);
   const words = {
@@ -41,11 +48,17 @@ export function GroupMessageSheet({ list, group, onClose }: Props) {
   };
   const write = (url: string) => groupMessage(group, atGift(url, gift.number), words, withNames);
   const shortLink = `${link.url()?.slice(0, SHOWN_OF_LINK) ?? ''}…`;
+  const preview = groupMessage(group, shortLink, words, withNames);
+  const copied = t('payments.group.copied');
+  // Thanks for a funded gift carry no link, so they do not count as sharing the list.
+  const copy = () => (funded ? handOff.copy(preview, copied) : link.copy(write, copied));
+  const send = () => (funded ? handOff.send(preview) : link.send(write));
 
   return (
     <Sheet title={t('payments.group.title')} onClose={onClose}>
       {!funded && <KeyNotice list={list} />}
-      <Quote selectable={false}>{groupMessage(group, shortLink, words, withNames)}</Quote>
+      {warnsOfPix && !funded && <Notice kind="warning" text={t('share.pixWarning')} />}
+      <Quote selectable={false}>{preview}</Quote>
       {group.entries.length > 0 && (
         <SwitchRow
           label={t('payments.group.withNames')}
@@ -60,13 +73,13 @@ export function GroupMessageSheet({ list, group, onClose }: Props) {
           look="soft"
           icon="copy-outline"
           label={t('payments.group.copy')}
-          onPress={() => link.copy(write, t('payments.group.copied'))}
+          onPress={copy}
         />
         <PillButton
           grow
           icon="paper-plane-outline"
           label={t('payments.remind.send')}
-          onPress={() => link.send(write)}
+          onPress={send}
         />
       </Row>
     </Sheet>

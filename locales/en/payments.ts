@@ -45,7 +45,7 @@ export const payments = {
     towardGoals: 'Paid towards goals',
     excess: 'Paid beyond a goal',
     moneyGifts: 'Paid as money gifts',
-    remaining: 'Short of {{goal}}',
+    remaining: 'Left to reach {{goal}}',
   },
   summary: {
     excess: '+ {{amount}} beyond a goal',
