@@ -1,12 +1,14 @@
 import type { Grey } from './pixels';
 
-type Extreme = (a: number, b: number, c: number) => number;
+const [DARKEST, LIGHTEST] = [-1, 1];
 
-function extremeAlong(levels: Float32Array, step: number, extreme: Extreme): Float32Array {
-  const result = new Float32Array(levels.length);
-  for (let i = 0; i < levels.length; i++) {
-    const own = levels[i] ?? 0;
-    result[i] = extreme(own, levels[i - step] ?? own, levels[i + step] ?? own);
+/** Each pixel becomes the darkest or lightest of itself and its two neighbours `step` away. */
+function extremeAlong(levels: Float32Array, step: number, sign: number): Float32Array {
+  const result = levels.slice();
+  for (let i = step; i < levels.length - step; i++) {
+    const before = sign * (levels[i - step] ?? 0);
+    const after = sign * (levels[i + step] ?? 0);
+    result[i] = sign * Math.max(before, sign * (levels[i] ?? 0), after);
   }
   return result;
 }
@@ -16,9 +18,8 @@ function extremeAlong(levels: Float32Array, step: number, extreme: Extreme): Flo
  * side, and at -1 it shrinks by one.
  */
 export function reprinter({ levels, width, height }: Grey): (spread: number) => Grey {
-  const around = (extreme: Extreme) =>
-    extremeAlong(extremeAlong(levels, 1, extreme), width, extreme);
-  const [thick, thin] = [around(Math.min), around(Math.max)];
+  const around = (sign: number) => extremeAlong(extremeAlong(levels, 1, sign), width, sign);
+  const [thick, thin] = [around(DARKEST), around(LIGHTEST)];
   return (spread) => {
     const [target, weight] = [spread > 0 ? thick : thin, Math.abs(spread)];
     const mixed = new Float32Array(levels.length);
