@@ -1,5 +1,5 @@
 /** Shares that sum to `total` exactly. The first people take the odd centavos. */
-export const splitEvenly = (total: number, people: number): number[] =>
+const splitEvenly = (total: number, people: number): number[] =>
   Array.from(
     { length: people },
     (_, index) => Math.floor(total / people) + Number(index < total % people),
