@@ -1,15 +1,20 @@
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import { analyse } from 'chardet';
+// The package's entry would add 40 KB of tables for other alphabets to the phone's bundle.
+import { UTF_16BE, UTF_16LE } from 'chardet/lib/encoding/unicode';
+import Utf8 from 'chardet/lib/encoding/utf8';
 
-const UNICODE = ['UTF-8', 'UTF-16LE', 'UTF-16BE'];
-const SAMPLE_BYTES = 2048;
+const RECOGNISERS = [new UTF_16LE(), new UTF_16BE(), new Utf8()];
 
 /** What is not Unicode is Windows-1252 in Brazil. A phone's own `TextDecoder` knows only UTF-8. */
 export function decode(bytes: Uint8Array): string {
-  // chardet runs 27 tests over all that it is given, and plain ASCII tells it nothing.
-  const firstTelling = bytes.findIndex((byte) => byte === 0 || byte > 127);
-  const start = firstTelling < 2 ? 0 : firstTelling;
-  const guesses = analyse(bytes.subarray(start, start + SAMPLE_BYTES));
-  const unicode = guesses.find(({ name }) => UNICODE.includes(name));
-  return new TextDecoder(unicode?.name ?? 'windows-1252').decode(bytes);
+  const input = {
+    rawInput: bytes,
+    rawLen: bytes.length,
+    inputBytes: bytes,
+    inputLen: bytes.length,
+  };
+  const [best] = RECOGNISERS.flatMap(
+    (recogniser) => recogniser.match({ ...input, byteStats: [], c1Bytes: false }) ?? [],
+  ).sort((a, b) => b.confidence - a.confidence);
+  return new TextDecoder(best?.name ?? 'windows-1252').decode(bytes);
 }
