@@ -18,7 +18,9 @@ export function withCascade(records: Records, change: Change): Change {
         if (targetRow) continue;
         for (const row of where(rowsOf(records, name), field, targetId)) {
           const latest = writes[row.id] === undefined ? row : writes[row.id];
-          writes[row.id] = owned || !latest ? null : { ...latest, [field]: undefined };
+          // The same change may delete the row, or move it out of the way.
+          if (!latest || latest[field] !== targetId) continue;
+          writes[row.id] = owned ? null : { ...latest, [field]: undefined };
         }
       }
     }

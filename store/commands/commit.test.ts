@@ -181,6 +181,15 @@ describe('a list’s version', () => {
 });
 
 describe('undo', () => {
+  test('of a move to a new list brings the gift back, though the list goes', async () => {
+    const [from, to] = [aList(), aList({ lastGiftNumber: 1 })];
+    const moved = aGift(from);
+    const store = await storeWith({ lists: [from], gifts: [moved] });
+    const move = { lists: { [to.id]: to }, gifts: { [moved.id]: { ...moved, listId: to.id } } };
+    store.dispatch(store.dispatch(commit(move)).undo);
+    expect(Object.values(store.getState().records.gifts)).toEqual([moved]);
+  });
+
   const list = aList();
   const gift = aGift(list, { price: 100, groupGoal: 100 });
   const pledge = aContribution(gift);
