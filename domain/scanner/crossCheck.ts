@@ -2,7 +2,7 @@ import { identify, type Read } from './identify';
 import { reprinter } from './ink';
 import type { Grey, Size } from './pixels';
 
-export type Point = { x: number; y: number };
+type Point = { x: number; y: number };
 export type Located = Read & { corners: Point[] };
 export type Area = Point & Size;
 
