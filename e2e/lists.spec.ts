@@ -156,3 +156,21 @@ test('a long list keeps its place behind the gift form, and draws only what is n
   await expect(button(page, /Feira/)).toBeInViewport();
   expect(await giftNames(page).count()).toBeLessThan(40);
 });
+
+test('on the smallest phone the first gift is in sight, and tags only what stands out', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const description = 'Tudo em 220 V. '.repeat(40);
+  const list = aList({ description, eventDate: '2031-05-09', version: 2, sharedVersion: 1 });
+  const gifts = [
+    aGift(list, { name: 'Bola' }),
+    aGift(list, { name: 'Item 7891000315507', barcode: '7891000315507', priority: 'low' }),
+  ];
+  await openApp(page, { lists: [list], gifts });
+  await button(page, /Aniversário/).click();
+  await expect(giftNames(page)).toHaveText(['Bola', /Low priority.*Needs a name/i]);
+  await expect(giftNames(page).first()).toBeInViewport({ ratio: 1 });
+  await button(page, /Read more/).click();
+  await expect(button(page, /Show less/)).toHaveAttribute('aria-expanded', 'true');
+});

@@ -70,6 +70,15 @@ test('a moved gift takes a new number, its givers and its money, and one undo re
   expect({ ...records(), lists: {} }).toEqual({ ...before, lists: {} });
 });
 
+test('undoing a move to a new list deletes that list and nothing else', async () => {
+  const { store, records, from, nappies, fridge } = await christmas();
+  const before = records();
+  const { undo } = store.dispatch(transferGifts(some('move', from, [nappies, fridge]), aNewList()));
+  expect(store.dispatch(undo).ok).toBe(true);
+  expect(Object.keys(records().lists)).toEqual(Object.keys(before.lists));
+  expect({ ...records(), lists: {} }).toEqual({ ...before, lists: {} });
+});
+
 test('a gift that is moved back does not get its old number, which old replies still name', async () => {
   const { store, records, from, to, ball } = await christmas();
   store.dispatch(transferGifts(some('move', from, [ball]), to));
