@@ -48,6 +48,19 @@ module.exports = defineConfig([
   }),
   restrict(['viewer/**'], [folders([...layers.slice(0, 5), 'locales(?!/guest/)']), frameworks]),
   {
+    files: ['app/**', 'components/**', 'hooks/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'ImportSpecifier[imported.name=/^((Bounce|Flip|LightSpeed|Pinwheel|Roll|Rotate|Slide|Stretch|Zoom)(In|Out)|Keyboard(Toolbar|ChatScrollView))/]',
+          message: 'metro.config.js leaves this out of the bundles.',
+        },
+      ],
+    },
+  },
+  {
     files: ['domain/**', 'types/**'],
     ignores: tests,
     rules: {

@@ -19,6 +19,9 @@ config.transformer.getTransformOptions = async () => ({
 const UNUSED = [
   // The Ionicons setting replaces Paper's own icon font.
   [/react-native-paper/, /\/MaterialCommunityIcons$/],
+  // Of the ready-made entry animations only Fade stays. ESLint refuses an import of the others.
+  [/defaultAnimations/, /^\.\/(?:Bounce|Flip|Lightspeed|Pinwheel|Roll|Rotate|Slide|Stretch|Zoom)$/],
+  [/react-native-keyboard-controller/, /^\.\/Keyboard(?:Toolbar|ChatScrollView)$/],
   // The logo brings a CSS parser.
   [/react-native-qrcode-svg/, /^\.\/LogoSVG$/],
   [

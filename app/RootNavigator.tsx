@@ -20,8 +20,9 @@ import { statementScreens } from './statement/screens';
 import { layering } from './shell/layering';
 import { HomeTabs } from './tabs/HomeTabs';
 
+/** Each is a function, so that its modules run only when the screen first opens. */
 const screens = {
-  Home: HomeTabs,
+  Home: () => HomeTabs,
   ...listScreens,
   ...giftScreens,
   ...savedScreens,
@@ -44,7 +45,7 @@ type ParamsOf<Screen> = Screen extends (...args: infer Args) => unknown
     ? Params
     : undefined
   : never;
-type Routes = { [Name in keyof typeof screens]: ParamsOf<(typeof screens)[Name]> };
+type Routes = { [Name in keyof typeof screens]: ParamsOf<ReturnType<(typeof screens)[Name]>> };
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation looks here
@@ -63,7 +64,7 @@ export function RootNavigator() {
       screenLayout={layering.screenLayout}
     >
       {Object.entries(screens).map(([name, screen]) => (
-        <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+        <Stack.Screen key={name} name={name} getComponent={screen as () => ComponentType} />
       ))}
     </Stack.Navigator>
   );

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '@/domain/calendar';
 import { formatAmount, formatMoney } from '@/domain/money';
-import { GUEST_TEXTS } from '@/locales';
+import { guestTextsFor } from '@/locales';
 import type { Language } from '@/types/fields';
 
 /** The translator, with the formats of the same language. */
@@ -14,7 +14,7 @@ export function useTexts() {
       t,
       language,
       /** The texts that the viewer has too. */
-      guest: GUEST_TEXTS[language],
+      guest: guestTextsFor(language),
       money: (centavos: number) => formatMoney(centavos, language),
       /** An amount as a field shows it; blank for none. */
       amount: (centavos?: number) =>

@@ -12,7 +12,8 @@ declare module 'i18next' {
   }
 }
 
-export const GUEST_TEXTS = { en: englishForGuests, 'pt-BR': portugueseForGuests };
+export const guestTextsFor = (language: Language) =>
+  language === 'en' ? englishForGuests : portugueseForGuests;
 
 // Hermes has no PluralRules, and CLDR's Portuguese would say "0 presente".
 const ONE_OR_OTHER = {
@@ -24,7 +25,7 @@ export function translatorFor(language: Language) {
   const translator = createInstance();
   void translator.init({
     lng: language,
-    resources: { en: { translation: en }, 'pt-BR': { translation: ptBR } },
+    resources: { [language]: { translation: language === 'en' ? en : ptBR } },
     initAsync: false,
     // Texts are drawn as text, never as HTML.
     interpolation: { escapeValue: false },

@@ -7,6 +7,8 @@ import { gzipSync } from 'node:zlib';
 const LOCAL_BILLING = 'local-billing-test-purchase';
 const STORE_BILLING = 'premium_annual';
 
+const MAX_BYTES = 4_400_000;
+
 function stop(message) {
   console.error(message);
   process.exit(1);
@@ -25,4 +27,5 @@ for (const platform of ['android', 'ios']) {
 
   const megabytes = ({ length }) => (length / 1e6).toFixed(2);
   console.log(`${platform}: ${megabytes(bundle)} MB, ${megabytes(gzipSync(bundle))} MB gzipped`);
+  if (bundle.length > MAX_BYTES) stop(`The ${platform} bundle is over its budget.`);
 }

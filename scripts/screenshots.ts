@@ -1,10 +1,10 @@
 import { chromium } from '@playwright/test';
-import { sampleList } from '../bench/sampleList';
 import { stateWith } from '../bench/webApp';
 import { encodeShareLink } from '../domain/share';
 import { launchOptions } from '../e2e/support/browser';
 import { seedState } from '../e2e/support/seed';
 import { serve } from '../e2e/support/server';
+import { babyShower } from '../bench/babyShower';
 
 // Draws the README's pictures from dist/.
 async function main() {
@@ -23,10 +23,10 @@ async function main() {
     await page.screenshot({ path: `docs/screenshots/${name}.png` });
   }
 
-  const sample = sampleList(16);
+  const sample = babyShower();
   await seedState(page, stateWith(sample));
   await page.goto('./');
-  await press(/Casamento/);
+  await press(/Chá da Helena/);
   await shoot('list');
   await press(/Compartilhar/);
   await page.getByRole('tab', { name: 'Imagem' }).click();

@@ -1,3 +1,5 @@
 import { Backup } from './Backup';
 
-export const backupScreens = { Backup };
+export const backupScreens = {
+  Backup: () => Backup,
+};

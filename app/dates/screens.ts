@@ -1,4 +1,7 @@
 import { DateEditor } from './DateEditor';
 import { SpecialDates } from './SpecialDates';
 
-export const dateScreens = { SpecialDates, DateEditor };
+export const dateScreens = {
+  SpecialDates: () => SpecialDates,
+  DateEditor: () => DateEditor,
+};

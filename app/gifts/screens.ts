@@ -1,3 +1,5 @@
 import { GiftEditor } from './GiftEditor';
 
-export const giftScreens = { GiftEditor };
+export const giftScreens = {
+  GiftEditor: () => GiftEditor,
+};

@@ -1,4 +1,7 @@
 import { GiverEditor } from './GiverEditor';
 import { Givers } from './Givers';
 
-export const giverScreens = { Givers, GiverEditor };
+export const giverScreens = {
+  Givers: () => Givers,
+  GiverEditor: () => GiverEditor,
+};

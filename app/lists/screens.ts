@@ -1,4 +1,7 @@
 import { ListDetail } from './ListDetail';
 import { ListEditor } from './ListEditor';
 
-export const listScreens = { ListEditor, ListDetail };
+export const listScreens = {
+  ListEditor: () => ListEditor,
+  ListDetail: () => ListDetail,
+};

@@ -1,3 +1,5 @@
 import { PinLock } from './PinLock';
 
-export const lockScreens = { PinLock };
+export const lockScreens = {
+  PinLock: () => PinLock,
+};

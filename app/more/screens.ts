@@ -1,4 +1,8 @@
 import { OwnerName } from './OwnerName';
 import { Privacy, Terms } from './textPages';
 
-export const moreScreens = { OwnerName, Privacy, Terms };
+export const moreScreens = {
+  OwnerName: () => OwnerName,
+  Privacy: () => Privacy,
+  Terms: () => Terms,
+};

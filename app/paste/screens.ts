@@ -1,4 +1,7 @@
 import { AddShared } from './AddShared';
 import { PasteList } from './PasteList';
 
-export const pasteScreens = { PasteList, AddShared };
+export const pasteScreens = {
+  PasteList: () => PasteList,
+  AddShared: () => AddShared,
+};

@@ -1,3 +1,5 @@
 import { Paywall } from './Paywall';
 
-export const premiumScreens = { Paywall };
+export const premiumScreens = {
+  Paywall: () => Paywall,
+};

@@ -6,10 +6,10 @@ import { SantaEditor } from './SantaEditor';
 import { SantaReveal } from './SantaReveal';
 
 export const santaScreens = {
-  SantaEditor,
-  SantaDetail,
-  ParticipantEditor,
-  ExclusionEditor,
-  PairEditor,
-  SantaReveal,
+  SantaEditor: () => SantaEditor,
+  SantaDetail: () => SantaDetail,
+  ParticipantEditor: () => ParticipantEditor,
+  ExclusionEditor: () => ExclusionEditor,
+  PairEditor: () => PairEditor,
+  SantaReveal: () => SantaReveal,
 };

@@ -1,4 +1,7 @@
 import { OpenLink } from './OpenLink';
 import { SavedList } from './SavedList';
 
-export const savedScreens = { OpenLink, SavedList };
+export const savedScreens = {
+  OpenLink: () => OpenLink,
+  SavedList: () => SavedList,
+};

@@ -1,4 +1,7 @@
 import { NameGifts } from './NameGifts';
 import { Scanner } from './Scanner';
 
-export const scannerScreens = { NameGifts, Scanner };
+export const scannerScreens = {
+  NameGifts: () => NameGifts,
+  Scanner: () => Scanner,
+};

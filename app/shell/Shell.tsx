@@ -1,19 +1,19 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { NavigationContainer } from '@react-navigation/native';
-import { useLocales } from 'expo-localization';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ComponentProps, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { LockGate } from '@/components/lock/LockGate';
 import { DialogHost } from '@/components/shell/DialogHost';
 import { ErrorBoundary } from '@/components/shell/ErrorBoundary';
 import type { IconName } from '@/components/ui/Icon';
+import { KeyboardProvider } from '@/components/ui/keyboard';
 import { PaletteContext } from '@/hooks/usePalette';
+import { useSystemLocales } from '@/hooks/useSystemLocales';
 import { languageFor, translatorFor } from '@/locales';
 import { applySystemLook } from '@/services/systemLook';
 import { palettes } from '@/theme/colors';
@@ -37,7 +37,7 @@ export function Shell({ appearance = 'system', language: chosen, lock, children 
   const systemScheme = useColorScheme();
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
   const colors = isDark ? palettes.dark : palettes.light;
-  const systemLanguage = languageFor(useLocales());
+  const systemLanguage = languageFor(useSystemLocales());
   const language = chosen ?? systemLanguage;
   const translator = useMemo(() => translatorFor(language), [language]);
   const themes = useMemo(

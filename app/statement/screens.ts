@@ -1,3 +1,5 @@
 import { Statement } from './Statement';
 
-export const statementScreens = { Statement };
+export const statementScreens = {
+  Statement: () => Statement,
+};

@@ -30,11 +30,11 @@ export function HomeTabs() {
       detachInactiveScreens={layering.detachInactiveTabs}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tabs.Screen name="Lists" component={ListsTab} />
-      <Tabs.Screen name="Saved" component={SavedTab} />
-      <Tabs.Screen name="Santa" component={SantaTab} />
-      <Tabs.Screen name="Planner" component={PlannerTab} />
-      <Tabs.Screen name="More" component={MoreTab} />
+      <Tabs.Screen name="Lists" getComponent={() => ListsTab} />
+      <Tabs.Screen name="Saved" getComponent={() => SavedTab} />
+      <Tabs.Screen name="Santa" getComponent={() => SantaTab} />
+      <Tabs.Screen name="Planner" getComponent={() => PlannerTab} />
+      <Tabs.Screen name="More" getComponent={() => MoreTab} />
     </Tabs.Navigator>
   );
 }

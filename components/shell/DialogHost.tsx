@@ -12,7 +12,7 @@ export function DialogHost({ children }: { children: ReactNode }) {
   const [offers, setOffers] = useState<{ spot: ToastSpot }[]>([]);
   const [shields, setShields] = useState(0);
   const absorbSecondTap = useCallback(() => setShields((count) => count + 1), []);
-  const { notify, height } = useToast(absorbSecondTap);
+  const { notify, height, isUsed } = useToast(absorbSecondTap);
 
   const dialogs = useMemo<Dialogs>(
     () => ({
@@ -45,7 +45,8 @@ export function DialogHost({ children }: { children: ReactNode }) {
         {children}
         {question && <ConfirmSheet question={question} onAnswer={answer} />}
       </BottomSheetModalProvider>
-      <ToastLayer spot={offer?.spot ?? 'top'} toastHeight={height} />
+      {/* Only from the first toast, so that a launch does not pay for it. */}
+      {isUsed && <ToastLayer spot={offer?.spot ?? 'top'} toastHeight={height} />}
       {shields > 0 && <TapShield key={shields} />}
     </DialogsContext>
   );

@@ -1,10 +1,10 @@
 import { useWindowDimensions } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import type { ToastSpot } from '@/hooks/useDialogs';
 import { space } from '@/theme/metrics';
+import { useKeyboardState } from '../ui/keyboard';
 
 const MOTION = { enter: FadeIn.duration(200), exit: FadeOut.duration(150) };
 

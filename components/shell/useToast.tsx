@@ -12,12 +12,14 @@ const ID = 'toast';
 export function useToast(onAction: () => void) {
   const { t } = useTexts();
   const [height, setHeight] = useState(size.toast);
+  const [isUsed, setIsUsed] = useState(false);
   /** The notices that the toast stands for, newest first. Only deletions are ever several. */
   const showing = useRef<NoticeOptions[]>([]);
 
   const notify = useCallback(
     (message: string, options: NoticeOptions = {}) => {
       const { isError, action, secondAction } = options;
+      setIsUsed(true);
       const release = () => showing.current.splice(0).forEach(({ onGone }) => onGone?.());
       if (!options.deleted || !showing.current[0]?.deleted) release();
       showing.current.unshift(options);
@@ -58,5 +60,5 @@ export function useToast(onAction: () => void) {
     [t, onAction],
   );
 
-  return { notify, height };
+  return { notify, height, isUsed };
 }

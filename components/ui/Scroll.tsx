@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Column } from './Flex';
 import { KEYBOARD_CLEARANCE, useContentPadding } from './insets';
+import { KeyboardAwareScrollView } from './keyboard';
 
 /** A scroll view that keeps the focused field, and its error, above the keyboard. */
 export const FieldScrollView = (props: ScrollViewProps) => (

@@ -1,0 +1,1 @@
+export { useLocales as useSystemLocales } from 'expo-localization';
