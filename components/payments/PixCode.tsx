@@ -15,10 +15,11 @@ type Props = {
   amount?: number | undefined;
   /** Puts the QR code and the raw code behind a tap. */
   folded?: boolean;
+  onCopied?(): void;
 };
 
 /** Copying comes first, since nobody can scan their own screen. */
-export function PixCode({ account, amount, folded }: Props) {
+export function PixCode({ account, amount, folded, onCopied }: Props) {
   const { t, guest } = useTexts();
   const { copy } = useHandOff();
   const code = buildPixCode({ ...account, amount });
@@ -29,7 +30,7 @@ export function PixCode({ account, amount, folded }: Props) {
       <PillButton
         icon="copy-outline"
         label={t('payments.code.copy')}
-        onPress={() => copy(code.value, t('payments.code.copied'))}
+        onPress={async () => (await copy(code.value, t('payments.code.copied'))) && onCopied?.()}
       />
       <Txt kind="note" tone="inkSoft" center>
         {t('payments.code.check')}
