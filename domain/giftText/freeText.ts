@@ -74,7 +74,8 @@ export function readFreeText(lines: readonly Line[], language: Language): Entry[
 
     // A link or a price may come first, with its name on the next line.
     const endsBlock = roles[index + 1] !== 'item' || pieces[index + 1]?.startsBlock;
-    const namesIt = open && !open.draft.name && open.piece.startsBlock && !isApart && !isListed;
+    const cameFirst = open?.piece.startsBlock || entries.at(-2)?.skipped;
+    const namesIt = open && !open.draft.name && cameFirst && !isApart && !isListed;
     if (role === 'item' && open && namesIt && endsBlock && !(draft.link && open.draft.link)) {
       return merge(open.draft, draft);
     }

@@ -35,9 +35,18 @@ function plainSign(piece: Piece, next: Piece): Sign {
   return (standsOut || next.isListed) && opensSection ? 'likely' : undefined;
 }
 
+/** "Tamanho RN" and "Até R$ 50:" tell of the gifts below them when they open a section. */
+const headsAsDetail = ({ words, draft, heading, startsBlock }: Piece, next: Piece | undefined) =>
+  startsBlock &&
+  draft.notes !== undefined &&
+  (heading !== undefined || /^tam/i.test(words)) &&
+  next?.kind === 'item' &&
+  !next.startsBlock;
+
 /** How far a line's looks and its neighbour say that it heads the lines below. */
 function headingSign(piece: Piece, next: Piece | undefined): Sign {
-  if (!isBare(piece) || piece.kind === 'detail') return undefined;
+  if (!isBare(piece)) return undefined;
+  if (piece.kind === 'detail') return headsAsDetail(piece, next) ? 'sure' : undefined;
   if (isPlace(piece.words)) return 'sure';
   if (!next) return undefined;
   if (next.kind === 'detail' && !next.isListed) {
@@ -64,14 +73,15 @@ function bodyOf(pieces: readonly Piece[]): [start: number, end: number] {
   return [start, end < 0 || pieces[end]?.sender ? Infinity : end];
 }
 
-/** A first line that names the list by its looks alone: framed in emoji, exclaimed, or over a heading. */
+/** A first line that names the list by its looks alone: framed in emoji, shouted, exclaimed, or over a heading. */
 function looksLikeTitle(piece: Piece, next: Piece, signs: readonly Sign[], hasSections: boolean) {
   if (!isBare(piece) || next.kind === 'detail') return false;
   if (signs[1] === 'sure') return true;
   const isFramed =
     piece.marker === 'emoji' && !piece.raw.endsWith(piece.words) && next.marker !== 'emoji';
   const isApart = next.startsBlock || next.kind === 'talk';
-  if (isApart && (isFramed || piece.words.endsWith('!'))) return true;
+  const isHeadline = isShouted(piece) && !isShouted(next) && piece.words.split(' ').length > 3;
+  if (isApart && (isFramed || isHeadline || piece.words.endsWith('!'))) return true;
   return !hasSections && (isFramed || (signs[0] === 'sure' && piece.heading !== 'colon'));
 }
 

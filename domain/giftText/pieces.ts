@@ -3,7 +3,7 @@ import type { Line } from '../pasted';
 import { findLinks } from '../storeLink';
 import { readDetail, readItem, withoutLabel } from './item';
 import type { Draft } from './types';
-import { isAnnouncement, isPlace, isSpeech } from './words';
+import { isAnnouncement, isPlace, isShopLabel, isSpeech } from './words';
 
 /** A line, or one gift's part of a line, read on its own. Its neighbours settle what it is. */
 export type Piece = Line & {
@@ -18,6 +18,7 @@ export type Piece = Line & {
 
 /** Longer than any shop's title with its pitch, so it is prose. This also bounds every pattern. */
 const MAX_WORDS_LENGTH = 600;
+const AGREES_IN_NUMBER = /^(?:1 [a-zà-ÿ-]+[^s ]|[2-9] [a-zà-ÿ-]+s)(?: |$)/;
 const COMMA = /[,;] (?![^()]*\))/;
 
 /** "Panela, copos e toalha" as three, or undefined if the commas may belong to one name. */
@@ -85,13 +86,25 @@ function piecesOf(line: Line, language: Language): Piece[] {
       return { ...piece, kind: 'item', draft: { name: words } };
     const isPlain = !isListed && !link && draft.price === undefined;
     const isTalk =
-      isAside || isEmpty || isAnnouncement(words) || (isPlain && isSpeech(draft.name ?? ''));
+      isAside ||
+      isEmpty ||
+      isAnnouncement(words) ||
+      (isPlain && (isSpeech(draft.name ?? '') || isShopLabel(words)));
     return { ...piece, draft, kind: isTalk ? 'talk' : draft.name ? 'item' : 'detail' };
   });
 }
 
+/** "1 berço, 2 lençóis, 3 toalhas" runs like numbering, but its plurals make the numbers counts. */
+function withCounts(lines: readonly Line[]): readonly Line[] {
+  const isNumbered = ({ marker }: Line) => marker === 'number';
+  if (!lines.filter(isNumbered).every(({ raw }) => AGREES_IN_NUMBER.test(raw))) return lines;
+  return lines.map((line) =>
+    isNumbered(line) ? { ...line, looseNumber: parseInt(line.raw, 10) } : line,
+  );
+}
+
 export function readPieces(lines: readonly Line[], language: Language): Piece[] {
-  return lines
+  return withCounts(lines)
     .filter(({ text }) => text !== '')
     .flatMap((line) => unfold(line, lines.length === 1))
     .flatMap((line) => piecesOf(line, language));

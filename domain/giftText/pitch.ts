@@ -3,10 +3,10 @@ import { isFiller } from './words';
 const SENTENCE_END = /([!?]+ ?|\. )/;
 /** Also where a part of a page's title ends. */
 const PART_END = /([!?]+ ?|[.:,] | [|:–—-] )/;
-const POINTER = /^[^:]{0,60}\b(?:n?es[st]e|this) (?:produto|item|product)[^:]{0,30}: /i;
+const POINTER = /^[^:]{0,60}\b(?:n?es[st]e|this) (?:produto|item|product)[^:]{0,60}: /i;
 
 const INVITATION =
-  /^(?:d[êeá] uma olhad(?:inh)?a (?:em|n[oa]|nes[st][ea])|confira(?: só)?(?: es[st][ea])?|(?:olh[ae]m?|veja)(?: só)? es[st][ea]|olh[ae] (?:só )?o que (?:eu )?(?:achei|encontrei)(?: n[oa] (?:mercado livre|magalu|shopee|amazon))?|compre|check out(?: this)?|take a look at) /i;
+  /^(?:d[êeá] uma olhad(?:inh)?a (?:em|n[oa]|nes[st][ea])|confira(?: só)?(?: es[st][ea])?|(?:olh[ae]m?|veja)(?: só)? es[st][ea]|olh[ae] (?:só )?o que (?:eu )?(?:achei|encontrei)(?: n[oa] (?:mercado livre|magalu|shopee|amazon))?|(?:achei|encontrei)(?: es[st][ea])?|compre|check out(?: this)?|take a look at) /i;
 const WISH =
   /^(?:(?:e|ah,?|eu|também|tb) )*(?:(?:quero|queria|adoraria|gostaria de|preciso de|precisamos de)(?: muito| também| ganhar)*|i want|i need|i'd like) (?:(?:uma?|es[st][ea]|an?|this) |(?=\d))/i;
 const DISCOUNT = /(?:^| )(?:com |\(|-)?\d{1,2}% ?(?:off|de desconto)\)?/gi;

@@ -4,7 +4,7 @@ import { parseMoney } from '../money';
 const NUMBER = String.raw`(?:\d{1,3}(?: \d{3})+,\d\d|\d(?:[\d.,]{0,16}\d)?)`;
 /** With its currency, or with centavos at the end of a part. `Tapete 1,50 x 2,00` has no amount. */
 const AMOUNT = new RegExp(
-  String.raw`(?:\bR ?\$|\bBRL|(?:^| )\$):? ?(${NUMBER})( ?mil\b|k\b)?(?: reais)?|\b(${NUMBER})( mil)? ?(?:reais\b|R\$(?! ?\d))|(?:^|[ (])((?:\d{1,3}(?:\.\d{3})+|[1-9]\d{1,5}),\d\d)(?=$|\)| [-–—|(]| (?:cada|no pix|[àa] vista|por|ou|sem juros)\b)`,
+  String.raw`(?:\bR ?\$|\bBRL|(?:^| )\$):? ?(${NUMBER})( ?mil\b|k\b)?(?: reais)?|\b(${NUMBER})( mil)? ?(?:reais\b|R?\$(?! ?\d))|(?:^|[ (])((?:\d{1,3}(?:\.\d{3})+|[1-9]\d{1,5}),\d\d)(?=$|\)| [-–—|(]| (?:cada|no pix|[àa] vista|por|ou|sem juros)\b)`,
   'gi',
 );
 

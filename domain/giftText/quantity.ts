@@ -19,6 +19,7 @@ const SET_APART = pattern(
   String.raw`(?: ?[([](?:[x×] ?)?${COUNT} ?([x×]|${UNITS}|${PACKS})?[)\]]|(?: [-–—|=]|:|,(?= \d+ ?[a-z])|\.{3,}) ?(?:[x×] ?)?${COUNT} ?([x×]|${UNITS}|${PACKS})?)$`,
 );
 const PACKS_LAST = pattern(String.raw` ${COUNT} (?:pacotes?|pcts?)\.?$`);
+const DOZENS = /^(?:(meia|1\/2)|uma|0?1) d[úu]zia de (?=\S)/i;
 const BARE_FIRST = pattern(`^${COUNT} [a-zà-ÿ]`);
 
 /** After a leading number, these make it a measure, a range or a well-known title. */
@@ -75,6 +76,8 @@ function countedLast(text: string): Counted | undefined {
 }
 
 function countedFirst(text: string): Counted | undefined {
+  const dozens = DOZENS.exec(text);
+  if (dozens) return { name: text.slice(dozens[0].length), quantity: dozens[1] ? 6 : 12 };
   const [first = '', next = ''] = text.split(' ', 2);
   const name = text.slice(first.length + 1);
   const isLowerPlural = /^[a-zà-ÿ]+s$/.test(next);

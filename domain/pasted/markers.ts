@@ -14,6 +14,8 @@ const KEYCAPS = /^(?:\d\ufe0f?\u20e3|🔟)+\s*[-–—.):]?\s*/u;
 /** Not `1.5 L`, `2–3 toucas`, `10:00` or `3-em-1`. */
 const PUNCTUATED =
   /^[(#]?(\d{1,4})[º°ª]?(?:\s*(?:\.?\)|\.-|[.:–—-])(?!\d|(?:em|in)-\d)|\)|[º°ª](?= ))\s*(?:[-–—]\s+)?/;
+/** A Secret Santa's wishes: `Opção 1: Caneca`, `2ª opção - Livro`. */
+const OPTION = /^(?:(?:op[çc][ãa]o|sugest[ãa]o|option) ?(\d)|(\d)[ªaº°]? op[çc][ãa]o) ?[:.)–—-] ?/i;
 const BARE = /^#?(\d{1,4})(?:\s+|$)/;
 
 export type Numbering = {
@@ -28,6 +30,11 @@ export function readNumbering(text: string): Numbering | undefined {
   if (keycaps) {
     const value = Number(keycaps.replace(/🔟/gu, '10').replace(/\D/g, ''));
     return { value, style: 'plain', rest: text.slice(keycaps.length) };
+  }
+  const option = OPTION.exec(text);
+  if (option) {
+    const value = Number(option[1] ?? option[2]);
+    return { value, style: 'plain', rest: text.slice(option[0].length) };
   }
   const punctuated = PUNCTUATED.exec(text);
   const [marker, digits] = punctuated ?? BARE.exec(text) ?? [];

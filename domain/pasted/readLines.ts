@@ -39,6 +39,8 @@ const INVISIBLE =
   /[\u200b\u200c\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\u00ad\0-\b\u000e-\u001f]/g;
 const RULE = /^[-–—_=*~.•━─ ]{3,}$/;
 const HASHES = /^#{1,6}(?: |(?=\p{L}))/u;
+/** `--- Quarto ---` is a heading too. */
+const RULED = /^[-–—=━─>]{2,40} ?([^-–—=━─> ].{0,80}?) ?[-–—=━─<]{2,40}$/;
 
 function sourcesOf(text: string): Source[] {
   const sources: Source[] = [];
@@ -78,7 +80,8 @@ function isRun(numbers: readonly (Numbering & { index: number })[]): boolean {
 }
 
 function readLine(source: Source, isInOrder: boolean): Line {
-  const tick = readTick(source.raw.replace(HASHES, ''));
+  const unheaded = source.raw.replace(HASHES, '').replace(RULED, '$1');
+  const tick = readTick(unheaded);
   const outer = readEmphasis(withoutTrailing(tick.rest));
   const found = readNumbering(outer.rest);
   const numbering = found && (found.style !== 'bare' || isInOrder) ? found : undefined;
@@ -96,7 +99,7 @@ function readLine(source: Source, isInOrder: boolean): Line {
     ticked: tick.ticked,
     remark: tick.remark,
     struck: wrapper.includes('~'),
-    heading: HASHES.test(source.raw) ? 'hash' : hasColon ? 'colon' : isBold ? 'bold' : undefined,
+    heading: unheaded !== source.raw ? 'hash' : hasColon ? 'colon' : isBold ? 'bold' : undefined,
   };
 }
 
