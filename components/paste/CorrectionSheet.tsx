@@ -46,9 +46,16 @@ export function CorrectionSheet({ gift, onCorrect, onClose }: Props) {
 
   const apply = (onInvalid?: () => void) =>
     form.handleSubmit(({ quantity = 1, store, ...fields }) => {
-      const newShop =
-        fields.link && fields.link !== gift.link ? shopNameOf(fields.link) : undefined;
-      onCorrect({ ...gift, ...fields, quantity, store: store ?? newShop, unread: undefined });
+      const [oldShop, newShop] = [gift.link, fields.link].map((link) => link && shopNameOf(link));
+      // A shop that came from the link follows the link.
+      const follows = fields.link && fields.link !== gift.link && (!store || store === oldShop);
+      onCorrect({
+        ...gift,
+        ...fields,
+        quantity,
+        store: follows ? newShop : store,
+        unread: undefined,
+      });
       onClose();
     }, onInvalid)();
   // A sheet that was swiped away has to open again to show its errors.

@@ -27,7 +27,7 @@ export function PreviewCard({ row, fits, onToggle, onEdit }: Props) {
   const warnings = [
     doubt && t(`paste.doubts.${doubt}`),
     isIncluded && !fits && t('paste.doesNotFit'),
-    isUnnamed(gift) && t('paste.needsName'),
+    isUnnamed(gift) && t('scanner.unnamed.tag'),
     gift.unread && t('paste.unread', { text: gift.unread }),
   ].filter((warning) => typeof warning === 'string');
 

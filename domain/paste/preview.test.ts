@@ -50,6 +50,7 @@ test('a field tells a list from a product and from plain words', () => {
 
 test('typing is no paste', () => {
   expect(isPaste('Manta R$ 5', 'Manta R$ 50')).toBe(false);
+  expect(isPaste('Vale R$ 50', 'Vale R$ 50 livraria ')).toBe(false);
   expect(isPaste('loja', 'loja.com.br')).toBe(false);
   expect(isPaste('Uma manta de lã bem comprida', 'https://a.co/d/1')).toBe(true);
   expect(isPaste('', 'Pá\nBaú')).toBe(true);

@@ -3,15 +3,18 @@ import { parseGiftText, type TextGift } from '../giftText';
 
 /** More than a keyboard adds at once with ".com" or a completed word's ending. */
 const SHORTEST_PASTE = 8;
+/** A swipe or a keyboard's suggestion adds a whole word at once. */
+const ONE_WORD = /^ ?[\p{L}-]+ ?$/u;
 
 /** Whether a field's text changed by a paste, not by typing. */
 export function isPaste(before: string, after: string): boolean {
   const most = Math.min(before.length, after.length);
-  let kept = 0;
-  while (kept < most && before[kept] === after[kept]) kept++;
-  for (let end = 1; kept < most && before.at(-end) === after.at(-end); end++) kept++;
-  const added = after.length - kept;
-  return added >= SHORTEST_PASTE || (added > 2 && /\S\s*[\n\r]\s*\S/.test(after));
+  let [start, end] = [0, 0];
+  while (start < most && before[start] === after[start]) start++;
+  while (start + end < most && before.at(-end - 1) === after.at(-end - 1)) end++;
+  const added = after.slice(start, after.length - end);
+  if (ONE_WORD.test(added)) return false;
+  return added.length >= SHORTEST_PASTE || (added.length > 2 && /[\n\r]/.test(after.trim()));
 }
 
 /** What text pasted into a gift's form holds: several gifts, one product, or just words. */

@@ -31,7 +31,9 @@ export function useProductFill(form: GiftForm) {
     const values: Filling['values'] = {};
     for (const name of FILLABLE) {
       const now = form.getValues(name);
-      const isFree = name === into || isBlank(now) || (isAnother && now === earlier[name]);
+      const isRetold = into === filling?.into && told[name] !== '';
+      const isFree =
+        name === into || isBlank(now) || ((isAnother || isRetold) && now === earlier[name]);
       if (!isFree) continue;
       form.setValue(name, told[name], { shouldDirty: true, shouldValidate: told[name] !== '' });
       if (told[name]) values[name] = told[name];

@@ -28,7 +28,6 @@ export const paste = {
   merged: '{{count}} equal lines',
   doubts: { onList: 'Already on the list', repeated: 'Repeated', ticked: 'Ticked off in the text' },
   doesNotFit: 'Over the limit',
-  needsName: 'Needs a name',
   unread: 'Check “{{text}}”',
   correct: 'Correct {{name}}',
   correctTitle: 'Correct the gift',

@@ -35,7 +35,6 @@ export const paste: Translated<typeof english> = {
     ticked: 'Marcado ou riscado no texto',
   },
   doesNotFit: 'Acima do limite',
-  needsName: 'Falta o nome',
   unread: 'Confira “{{text}}”',
   correct: 'Corrigir {{name}}',
   correctTitle: 'Corrigir presente',
