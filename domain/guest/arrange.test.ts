@@ -12,7 +12,7 @@ const gifts = numbered([
   { name: 'Micro-ondas', notes: 'Branco, 220 V', category: 'Cozinha', price: 9000, taken: true },
   { name: 'Geladeira', group: { goal: 300000, paid: 0, pending: 0 }, shareAmount: 10000 },
   { name: 'Viagem', group: { goal: 600000, paid: 0, pending: 0 } },
-  { name: 'Livro', barcode: '9788535902778' },
+  { name: 'Livro', barcode: '9788535902778', link: 'https://amzn.to/x' },
 ]);
 
 test.each([
@@ -23,9 +23,21 @@ test.each([
   ['camicado, pressao', ['Panela de pressão']],
   ['microondas', ['Micro-ondas']],
   ['978853', ['Livro']],
+  ['amazon', ['Livro']],
+  ['geladeira.', ['Geladeira']],
   ['panela livro', []],
 ])('searching for %s', (search, found) => {
   expect(names(searchGifts(gifts, search))).toEqual(found);
+});
+
+test.each([
+  ['colheres', 'Colher de pau'],
+  ['lençóis', 'Lençol'],
+  ['fogões', 'Fogão'],
+  ['edredons', 'Edredom'],
+  ['potes', 'Pote'],
+])('%s finds %s', (search, name) => {
+  expect(names(searchGifts([{ name }, { name: 'Bola' }], search))).toEqual([name]);
 });
 
 test('a budget keeps what costs that much or less, and gifts with such a share; taken ones last', () => {

@@ -1,7 +1,8 @@
 import type { SharedGift } from '../../types/sharedList';
+import { shopNameOf } from '../shops';
 import { fold } from '../text';
 
-type Searchable = Pick<SharedGift, 'name' | 'category' | 'store' | 'notes' | 'barcode'>;
+type Searchable = Pick<SharedGift, 'name' | 'category' | 'store' | 'link' | 'notes' | 'barcode'>;
 
 // Folding is the cost of a keystroke, and a gift never changes in place.
 const texts = new WeakMap<Searchable, string>();
@@ -9,7 +10,9 @@ const texts = new WeakMap<Searchable, string>();
 function textOf(gift: Searchable) {
   let text = texts.get(gift);
   if (text === undefined) {
-    const folded = fold([gift.name, gift.category, gift.store, gift.notes, gift.barcode].join(' '));
+    const { name, category, store, link, notes, barcode } = gift;
+    const shop = link && shopNameOf(link);
+    const folded = fold([name, category, store, shop, notes, barcode].join(' '));
     // So that "220V" finds "220 V", and "microondas" finds "micro-ondas".
     text = `${folded} ${folded.replace(/(\d) |-/g, '$1')}`;
     texts.set(gift, text);
@@ -17,10 +20,13 @@ function textOf(gift: Searchable) {
   return text;
 }
 
+/** Leaves what a plural shares with its singular: colheres, lençóis, fogões, edredons, pratos. */
+const PLURAL = /(...[rz])es$|(...[aeo])is$|(...)(?:oe|n)?s$/;
+
 /** The gifts that have every word, in any order. A plural finds its singular. */
 export function searchGifts<T extends Searchable>(gifts: readonly T[], search: string): T[] {
-  const words = (fold(search).match(/[^\s,;:!?()"“”-]+/g) ?? []).map((word) =>
-    word.replace(/(...)s$/, '$1'),
+  const words = (fold(search).match(/[^\s.,;:!?()"“”-]+/g) ?? []).map((word) =>
+    word.replace(PLURAL, '$1$2$3'),
   );
   return gifts.filter((gift) => words.every((word) => textOf(gift).includes(word)));
 }
