@@ -2,10 +2,9 @@ import { render } from 'preact';
 import { afterPaint } from './afterPaint';
 import { Viewer } from './components/Viewer';
 import { FONTS } from './fonts';
-import { firstAddress } from './links';
+import { isNewList } from './links';
 import { loadLater, type Later } from './loadLater';
 import * as shell from './shell';
-import { readStored, seenKey } from './storage';
 
 const MAX_WAIT_MS = 1000;
 
@@ -32,8 +31,7 @@ function start(later?: Later) {
 
 Object.assign(window, { giftShell: shell });
 
-const { read } = firstAddress;
-if (read.ok && read.value.kind === 'list' && !readStored(seenKey(read.value.list.shareId))) start();
+if (isNewList) start();
 else {
   // A returning guest has the later script cached, and should not see their own gift as taken.
   const patience = new Promise<undefined>((resolve) => setTimeout(resolve, MAX_WAIT_MS));

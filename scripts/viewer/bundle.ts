@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { join, resolve } from 'node:path';
 import { build, type BuildOptions, type Plugin } from 'esbuild';
 import { minify } from 'terser';
 import { ZodMiniType } from 'zod/mini';
@@ -37,6 +39,18 @@ const fieldsWithoutSchemas = replace(
     .join('\n'),
 );
 
+/** The rules only define things, so a module that the viewer takes nothing from is left out whole. */
+const pureRules: Plugin = {
+  name: 'pure rules',
+  setup(bundler) {
+    bundler.onResolve({ filter: /^\./ }, ({ path, resolveDir }) => {
+      const file = `${join(resolveDir, path)}.ts`;
+      const isRule = file.startsWith(resolve('domain')) && existsSync(file);
+      return isRule ? { path: file, sideEffects: false } : undefined;
+    });
+  },
+};
+
 async function bundle(options: BuildOptions): Promise<string> {
   const { outputFiles } = await build({
     ...options,
@@ -56,7 +70,10 @@ export const bundleStyle = (contents: string) =>
 
 /** A second pass saves a kilobyte, gzipped, and drops the deflater that pako's tables keep alive. */
 export async function bundleScript({ plugins = [], ...options }: BuildOptions): Promise<string> {
-  const bundled = await bundle({ ...options, plugins: [fieldsWithoutSchemas, ...plugins] });
+  const bundled = await bundle({
+    ...options,
+    plugins: [fieldsWithoutSchemas, ...plugins, pureRules],
+  });
   const { code = '' } = await minify(bundled, {
     ecma: 2020,
     compress: { passes: 3, pure_new: true },
