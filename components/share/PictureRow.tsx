@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { PICTURE_PHOTO_SIDE } from '@/domain/share/export/imagePages';
-import { factsLine, type ListWords } from '@/domain/share/export/listWords';
+import { factsLine, priceLine, type ListWords } from '@/domain/share/export/listWords';
 import { tidy } from '@/domain/text';
 import { usePhotoUri } from '@/hooks/gifts/usePhotoUri';
 import { palettes } from '@/theme/colors';
@@ -39,7 +39,12 @@ export function PictureRow({ gift, photo, words, onSettled }: Props) {
       <Column fill>
         <Row style={styles.title}>
           <PictureText kind="label" tone={gift.taken ? 'inkHint' : 'ink'} fill text={gift.name} />
-          <PictureText kind="label" tone="brand" style={styles.price} text={words.price(gift)} />
+          <PictureText
+            kind="label"
+            tone="brand"
+            style={styles.price}
+            text={priceLine(gift, words)}
+          />
         </Row>
         <PictureText tone="inkSoft" text={factsLine(gift, words)} />
         <PictureText tone="inkHint" text={gift.notes && tidy(gift.notes)} />

@@ -43,6 +43,7 @@ export function listWordsOf(
       .join(' · '),
     pix: pix && `Pix: ${formatPixKey(pix.key)} (${pix.name})`,
     price: ({ price }) => (price === undefined ? undefined : money(price)),
+    each: guest.gift.each,
     facts,
   };
 }

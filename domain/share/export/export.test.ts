@@ -76,6 +76,12 @@ test('users’ text stays text in the printed card', () => {
   expect(html.split('&#60;img src=x onerror=&#34;alert(1)&#34;&#62;&#38;')).toHaveLength(10);
 });
 
+test('the printed card says when a price is for one of several', () => {
+  const list = shared({}, { name: 'A', price: 4990, quantity: 6 }, { name: 'B', price: 1000 });
+  const html = listAsHtml(list, wordsFor(list), { thumbnails: new Map() });
+  expect(html.replaceAll('\u00a0', ' ').match(/R\$[^<]*/g)).toEqual(['R$ 49,90 cada', 'R$ 10,00']);
+});
+
 const pagesOf = (list, hasPhoto, withQr = false) =>
   imagePages(list, wordsFor(list), { hasPhoto: () => hasPhoto, withQr });
 

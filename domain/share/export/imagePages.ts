@@ -1,7 +1,7 @@
 import type { SharedGift, SharedList } from '../../../types/sharedList';
 import { inWishOrder } from '../../order';
 import { tidy } from '../../text';
-import { factsLine, type ListWords } from './listWords';
+import { factsLine, priceLine, type ListWords } from './listWords';
 
 // Heights in points, on a card about 350 wide. They only choose the breaks: a page fits its content.
 /** Any taller, and chat apps shrink a page's text past reading. */
@@ -22,7 +22,7 @@ function rowHeight(gift: SharedGift, words: ListWords, hasPhoto: boolean) {
   const photo = hasPhoto ? PICTURE_PHOTO_SIDE : 0;
   const width = TEXT_WIDTH - (hasPhoto ? photo + ROW_GAP : 0);
   const text =
-    heightOf(`${gift.name} ${words.price(gift) ?? ''}`, NAME, width) +
+    heightOf(`${gift.name} ${priceLine(gift, words) ?? ''}`, NAME, width) +
     heightOf(factsLine(gift, words), CAPTION, width) +
     heightOf(tidy(gift.notes ?? ''), CAPTION, width);
   return Math.max(photo, text) + ROW_GAP;

@@ -11,6 +11,7 @@ export type ListWords = {
   subtitle: string;
   pix: string | undefined;
   price(gift: SharedGift): string | undefined;
+  each: string;
   facts(gift: SharedGift): Fact[];
 };
 
@@ -20,3 +21,9 @@ export const factsLine = (gift: SharedGift, words: ListWords) =>
     .facts(gift)
     .map(({ kind, text }) => (kind === 'taken' ? `✓ ${text}` : text))
     .join(' · ');
+
+/** The price for the image and the printed card, which says so where it buys one of several. */
+export function priceLine(gift: SharedGift, words: ListWords) {
+  const price = words.price(gift);
+  return price && gift.quantity && !gift.group ? `${price} ${words.each}` : price;
+}
