@@ -158,6 +158,27 @@ test('an older link offers the newer one, unless its Pix key differs', async ({ 
   await expect(page).toHaveTitle('Nova');
 });
 
+test('an old link defers to the newer one, also inside a gift’s sheet', async ({ page }) => {
+  await page.goto(link);
+  const { mark, revision } = await give(page, 'Liquidificador');
+  const claims = [
+    { id: 'a', giftId: 'g0', quantity: 1, reply: { mark, revision } },
+    { id: 'b', giftId: 'g2', quantity: 1 },
+  ];
+  await page.goto(newer({ claims }));
+  await expect(pinned(page)).toContainText('Recorded by Camila');
+  await expect(pinned(page)).not.toContainText('Send again');
+
+  await page.goto(link);
+  await expect(pinned(page)).toContainText('open the newer list');
+  const sheet = await openGift(page, 'Vaso');
+  await sheet.getByRole('link', { name: 'Open the newer list' }).click();
+  await expect(sheet).toContainText(/Vaso.*Taken/);
+  await press(sheet, 'Back to the list');
+  await expect(sheet).toHaveCount(0);
+  await expect(pinned(page)).toContainText('Recorded by Camila');
+});
+
 test('one control forgets everything, and leaves what is not the viewer’s', async ({ page }) => {
   await page.goto(link);
   await page.evaluate(() => localStorage.setItem('other', '1'));

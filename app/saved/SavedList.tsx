@@ -11,6 +11,7 @@ import { OmittedNotice } from '@/components/share/OmittedNotice';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyCard } from '@/components/ui/EmptyCard';
 import { Gone } from '@/components/ui/Gone';
+import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { PillButton } from '@/components/ui/PillButton';
 import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
@@ -43,10 +44,10 @@ function Contents({ saved, news, giftNumber }: Arrival & { saved: Saved }) {
   const guestName = useAppSelector((state) => state.preferences.guestName);
   const giving = useGiving(saved);
   const browsing = useGiftBrowsing(list.gifts);
-  const [step, setStep] = useState((): GivingStep | undefined => {
-    const gift = list.gifts.find(({ number }) => number === giftNumber);
-    return gift && { at: 'gift', gift, startsGiving: gift.group !== undefined };
-  });
+  const linked = list.gifts.find(({ number }) => number === giftNumber);
+  const [step, setStep] = useState<GivingStep | undefined>(
+    linked && { at: 'gift', gift: linked, startsGiving: linked.group !== undefined },
+  );
 
   const account = payableAccount(list);
   const mine = ownGifts(giving.commitments);
@@ -64,6 +65,7 @@ function Contents({ saved, news, giftNumber }: Arrival & { saved: Saved }) {
     <>
       <ListHero list={list} giftCount={list.gifts.length} />
       {news && <ImportNotice news={news} />}
+      {giftNumber !== undefined && !linked && <Notice kind="warning" text={t('saved.giftGone')} />}
       <MyChoices giving={giving} onOpen={openChoice} onSendAgain={tell} />
       <ReadOnlyNotice limit={limit} />
       <OmittedNotice omitted={list.omitted} about="received" keptFrom={saved.keptFrom} />
@@ -112,7 +114,7 @@ function Contents({ saved, news, giftNumber }: Arrival & { saved: Saved }) {
         empty={empty}
         footer={
           <Txt kind="caption" tone="inkHint" center style={styles.asOf}>
-            {t('saved.asOf', { date: date(list.asOf) })}
+            {guest.asOf(date(list.asOf))}
           </Txt>
         }
       />

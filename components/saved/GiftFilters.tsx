@@ -34,6 +34,7 @@ export function GiftFilters({ browsing, giftCount }: Props) {
       )}
       {caps.length > 0 && (
         <Chips
+          scroll
           label={words.filters}
           choices={caps.map((cap) => ({
             value: String(cap),

@@ -1,6 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { choiceText } from '@/domain/guest/message';
-import { isGivenUp, needsTelling, type Commitment } from '@/domain/guest/status';
+import {
+  actionOn,
+  awaitsOwner,
+  isGivenUp,
+  needsTelling,
+  type Commitment,
+} from '@/domain/guest/status';
 import type { Giving } from '@/hooks/saved/useGiving';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useHandOff } from '@/hooks/useHandOff';
@@ -27,6 +33,7 @@ function ChoiceRow({ giving, row, onOpen }: Omit<Props, 'onSendAgain'> & { row: 
   const { absorbSecondTap } = useDialogs();
   const { choice, gift } = row;
   const title = choiceText(choice, guest.message, money);
+  const offered = actionOn(row, giving.list);
   const link = choice.amount === undefined && gift?.link;
   const action = (label: string, onPress: () => unknown) => (
     <Tappable aria-label={`${label}: ${title}`} onPress={onPress} style={styles.action}>
@@ -54,8 +61,7 @@ function ChoiceRow({ giving, row, onOpen }: Omit<Props, 'onSendAgain'> & { row: 
         ) : (
           <>
             {link && action(t('gifts.openStore'), () => openLink(link))}
-            {(gift || !choice.gift) &&
-              action(choice.amount ? guest.mine.pay : guest.mine.change, () => onOpen(gift))}
+            {offered && action(guest.mine[offered], () => onOpen(gift))}
             {action(guest.mine.giveUp, toggle)}
           </>
         )}
@@ -69,7 +75,6 @@ export function MyChoices({ giving, onOpen, onSendAgain }: Props) {
   const { mine, tell } = useTexts().guest;
   const { commitments } = giving;
   if (commitments.length === 0) return null;
-  const isAwaited = commitments.some(({ status }) => status !== 'recorded');
   return (
     <Card>
       <Txt kind="subtitle">{mine.title}</Txt>
@@ -81,15 +86,17 @@ export function MyChoices({ giving, onOpen, onSendAgain }: Props) {
           onOpen={onOpen}
         />
       ))}
-      {isAwaited && !needsTelling(commitments) && (
-        <PillButton
-          small
-          look="soft"
-          icon="chatbubble-outline"
-          label={tell.again}
-          onPress={onSendAgain}
-        />
-      )}
+      {giving.memory.replies.length > 0 &&
+        awaitsOwner(commitments) &&
+        !needsTelling(commitments) && (
+          <PillButton
+            small
+            look="soft"
+            icon="chatbubble-outline"
+            label={tell.again}
+            onPress={onSendAgain}
+          />
+        )}
     </Card>
   );
 }

@@ -26,7 +26,7 @@ type Props = {
 
 /** A friend's gift in full, and the way to give it. */
 export function SavedGift({ giving, gift, startsGiving, onTold, onKept }: Props) {
-  const { t, guest, date, money } = useTexts();
+  const { guest, date, money } = useTexts();
   const { absorbSecondTap } = useDialogs();
   const { list, memory, commitments } = giving;
   const row = commitments.find(({ choice }) => choice.gift?.number === gift.number);
@@ -44,7 +44,7 @@ export function SavedGift({ giving, gift, startsGiving, onTold, onKept }: Props)
         <Txt kind="caption" tone="inkHint">
           {showsForm && missing > 0
             ? guest.choose.missing(money(missing), date(list.asOf))
-            : t('saved.asOf', { date: date(list.asOf) })}
+            : guest.asOf(date(list.asOf))}
         </Txt>
       )}
       <GiftExtras gift={gift} />

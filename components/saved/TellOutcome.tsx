@@ -1,4 +1,5 @@
-import { choiceText } from '@/domain/guest/message';
+import { newsOf } from '@/domain/guest/message';
+import { payableAccount } from '@/domain/guest/payee';
 import type { Giving, Told } from '@/hooks/saved/useGiving';
 import { useTexts } from '@/hooks/useTexts';
 import { Notice } from '../ui/Notice';
@@ -10,26 +11,24 @@ type Props = { giving: Giving; told: Told; onSendAgain(): unknown; onDone(): voi
 
 /** What is left to do after telling the owner. It never says that the message arrived. */
 export function TellOutcome({ giving, told, onSendAgain, onDone }: Props) {
-  const { t, guest, money } = useTexts();
+  const { guest, money } = useTexts();
   const { items } = giving.memory;
   const isUnsent = told === 'cancelled';
   const toDo = [
     items.some(({ amount }) => amount === undefined) && guest.tell.toBuy,
-    items.some(({ amount }) => amount !== undefined) && guest.tell.toPay,
+    items.some(({ amount }) => amount !== undefined) &&
+      (payableAccount(giving.list) ? guest.tell.toPay : guest.pix.none),
   ].filter(Boolean);
-  const chosen = items.map((item) => choiceText(item, guest.message, money));
   return (
     <>
       <Txt tone="inkSoft">{guest.tell.outcomes[told](giving.owner)[1]}</Txt>
-      {chosen.length > 0 && (
-        <Quote numberOfLines={6}>{[`${guest.mine.title}:`, ...chosen].join('\n')}</Quote>
-      )}
+      <Quote numberOfLines={6}>{newsOf(giving.commitments, guest.message, money)}</Quote>
       {!isUnsent && toDo.length > 0 && <Notice text={toDo.join('\n')} />}
-      {!isUnsent && <PillButton label={t('saved.backToList')} onPress={onDone} />}
+      {!isUnsent && <PillButton label={guest.backToList} onPress={onDone} />}
       <PillButton
         look={isUnsent ? 'solid' : 'soft'}
         icon="chatbubble-outline"
-        label={guest.tell.again}
+        label={isUnsent ? guest.tell.button(giving.owner) : guest.tell.again}
         onPress={onSendAgain}
       />
     </>

@@ -57,12 +57,13 @@ export const giveUp = (memory: GuestMemory, target: Target): GuestMemory => ({
 /**
  * The reply that says what the guest gives now: the last one again, unless something changed.
  * Store `memory` before the reply leaves, so that no revision ever stands for two contents, and
- * `markTold` it unless the guest is known to have cancelled.
+ * `markTold` it unless the guest is known to have cancelled. A new one's revision is `floor` at least.
  */
 export function writeReply(
   memory: GuestMemory,
   { shareId }: Pick<SharedList, 'shareId'>,
   name: string,
+  floor = 1,
 ): { memory: GuestMemory; choices: Choices } {
   const { mark, items, replies } = memory;
   const guest = tidy(name);
@@ -73,7 +74,7 @@ export function writeReply(
     items.every((item) => holds(last.items, item));
   const reply: WrittenReply = isRepeat
     ? last
-    : { revision: (last?.revision ?? 0) + 1, guest, items };
+    : { revision: Math.max((last?.revision ?? 0) + 1, floor), guest, items };
   return {
     memory: isRepeat ? memory : { ...memory, replies: [...replies, reply].slice(-REPLIES_KEPT) },
     choices: { shareId, mark, revision: reply.revision, guest, items: reply.items },

@@ -33,21 +33,30 @@ type Words = ChoiceWords & {
   tap: string;
 };
 
+/** What a reply tells the owner: what the guest gives, and what they no longer give. */
+export function summaryOf(commitments: readonly Commitment[], words: Words, money: Money) {
+  return [false, true].flatMap((givenUp) => {
+    const rows = commitments.filter((row) => isGivenUp(row) === givenUp);
+    const lines = rows.map(({ choice }) => choiceText(choice, words, money));
+    return lines.length > 0 ? { title: givenUp ? words.givingUp : words.giving, lines } : [];
+  });
+}
+
+/** The summary as the message words it. */
+export const newsOf = (commitments: readonly Commitment[], words: Words, money: Money) =>
+  summaryOf(commitments, words, money)
+    .map(({ title, lines }) => [title, ...lines].join(lines.length > 1 ? '\n• ' : ' '))
+    .join('\n') || words.givingNothing;
+
 /** The chat message that carries a reply's link. It reads true without the app, too. */
 export function messageOf(
   choices: Choices,
   commitments: readonly Commitment[],
   { viewerUrl, words, money }: { viewerUrl: string; words: Words; money: Money },
 ) {
-  const section = (title: string, items: readonly Choice[]) => {
-    const lines = items.map((item) => choiceText(item, words, money));
-    return lines.length > 0 ? [title, ...lines].join(lines.length > 1 ? '\n• ' : ' ') : '';
-  };
-  const givenUp = commitments.filter(isGivenUp).map(({ choice }) => choice);
-  const news = [section(words.giving, choices.items), section(words.givingUp, givenUp)];
   return [
     words.greeting(choices.guest),
-    news.filter(Boolean).join('\n') || words.givingNothing,
+    newsOf(commitments, words, money),
     words.tap,
     encodeChoicesLink(choices, viewerUrl),
   ].join('\n');

@@ -7,7 +7,16 @@ import { guest as words } from '../../locales/guest/ptBR';
 import { formatMoney } from '../money';
 import { choose, giveUp, hasRoomFor, markTold, newMemory, writeReply } from './memory';
 import { messageOf } from './message';
-import { canGive, commitmentsOf, mostOf, needsTelling, ownGifts } from './status';
+import {
+  actionOn,
+  awaitsOwner,
+  deferToNewerLink,
+  canGive,
+  commitmentsOf,
+  mostOf,
+  needsTelling,
+  ownGifts,
+} from './status';
 
 const list = aList();
 const ball = aGift(list, { number: 1, name: 'Bola', price: 5000 });
@@ -82,6 +91,40 @@ test('a changed amount is not vouched for by the receipt of the old one', () => 
   const raised = pick(told(trip, { amount: 100 }), trip, { amount: 200 }, recorded);
   expect(statuses(raised, recorded)).toEqual(['unsent']);
   expect(statuses(tell(raised, recorded), recorded)).toEqual(['told']);
+});
+
+test('a choice given up and taken back is not vouched for by its first receipt', () => {
+  const recorded = link(2, { claims: [aClaim(ball, from(1))] });
+  const left = tell(giveUp(told(ball, { quantity: 1 }), ball), recorded);
+  const back = tell(pick(left, ball, { quantity: 1 }, recorded), recorded);
+  expect(statuses(back, recorded)).toEqual(['told']);
+  expect(awaitsOwner(commitmentsOf(back, recorded))).toBe(true);
+  const again = commitmentsOf(back, link(3, { claims: [aClaim(ball, from(3))] }));
+  expect(again).toMatchObject([{ status: 'recorded' }]);
+  expect(awaitsOwner(again)).toBe(false);
+});
+
+test('an older link does not call unrecorded what a newer one may confirm', () => {
+  const memory = pick(told(ball, { quantity: 1 }), trip, { amount: 100 });
+  for (const older of [first, link(2)]) {
+    const rows = deferToNewerLink(commitmentsOf(memory, older));
+    expect(rows.map(({ status }) => status)).toEqual(['inNewerLink', 'unsent']);
+  }
+});
+
+test('a recorded row follows a rename, and a row offers only what can be done', () => {
+  const memory = pick(told(ball, { quantity: 1 }), trip, { amount: 100 });
+  const actions = (on) => commitmentsOf(memory, on).map((row) => actionOn(row, on));
+  const nameIn = (on) => commitmentsOf(memory, on)[0].choice.gift.name;
+  const gifts = [{ ...ball, name: 'Bola de vôlei' }];
+  const renamed = link(2, { gifts });
+  expect(nameIn(renamed)).toBe('Bola');
+  expect(nameIn(link(2, { gifts, claims: [aClaim(ball, from(1))] }))).toBe('Bola de vôlei');
+  expect(actions(renamed)).toEqual(['change', undefined]);
+  const taken = link(2, { claims: [aClaim(ball)] });
+  expect(actions(taken)).toEqual([undefined, 'change']);
+  const pix = { key: 'ana@example.com', name: 'Ana', city: 'Recife' };
+  expect(actions({ ...taken, pix })).toEqual([undefined, 'pay']);
 });
 
 test('money for the whole list has its own receipt, and a funded gift says so', () => {

@@ -5,6 +5,7 @@ import type { Choice } from '../share/choices';
 import { receiptOf } from '../share/receipt';
 import { isSettled } from './gift';
 import { choiceFor, holds } from './memory';
+import { payableAccount } from './payee';
 
 /** Receipts are short, so trying every quantity of a huge gift would match one by chance. */
 const MAX_QUANTITY_TRIED = 100;
@@ -15,6 +16,8 @@ export type Status =
   | 'told'
   /** This link is newer than the reply, and does not have it. */
   | 'notRecorded'
+  /** This link does not have it, but a newer one that the guest has opened may. */
+  | 'inNewerLink'
   | 'recorded'
   /** Recorded, with another quantity: `count`. */
   | 'recounted'
@@ -86,10 +89,13 @@ export function commitmentsOf(memory: GuestMemory, list: SharedList): Commitment
   // An older link knows nothing of gifts added or freed since.
   const isCurrent = list.version >= memory.version;
 
+  // A receipt says nothing of a choice that was changed since and then changed back.
+  const standsSince = (recorded: WrittenReply, choice: Choice) =>
+    sent.slice(sent.indexOf(recorded)).every(({ items }) => holds(items, choice));
+
   function judgeChosen(choice: Choice, gift: SharedGift | undefined): [Status, number?] {
     const receipt = found.get(choice.gift?.number);
-    const isTold = holds(last?.items ?? [], choice);
-    if (isTold && receipt && holds(receipt.reply.items, choice)) {
+    if (receipt && standsSince(receipt.reply, choice)) {
       const isAsAsked = !receipt.quantity || receipt.quantity === choice.quantity;
       return isAsAsked ? ['recorded'] : ['recounted', receipt.quantity];
     }
@@ -98,7 +104,7 @@ export function commitmentsOf(memory: GuestMemory, list: SharedList): Commitment
       const most = stillWanted(gift) + (receipt?.quantity ?? 0);
       if (most > 0 && most < (choice.quantity ?? 0)) return ['fewer', most];
     }
-    if (!isTold) return ['unsent'];
+    if (!holds(last?.items ?? [], choice)) return ['unsent'];
     const isLeftOut = choice.gift && !gift;
     return [isNewerThanReply && !isLeftOut ? 'notRecorded' : 'told'];
   }
@@ -112,8 +118,11 @@ export function commitmentsOf(memory: GuestMemory, list: SharedList): Commitment
     sent.flatMap(({ items }) => items).map((item) => [item.gift?.number, item]),
   );
   const givenUp = [...everSent.values()].filter(({ gift }) => !choiceFor(memory.items, gift));
-  return [...memory.items, ...givenUp].flatMap((choice, index) => {
-    const gift = choice.gift && gifts.get(choice.gift.number);
+  return [...memory.items, ...givenUp].flatMap((kept, index) => {
+    const gift = kept.gift && gifts.get(kept.gift.number);
+    // A restored backup can reuse a number, so only a receipt shows that a new name is the same gift.
+    const isRecorded = gift && found.has(gift.number);
+    const choice = isRecorded ? { ...kept, gift: { number: gift.number, name: gift.name } } : kept;
     const isChosen = index < memory.items.length;
     if (choice.gift && !gift && isCurrent && list.omitted.gifts === 0) {
       return isChosen ? { choice, gift, status: 'gone', count: 0 } : [];
@@ -125,6 +134,20 @@ export function commitmentsOf(memory: GuestMemory, list: SharedList): Commitment
   });
 }
 
+/** For a link older than one that the guest can open: its lack of a receipt proves nothing. */
+export const deferToNewerLink = (commitments: readonly Commitment[]) =>
+  commitments.map((row): Commitment => {
+    const lacksReceipt = row.status === 'told' || row.status === 'notRecorded';
+    return lacksReceipt ? { ...row, status: 'inNewerLink' } : row;
+  });
+
+/** What opening a row would let the guest do, if anything. */
+export function actionOn({ choice, gift, status }: Commitment, list: SharedList) {
+  if (status === 'lost' || (choice.gift && !gift)) return undefined;
+  if (choice.amount && payableAccount(list)) return 'pay';
+  return gift && 'change';
+}
+
 export const isGivenUp = ({ status }: Pick<Commitment, 'status'>) =>
   status === 'withdrawing' || status === 'withdrawn';
 
@@ -132,9 +155,15 @@ export const isGivenUp = ({ status }: Pick<Commitment, 'status'>) =>
 export const needsTelling = (commitments: readonly Commitment[]) =>
   commitments.some(({ status }) => status === 'unsent' || status === 'withdrawing');
 
+/** Whether the last message may not have reached the owner, so that sending it again can help. */
+export const awaitsOwner = (commitments: readonly Commitment[]) =>
+  commitments.some(({ status }) => status !== 'recorded' && status !== 'recounted');
+
+const WAITING: Status[] = ['told', 'inNewerLink', 'withdrawn'];
+
 /** For a colour and an icon: all is well, the guest has something to do, or nothing is known yet. */
 export const toneOf = ({ status }: Pick<Commitment, 'status'>) =>
-  status === 'recorded' ? 'done' : status === 'told' || status === 'withdrawn' ? 'waiting' : 'act';
+  status === 'recorded' ? 'done' : WAITING.includes(status) ? 'waiting' : 'act';
 
 /** The numbers of the gifts that show as this guest's, and not as taken. */
 export const ownGifts = (commitments: readonly Commitment[]) =>

@@ -19,7 +19,7 @@ export const saved = {
   listOf: guest.listOf('{{name}}'),
   unsigned: 'A friend’s list',
   importedOn: 'Imported on {{date}}',
-  asOf: 'As of {{date}}. Changes arrive in a new link.',
+  giftGone: 'That link is for a gift that is not on this list. It may have been removed.',
   noGifts: 'This list has no gifts yet',
   deleteBody: 'To get it back, import its link again.',
   deleteGiving:
@@ -70,5 +70,4 @@ export const saved = {
   },
   pixOf: 'Make a Pix of {{amount}}.',
   pixIfUnpaid: 'If you haven’t paid yet, make a Pix of {{amount}}.',
-  backToList: 'Back to the list',
 } as const;

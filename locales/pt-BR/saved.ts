@@ -21,7 +21,7 @@ export const saved: Translated<typeof english> = {
   listOf: guest.listOf('{{name}}'),
   unsigned: 'Lista recebida',
   importedOn: 'Importada em {{date}}',
-  asOf: 'Situação em {{date}}. Novidades chegam em um novo link.',
+  giftGone: 'Esse link é de um presente que não está nesta lista. Ele pode ter sido removido.',
   noGifts: 'Esta lista ainda não tem presentes',
   deleteBody: 'Para recuperar, importe o link de novo.',
   deleteGiving:
@@ -72,5 +72,4 @@ export const saved: Translated<typeof english> = {
   },
   pixOf: 'Faça um Pix de {{amount}}.',
   pixIfUnpaid: 'Se ainda não pagou, faça um Pix de {{amount}}.',
-  backToList: 'Voltar para a lista',
 };

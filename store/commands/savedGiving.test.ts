@@ -45,3 +45,17 @@ test('a list that stopped updating when Premium ended can still be given from', 
   expect(store.dispatch(importList({ ...payload, version: 2 })).reason).toBe('readOnly');
   expect(statuses()).toEqual(['told']);
 });
+
+test('a reply written after restoring an old backup outranks those sent since', async () => {
+  const { store, id } = await told([aSavedList(friendsList())]);
+  const backedUp = store.getState().records.savedLists[id];
+  store.dispatch(prepareReply(id, 'Tia Rosa'));
+  const lastSent = store.dispatch(prepareReply(id, 'Dona Rosa')).choices;
+
+  const restored = await storeWith({ savedLists: [backedUp] });
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+  const { choices } = restored.dispatch(prepareReply(id, 'Vó Rosa'));
+  clock.mockRestore();
+  expect(choices.mark).toBe(lastSent.mark);
+  expect(choices.revision).toBeGreaterThan(lastSent.revision);
+});

@@ -32,7 +32,9 @@ export const prepareReply =
   (dispatch, getState) => {
     const saved = getState().records.savedLists[savedListId];
     if (!saved) return MISSING;
-    const { memory, choices } = writeReply(markedMemoryOf(saved), saved.payload, guestName);
+    // By the clock, so that a reply written after restoring an old backup outranks those sent since.
+    const floor = Math.floor(Date.now() / 1000);
+    const { memory, choices } = writeReply(markedMemoryOf(saved), saved.payload, guestName, floor);
     const outcome = dispatch(patch('savedLists', savedListId, { giving: memory }));
     if (!outcome.ok) return outcome;
     dispatch(updatePreferences({ guestName }));

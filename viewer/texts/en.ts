@@ -6,7 +6,6 @@ export const en = {
   daysToGo: (days: number) => (days ? `${days} day${days > 1 ? 's' : ''} to go` : 'Today!'),
   readMore: 'Read more',
   readLess: 'Read less',
-  asOf: (date: string) => `As of ${date}. Later changes need a new link.`,
   loading: 'Loading…',
   notLoaded: 'Couldn’t load. Check your connection.',
   retry: 'Try again',

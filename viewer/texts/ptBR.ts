@@ -7,7 +7,6 @@ export const ptBR: PageTexts = {
   daysToGo: (days) => (days > 1 ? `Faltam ${days} dias` : days ? 'Falta 1 dia' : 'É hoje!'),
   readMore: 'Ler mais',
   readLess: 'Ler menos',
-  asOf: (date) => `Atualizada em ${date}. Novidades chegam em um novo link.`,
   loading: 'Carregando…',
   notLoaded: 'Não deu para carregar. Confira sua conexão.',
   retry: 'Tentar de novo',

@@ -9,6 +9,7 @@ const statuses: Record<Status, StatusText> = {
   unsent: (owner) => `You still need to tell ${who(owner)}.`,
   told: (owner) => `If you sent the message, a newer link from ${who(owner)} will confirm it.`,
   notRecorded: (owner) => `Not yet recorded by ${who(owner)}. If in doubt, send it again.`,
+  inNewerLink: () => 'To see whether it was recorded, open the newer list.',
   recorded: (owner) => `Recorded by ${who(owner)} as yours.`,
   recounted: (owner, count) => `Recorded by ${who(owner)}, with a quantity of ${count}.`,
   fewer: (_, count) => `Only ${count} still wanted now. Change how many you give.`,
@@ -33,7 +34,6 @@ export const giving = {
     keep: 'Choose more gifts',
     tooMany: 'One message holds up to 100 gifts. Give one up to choose another.',
     missing: (amount: string, date: string) => `${amount} was missing on ${date}.`,
-    barcode: 'Barcode, to show in a shop',
   },
   amount: {
     label: 'Amount',
@@ -113,6 +113,7 @@ export const giving = {
     giveUp: 'Give up',
     keepAfterAll: 'Give it after all',
   },
+  backToList: 'Back to the list',
   close: 'Close',
   print: 'Print',
 };

@@ -17,7 +17,6 @@ export const giving: GivingTexts = {
     keep: 'Escolher mais presentes',
     tooMany: 'Cabem até 100 presentes em uma mensagem. Desista de um para escolher outro.',
     missing: (amount, date) => `Em ${date}, ainda faltavam ${amount}.`,
-    barcode: 'Código de barras, para mostrar na loja',
   },
   amount: {
     label: 'Valor',
@@ -65,15 +64,15 @@ export const giving: GivingTexts = {
       ],
       cancelled: (owner) => [
         'A mensagem não foi enviada',
-        `Para o aviso chegar a ${who(owner)}, falta enviar a mensagem.`,
+        `Falta enviar para ${who(owner)}. Sem a mensagem, ninguém fica sabendo.`,
       ],
       refused: (owner) => [
         'Copie a mensagem',
         `Este navegador não deixou copiar. Copie o texto abaixo e envie para ${who(owner)}.`,
       ],
     },
-    toBuy: 'A compra é com você: a mensagem não faz nenhum pedido.',
-    toPay: 'A mensagem não paga nada: faça o Pix no seu banco, se ainda não fez.',
+    toBuy: 'A mensagem só avisa: comprar o presente é com você.',
+    toPay: 'Avisar não é pagar: se ainda não fez o Pix, faça no app do seu banco.',
     copy: 'Copiar mensagem',
     show: 'Ver a mensagem',
   },
@@ -96,7 +95,8 @@ export const giving: GivingTexts = {
       told: (owner) =>
         `Se você enviou a mensagem, a confirmação vem em um novo link de ${who(owner)}.`,
       notRecorded: (owner) => `Ainda não foi anotado por ${who(owner)}. Na dúvida, envie de novo.`,
-      recorded: (owner) => `Tudo certo! Já foi anotado por ${who(owner)}.`,
+      inNewerLink: () => 'Para ver se foi anotado, abra a lista mais nova.',
+      recorded: (owner) => `Já foi anotado no seu nome por ${who(owner)}.`,
       recounted: (owner, count) => `Anotado por ${who(owner)}, com a quantidade ${count}.`,
       fewer: (_, count) =>
         `Agora só ${count === 1 ? 'falta' : 'faltam'} ${count}. Mude a quantidade.`,
@@ -111,8 +111,9 @@ export const giving: GivingTexts = {
     change: 'Mudar',
     pay: 'Pagar ou mudar',
     giveUp: 'Desistir',
-    keepAfterAll: 'Voltar atrás',
+    keepAfterAll: 'Vou dar, sim',
   },
+  backToList: 'Voltar à lista',
   close: 'Fechar',
   print: 'Imprimir',
 };

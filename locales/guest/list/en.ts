@@ -11,6 +11,7 @@ export const list = {
     other: 'Wish list',
   },
   listOf: (owner: string) => `${owner}’s list`,
+  asOf: (date: string) => `As of ${date}. Later changes need a new link.`,
   byPix: 'Give by Pix',
   omitted: {
     intro: 'This link was shortened to fit. Ask for the full list to see:',

@@ -12,6 +12,7 @@ export const list: ListTexts = {
     other: 'Lista de desejos',
   },
   listOf: (owner) => `Lista de ${owner}`,
+  asOf: (date) => `Atualizada em ${date}. Novidades chegam em um novo link.`,
   byPix: 'Presentear com Pix',
   omitted: {
     intro: 'Este link foi reduzido para caber. Peça a lista completa para ver:',
@@ -29,7 +30,7 @@ export const list: ListTexts = {
     all: 'Todos',
     filters: 'Filtros',
     upTo: (amount) => `Até ${amount}`,
-    groupOnly: 'Em grupo',
+    groupOnly: 'Vaquinhas',
     sort: 'Ordenar',
     orders: { priority: 'Mais desejados', cheapest: 'Menor preço', dearest: 'Maior preço' },
   },

@@ -5,6 +5,7 @@ import { useTexts } from '../texts';
 import type { Guest } from '../useGuest';
 import { BackToList, SheetBody } from './Dialog';
 import { GivingForm } from './GivingForm';
+import { OlderNotice } from './LinkNotices';
 import { StatusLine } from './Mine';
 
 type Props = { number: number; guest: Guest; sheets: Sheets };
@@ -16,6 +17,7 @@ export function GiftSheet({ number, guest, sheets }: Props) {
   if (!gift) {
     return (
       <SheetBody title={t.notInLink}>
+        <OlderNotice list={list} giftNumber={number} />
         <p>{t.askForLink}</p>
         <BackToList prominent />
       </SheetBody>
@@ -26,6 +28,7 @@ export function GiftSheet({ number, guest, sheets }: Props) {
   const isOpen = canGive(memory, list, gift);
   return (
     <SheetBody title={gift.name}>
+      <OlderNotice list={list} giftNumber={number} />
       <div className="facts">
         <div className="links">
           {!gift.group && <Price gift={gift} />}

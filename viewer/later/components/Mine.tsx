@@ -1,7 +1,8 @@
 import { choose, giveUp } from '../../../domain/guest/memory';
 import { choiceText } from '../../../domain/guest/message';
-import { payableAccount } from '../../../domain/guest/payee';
 import {
+  actionOn,
+  awaitsOwner,
   commitmentsOf,
   isGivenUp,
   needsTelling,
@@ -45,7 +46,7 @@ function Row({ row, ...props }: Props & { row: Commitment }) {
   const { guest, sheets } = props;
   const { list } = guest;
   const { choice, gift } = row;
-  const title = choiceText({ ...choice, gift: gift ?? choice.gift }, t.message, money);
+  const title = choiceText(choice, t.message, money);
   const action = (label: string, act: () => void) => (
     <button
       className="plain"
@@ -56,7 +57,8 @@ function Row({ row, ...props }: Props & { row: Commitment }) {
       {label}
     </button>
   );
-  const canPay = Boolean(choice.amount && payableAccount(list));
+  const offered = actionOn(row, list);
+  const open = () => (gift ? sheets.show({ gift: gift.number }) : jumpToPix());
 
   return (
     <li>
@@ -70,10 +72,7 @@ function Row({ row, ...props }: Props & { row: Commitment }) {
             {gift &&
               !choice.amount &&
               (gift.link ? <ShopLink gift={gift} /> : <ProductSearch gift={gift} />)}
-            {gift &&
-              row.status !== 'lost' &&
-              action(canPay ? t.mine.pay : t.mine.change, () => sheets.show({ gift: gift.number }))}
-            {!choice.gift && canPay && list.premium && action(t.mine.pay, jumpToPix)}
+            {offered && action(t.mine[offered], open)}
             {action(t.mine.giveUp, () => withdraw(props, row))}
           </>
         )}
@@ -100,7 +99,7 @@ export function Mine(props: Props) {
         ))}
       </ul>
       {!guest.isKept && <p className="hint">{t.notKept}</p>}
-      {(hasNews || guest.memory.replies.length > 0) && (
+      {(hasNews || (guest.memory.replies.length > 0 && awaitsOwner(guest.commitments))) && (
         <button className={hasNews ? 'button solid floating' : 'button'} onClick={tell}>
           <Icon path={SEND} />
           {hasNews ? t.tell.button(guest.owner) : t.tell.again}

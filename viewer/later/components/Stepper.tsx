@@ -34,17 +34,19 @@ export function Stepper({ label, value, most, onChange }: Props) {
   return (
     <div className="stepper">
       <label htmlFor={id}>{label}</label>
-      {step(-1, words.fewer, MINUS)}
-      <input
-        id={id}
-        inputMode="numeric"
-        autoComplete="off"
-        value={box.isBlank ? '' : String(value)}
-        onFocus={(event) => event.currentTarget.select()}
-        onInput={(event) => set(Number(/\d+/.exec(event.currentTarget.value) ?? 0))}
-        onBlur={() => setBox({ isBlank: false })}
-      />
-      {step(1, words.more, PLUS)}
+      <div>
+        {step(-1, words.fewer, MINUS)}
+        <input
+          id={id}
+          inputMode="numeric"
+          autoComplete="off"
+          value={box.isBlank ? '' : String(value)}
+          onFocus={(event) => event.currentTarget.select()}
+          onInput={(event) => set(Number(/\d+/.exec(event.currentTarget.value) ?? 0))}
+          onBlur={() => setBox({ isBlank: false })}
+        />
+        {step(1, words.more, PLUS)}
+      </div>
     </div>
   );
 }

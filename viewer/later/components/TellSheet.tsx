@@ -1,4 +1,4 @@
-import { choiceText } from '../../../domain/guest/message';
+import { choiceText, summaryOf } from '../../../domain/guest/message';
 import { payableAccount } from '../../../domain/guest/payee';
 import { isGivenUp } from '../../../domain/guest/status';
 import { SEND } from '../../icons';
@@ -15,21 +15,16 @@ type Props = { guest: Guest; sheets: Sheets };
 
 function Summary({ guest: { commitments } }: { guest: Guest }) {
   const { t, money } = useTexts();
-  const part = (title: string, givenUp: boolean) => {
-    const rows = commitments.filter((row) => isGivenUp(row) === givenUp);
-    return rows.length === 0 ? null : (
-      <div>
-        <p className="hint">{title}</p>
-        {rows.map(({ choice }) => (
-          <b key={choice.gift?.number ?? 'list'}>{choiceText(choice, t.message, money)}</b>
-        ))}
-      </div>
-    );
-  };
   return commitments.length === 0 ? null : (
     <div className="quote">
-      {part(t.message.giving, false)}
-      {part(t.message.givingUp, true)}
+      {summaryOf(commitments, t.message, money).map(({ title, lines }) => (
+        <div key={title}>
+          <p className="hint">{title}</p>
+          {lines.map((line, index) => (
+            <b key={index}>{line}</b>
+          ))}
+        </div>
+      ))}
     </div>
   );
 }
@@ -92,7 +87,12 @@ export function TellSheet({ guest, sheets, ...props }: Props & { outcome: Outcom
         {isHandedOff && <LeftToPay guest={guest} sheets={sheets} />}
         {outcome ? (
           <Folded label={t.tell.show} isOpen={outcome === 'refused'}>
-            <Copyable text={guest.message()} label={t.tell.copy} onCopy={guest.noteTold} showText />
+            <Copyable
+              text={guest.message()}
+              label={t.tell.copy}
+              onCopy={guest.noteCopied}
+              showText
+            />
           </Folded>
         ) : (
           name.field

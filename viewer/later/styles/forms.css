@@ -52,6 +52,7 @@
 }
 .segments .chip {
   flex: auto;
+  padding-block: var(--hair);
   line-height: 1.15;
 }
 .giving-form .chip[aria-pressed='true'] {
@@ -78,13 +79,17 @@
   flex: none;
 }
 
-.stepper {
+.stepper,
+.stepper div {
   display: flex;
   align-items: center;
   gap: var(--hair);
 }
+.stepper {
+  flex-wrap: wrap;
+}
 .stepper label {
-  flex: 1;
+  flex: auto;
   font-size: 1rem;
 }
 .stepper input {

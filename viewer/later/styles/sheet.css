@@ -33,7 +33,7 @@ dialog::backdrop {
 .sheet > .headline {
   align-items: center;
 }
-.sheet .round:last-child {
+.headline .round {
   align-self: start;
 }
 

@@ -2,7 +2,6 @@ import { giving } from '../../../locales/guest/giving/en';
 
 export const en = {
   ...giving,
-  backToList: 'Back to the list',
   pixFor: (choice: string) => `See the Pix: ${choice}`,
   notInLink: 'That gift is not in this link',
   askForLink: 'It may have left the list. Choose another, or ask for a new link.',

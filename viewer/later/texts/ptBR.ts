@@ -3,12 +3,11 @@ import type { LaterTexts } from './en';
 
 export const ptBR: LaterTexts = {
   ...giving,
-  backToList: 'Voltar à lista',
   pixFor: (choice) => `Ver o Pix: ${choice}`,
   notInLink: 'Esse presente não está neste link',
   askForLink: 'Ele pode ter saído da lista. Escolha outro, ou peça um novo link.',
   seen: {
-    older: 'Este link é mais antigo do que outro que você já abriu. A lista mudou depois dele.',
+    older: 'Este link é antigo: você já abriu um mais novo desta lista.',
     openNewer: 'Abrir a lista mais nova',
     otherKey: 'O mais novo tem outra chave Pix, por isso não aparece aqui.',
     keyDiffers: (owner) =>
