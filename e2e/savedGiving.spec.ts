@@ -145,6 +145,20 @@ test('a link to one gift opens its shares; a gift’s value and money for the li
   ]);
 });
 
+test('a copied share is still there when the app was closed during the Pix', async ({ page }) => {
+  await openSaved(page);
+  await card(page, 'Berço').click();
+  await button(page, 'Chip in').click();
+  expect(await copiedAmount(page)).toBe(30);
+  await expect(shown(page, /come back and tell Ana/)).toBeVisible();
+  await button(page, 'Close').click();
+  await expect(button(page, 'Tell Ana')).toHaveCount(1);
+  await page.reload();
+  await reopen(page);
+  await expect(shown(page, /30\.00 towards Berço/)).toBeVisible();
+  await expect(shown(page, 'You still need to tell Ana.')).toBeVisible();
+});
+
 test('a link to a gift that is gone says so', async ({ page }) => {
   await openApp(page);
   await pasteLink(page, atGift(linkTo(list, gifts), 99_999));

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { hasRoomFor, holds } from '@/domain/guest/memory';
 import { payableAccount } from '@/domain/guest/payee';
-import { mostOf } from '@/domain/guest/status';
+import { isGivenUp, mostOf } from '@/domain/guest/status';
 import { useChoiceDraft } from '@/hooks/saved/useChoiceDraft';
 import type { Giving, Told } from '@/hooks/saved/useGiving';
 import { useTexts } from '@/hooks/useTexts';
@@ -34,6 +34,9 @@ export function ChoiceForm({ giving, gift, onTold, onKept }: Props) {
   const { amount } = choice;
   const account = payableAccount(list);
   const others = memory.items.filter((item) => item.gift?.number !== gift?.number).length;
+  const isTold = giving.commitments.some(
+    (row) => holds([row.choice], choice) && row.status !== 'unsent' && !isGivenUp(row),
+  );
   function keep() {
     setWasTried(true);
     return (choice.quantity ?? amount) !== undefined && confirm();
@@ -60,11 +63,12 @@ export function ChoiceForm({ giving, gift, onTold, onKept }: Props) {
       {account && amount !== undefined && (
         <>
           <Txt kind="note" tone="inkSoft" center>
-            {holds(memory.items, choice)
+            {isTold
               ? t('saved.pixIfUnpaid', { amount: money(amount) })
               : `${t('saved.pixOf', { amount: money(amount) })} ${guest.tell.reminder(giving.owner)}`}
           </Txt>
-          <PixCode folded account={account} amount={amount} />
+          {/* Whoever copies a code is off to the bank, and must find the choice on their return. */}
+          <PixCode folded account={account} amount={amount} onCopied={confirm} />
         </>
       )}
       {!account && (gift?.group || amount) && <Notice text={guest.pix.none} />}

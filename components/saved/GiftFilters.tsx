@@ -11,7 +11,7 @@ const GROUP = '\n';
 type Props = { browsing: GiftBrowsing; giftCount: number };
 
 export function GiftFilters({ browsing, giftCount }: Props) {
-  const { guest, money } = useTexts();
+  const { t, guest, money } = useTexts();
   const { filter, narrow, caps, categories, hasGroupChip } = browsing;
   if (giftCount < CHIPS_FROM) return null;
 
@@ -26,6 +26,7 @@ export function GiftFilters({ browsing, giftCount }: Props) {
       {giftCount >= SEARCH_FROM && (
         <TextBox
           label={words.search}
+          placeholder={t('saved.searchHint')}
           inputMode="search"
           autoCorrect={false}
           value={filter.search}

@@ -20,6 +20,7 @@ export const saved = {
   unsigned: 'A friend’s list',
   importedOn: 'Imported on {{date}}',
   giftGone: 'That link is for a gift that is not on this list. It may have been removed.',
+  searchHint: 'Name, category or store',
   noGifts: 'This list has no gifts yet',
   deleteBody: 'To get it back, import its link again.',
   deleteGiving:

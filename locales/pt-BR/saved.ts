@@ -22,6 +22,7 @@ export const saved: Translated<typeof english> = {
   unsigned: 'Lista recebida',
   importedOn: 'Importada em {{date}}',
   giftGone: 'Esse link é de um presente que não está nesta lista. Ele pode ter sido removido.',
+  searchHint: 'Nome, categoria ou loja',
   noGifts: 'Esta lista ainda não tem presentes',
   deleteBody: 'Para recuperar, importe o link de novo.',
   deleteGiving:
