@@ -38,6 +38,7 @@ jest.mock('./files', () => ({
 
 // Written by the first release. Every later one must open it.
 const FILE = readFileSync('testing/released/backup-1.json', 'utf8');
+const FILE_2 = readFileSync('testing/released/backup-2.json', 'utf8');
 
 function stage(content, chunk = Infinity) {
   const bytes = new Uint8Array(Buffer.from(content));
@@ -62,16 +63,19 @@ const reversedKeys = (_key, value) =>
 
 beforeEach(() => Object.assign(mockDisk, { photos: new Map(), room: Infinity, shared: undefined }));
 
-test("the first release's backup gives every record and photo", async () => {
-  const { photos, preferences } = JSON.parse(FILE);
-  const records = JSON.parse(JSON.stringify(release1Records));
-  const backup = contentOf((await stage(FILE)).value);
+test.each([
+  [1, FILE, release1Records],
+  [2, FILE_2, JSON.parse(FILE_2).records],
+])('the backup of release %d gives every record and photo', async (release, file, expected) => {
+  const { photos, preferences } = JSON.parse(file);
+  const records = JSON.parse(JSON.stringify(expected));
+  const backup = contentOf((await stage(file)).value);
   for (const gift of records.gifts) {
     gift.photoPath = photos.find(({ name }) => name === gift.photoPath)?.base64;
   }
   for (const collection of COLLECTIONS) {
     // Release 1 kept no log of replies.
-    expect(records[collection].length > 0).toBe(collection !== 'replies');
+    expect(records[collection].length > 0).toBe(release > 1 || collection !== 'replies');
     expect(Object.values(backup.records[collection])).toEqual(records[collection]);
   }
   expect(backup.preferences).toMatchObject(preferences);

@@ -44,21 +44,22 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 
-// Toasts as plain content that stays until dismissed.
+// Toasts as plain content that stays until dismissed. As in the library, they wait for a Toaster.
 jest.mock('sonner-native', () => {
-  const { createElement, Fragment, useEffect, useState } = require('react');
-  let update;
-  let lastId = 0;
+  const { createElement, Fragment, useEffect, useSyncExternalStore } = require('react');
+  let toasts = {};
+  let redraw;
+  const set = (id, content) => void ((toasts = { ...toasts, [id]: content }), redraw?.());
+  const subscribe = (listener) => ((redraw = listener), () => (redraw = undefined));
   return {
-    toast: {
-      custom: (content, { id = ++lastId }) => (update((all) => ({ ...all, [id]: content })), id),
-      dismiss: (id) => update((all) => (id === undefined ? {} : { ...all, [id]: null })),
-    },
+    toast: { custom: (content, { id }) => set(id, content), dismiss: (id) => set(id, null) },
     Toaster() {
-      const [toasts, setToasts] = useState({});
-      update = setToasts;
-      useEffect(() => () => void (update = () => undefined), []);
-      return createElement(Fragment, null, ...Object.values(toasts));
+      useEffect(() => () => void (toasts = {}), []);
+      return createElement(
+        Fragment,
+        null,
+        ...Object.values(useSyncExternalStore(subscribe, () => toasts)),
+      );
     },
   };
 });

@@ -1,7 +1,11 @@
-import links from '../../testing/released/links.json';
+import release2 from '../../testing/released/links-2.json';
+import release1 from '../../testing/released/links.json';
 import { readLink } from '.';
 
-// Links live on in people's chats. Add to this file at each release, and never change an entry.
-test.each(links)('opens a $content.kind link made by $release', ({ url, content }) => {
-  expect(readLink(url)).toEqual({ ok: true, value: content });
-});
+// Links live on in people's chats. Each release adds a file, and no entry ever changes.
+test.each([...release1, ...release2])(
+  'opens a $content.kind link made by $release',
+  ({ url, content }) => {
+    expect(readLink(url)).toEqual({ ok: true, value: content });
+  },
+);

@@ -4,6 +4,8 @@ import { DATA_VERSION } from '@/domain/records/upgrades';
 import { fakeStorage } from '@/testing/fakeStorage';
 import { stateOf } from '@/testing/records';
 import backup from '@/testing/released/backup-1.json';
+import backup2 from '@/testing/released/backup-2.json';
+import stored2 from '@/testing/released/state-2.json';
 import stored from '@/testing/released/state-1.json';
 import { release1Records } from '@/testing/releasedData';
 import { launch } from '@/testing/store';
@@ -21,6 +23,16 @@ test('the first release’s rows open whole', async () => {
 test('the first release’s last good copy opens whole', async () => {
   const device = Object.assign(fakeStorage(), { lastGoodText: stored.spare });
   expect((await new StateStorage(device).load()).value.state).toEqual(expected);
+});
+
+test.each([
+  ['rows', () => fakeStorage(stored2.rows)],
+  ['last good copy', () => Object.assign(fakeStorage(), { lastGoodText: stored2.lastGoodCopy })],
+])('the second release’s %s: all opens whole', async (_, device) => {
+  const { records, preferences } = backup2;
+  expect((await new StateStorage(device()).load()).value.state).toEqual(
+    stateOf({ ...records, preferences, isPremium: true }),
+  );
 });
 
 test('rows damaged anywhere load or are refused as damaged, and are never written to', () => {
