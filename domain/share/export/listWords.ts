@@ -11,7 +11,8 @@ export type ListWords = {
   subtitle: string;
   pix: string | undefined;
   price(gift: SharedGift): string | undefined;
-  each: string;
+  /** Follows a price that buys one of several. */
+  each?: string;
   facts(gift: SharedGift): Fact[];
 };
 
@@ -22,8 +23,8 @@ export const factsLine = (gift: SharedGift, words: ListWords) =>
     .map(({ kind, text }) => (kind === 'taken' ? `✓ ${text}` : text))
     .join(' · ');
 
-/** The price for the image and the printed card, which says so where it buys one of several. */
+/** A gift's price, for the image and the printed card. */
 export function priceLine(gift: SharedGift, words: ListWords) {
   const price = words.price(gift);
-  return price && gift.quantity && !gift.group ? `${price} ${words.each}` : price;
+  return price && words.each && gift.quantity && !gift.group ? `${price} ${words.each}` : price;
 }
