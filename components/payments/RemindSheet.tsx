@@ -1,3 +1,4 @@
+import { greetingName } from '@/domain/givers/samePerson';
 import { duesOf, type Entry } from '@/domain/payments/ledger';
 import { sumOf } from '@/domain/payments/listMoney';
 import { buildPixCode } from '@/domain/pix';
@@ -14,9 +15,6 @@ import { Txt } from '../ui/Txt';
 import { KeyNotice } from './KeyNotice';
 
 type Props = { list: WishList; person: string; onClose(): void };
-
-/** "Ana (mãe do João)" is how the owner tells her apart, and no way to greet her. */
-const withoutNotes = (name: string) => name.replace(/ \([^()]*\)/g, '');
 
 function duesText(dues: readonly Entry[], list: WishList, { t, money }: Texts) {
   const amount = money(sumOf(dues.map(({ contribution }) => contribution)));
@@ -47,7 +45,7 @@ export function RemindSheet({ list, person, onClose }: Props) {
   const message =
     code?.ok &&
     [
-      `${t('payments.remind.greeting', { name: withoutNotes(name) })} ${duesText(dues, list, texts)}`,
+      `${t('payments.remind.greeting', { name: greetingName(name) })} ${duesText(dues, list, texts)}`,
       t('payments.remind.how', { holder: account?.name ?? '' }),
       code.value,
     ].join('\n\n');

@@ -2,6 +2,7 @@ import type { Claim } from '../../types/claim';
 import type { Contribution } from '../../types/contribution';
 import type { Gift } from '../../types/gift';
 import type { Records } from '../../types/records';
+import { groupBy } from '../groupBy';
 import { byName } from '../order';
 import { moneyOfList, sumOf } from '../payments/listMoney';
 import { where } from '../records/tables';
@@ -42,12 +43,9 @@ function givenIn(entries: readonly Entry[], gifts: Tables['gifts']): Given[] {
 
 /** Everyone who gives something on a list, by name. Those without a name come last. */
 export function giversOf(tables: Tables, listId: string): Giver[] {
-  const people = new Map<string, Entry[]>();
-  for (const entry of entriesOfList(tables, listId)) {
-    const key = personKey(giverOf(entry) ?? '');
-    if (!people.has(key)) people.set(key, []);
-    people.get(key)?.push(entry);
-  }
+  const people = groupBy(entriesOfList(tables, listId), (entry) => [
+    personKey(giverOf(entry) ?? ''),
+  ]);
   return [...people]
     .map(([key, entries]) => {
       const [name = ''] = entries.map(giverOf).sort();

@@ -16,6 +16,8 @@ const MONEY = new RegExp(
   String.raw`(?:R ?\$|\$|BRL) ?(${NUMBER})|(${NUMBER}) ?(?:reais|real|R?\$)|\b(\d[\d.,]*[.,]\d\d)\b`,
   'i',
 );
+/** "Falta 20" is the rest of a share, and no amount of the person's own. */
+const LACKING = new RegExp(String.raw`\b(falta(?:m|ndo)?) (?:R ?\$ ?)?${NUMBER}(?: reais)?`, 'gi');
 const LAST_NUMBER = new RegExp(String.raw`(?:([-–—:=(\t>])\s*|\s)(${NUMBER})\)?\s*$`);
 const PAID_SIGN = /[💰💵💸💲🆗]|\(x\)/iu;
 const PICTURES = /[\u2190-\u2bff\u{1f000}-\u{1faff}\ufe0f\u200d]/gu;
@@ -64,6 +66,7 @@ function splitRemark(text: string): [name: string, remark: string] {
 function cleanName(text: string): string {
   const words = tidy(text.replace(PICTURES, ' ').replace(EMPTY_BRACKETS, ' '))
     .replace(/^[^\p{L}\p{N}]*(?:\d{1,3}(?:[.)]| -)? (?=\p{L}))?/u, '')
+    .replace(/^[ao] (?=\p{Lu})/u, '')
     .replace(/[*_~"“”]+(?= |$)/g, '')
     // What follows a colon is something that the person said.
     .replace(/:.*/, '');
@@ -76,7 +79,7 @@ function cleanName(text: string): string {
 /** One person's line: the name, and what the rest says of their money. Undefined if it names nobody. */
 export function readPerson(line: Line): Person | undefined {
   if (line.text.length > MAX_ENTRY_LENGTH) return { name: line.text };
-  const plain = (text = '') => text.replace(DAY, ' ').replace(CONTACT, ' ');
+  const plain = (text = '') => text.replace(DAY, ' ').replace(CONTACT, ' ').replace(LACKING, '$1');
   const stated = moneyIn(plain(line.text));
   const [words, said] = splitRemark(stated.rest);
   const remark = `${said} ${plain(line.remark?.slice(0, MAX_ENTRY_LENGTH))}`.trim();

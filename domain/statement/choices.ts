@@ -1,7 +1,8 @@
 import type { Contribution } from '../../types/contribution';
 import { MAX_LENGTH } from '../../types/fields';
+import { PARTICLES } from '../givers/nameWords';
 import type { KeyedCredit } from './creditKeys';
-import { PARTICLES, wordsOf } from './match/words';
+import { wordsOf } from './match/words';
 import { pledgesIn, type Line } from './review';
 
 /** How well a pledge suits a credit: a name in common counts for more than the amount. */

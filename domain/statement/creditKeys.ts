@@ -1,7 +1,8 @@
 import type { Contribution } from '../../types/contribution';
+import { greetingName, personKey } from '../givers/samePerson';
+import { groupBy } from '../groupBy';
 import { hash } from '../share/hash';
 import type { Credit } from './credit';
-import { groupBy } from './match/candidates';
 import { fitOf, personNamed } from './match/nameFit';
 import { payerIn, type Payer } from './match/payer';
 import { wordsOf } from './match/words';
@@ -10,6 +11,7 @@ export type KeyedCredit = Credit & { key: string; payer?: Payer };
 
 const digest = (text: string) => hash(text).toString(36);
 const dayAndAmountIn = (key: string) => key.split('.')[0];
+const payerDigestIn = (key: string) => key.split('.')[1];
 
 /**
  * A key is two digests and a count: of the day and amount, of the payer, and which of the identical
@@ -52,4 +54,17 @@ export function findUsed(credits: readonly KeyedCredit[], money: readonly Contri
   }
   for (const start of unexplained) alike.get(start)?.forEach((credit) => maybeUsed.add(credit));
   return { used, maybeUsed };
+}
+
+/** Tells whether a credit's payer has paid before for a namesake: for "Maria", and not "Maria (2)". */
+export function namesakeTester(money: readonly Contribution[]) {
+  const byPayer = groupBy(money, ({ creditKey }) => (creditKey ? [payerDigestIn(creditKey)] : []));
+  return ({ key }: KeyedCredit, { contributor }: Contribution) =>
+    !!byPayer
+      .get(payerDigestIn(key))
+      ?.some(
+        (paid) =>
+          personKey(paid.contributor) !== personKey(contributor) &&
+          personKey(greetingName(paid.contributor)) === personKey(greetingName(contributor)),
+      );
 }

@@ -1,9 +1,10 @@
 import type { Contribution } from '../../types/contribution';
+import { personKey } from '../givers/samePerson';
+import { groupBy } from '../groupBy';
 import { sumOf } from '../payments/listMoney';
-import { fold } from '../text';
 import type { Credit } from './credit';
-import { findUsed, withKeys, type KeyedCredit } from './creditKeys';
-import { groupBy, type Pledge } from './match/candidates';
+import { findUsed, namesakeTester, withKeys, type KeyedCredit } from './creditKeys';
+import type { Pledge } from './match/candidates';
 import type { Doubt } from './match/doubt';
 import { matchPayments } from './match/matchPayments';
 import { isTransfer, mayBePayment } from './wording';
@@ -14,7 +15,7 @@ export type NewPayment = Pick<Contribution, 'giftId' | 'listId' | 'contributor'>
 export type Use = { pledges: Contribution[] } | { payment: NewPayment };
 
 /** Doubts about the credit itself, which stand whatever it is used for. */
-type Warning = 'returned' | 'notAPayment' | 'maybeUsed';
+type Warning = 'returned' | 'notAPayment' | 'maybeUsed' | 'paidByHand';
 
 export type Line = {
   credit: KeyedCredit;
@@ -52,33 +53,38 @@ export function reviewStatement(
   const { used, maybeUsed } = findUsed(all, money);
   const credits = all.filter((credit) => !used.has(credit));
   const matches = matchPayments(credits, money.map(asPledge));
+  const isNamesakes = namesakeTester(money);
   const byId = new Map(money.map((row) => [row.id, row]));
   const byCredit = new Map(matches.map((match) => [match.credit, match]));
   const matched = new Set(matches.map(({ pledgeId }) => pledgeId));
   const stillOpen = groupBy(money, (row) =>
     row.status === 'pledged' && !matched.has(row.id) && isEditable(row)
-      ? [fold(row.contributor)]
+      ? [personKey(row.contributor)]
       : [],
   );
 
   /** A reminder covers all of a person's pledges, so one transfer often does too. */
   function paidTogether(pledge: Contribution, { amount }: Credit) {
-    const pledges = [pledge, ...(stillOpen.get(fold(pledge.contributor)) ?? [])];
+    const pledges = [pledge, ...(stillOpen.get(personKey(pledge.contributor)) ?? [])];
     if (sumOf(pledges) !== amount) return undefined;
-    stillOpen.delete(fold(pledge.contributor));
+    stillOpen.delete(personKey(pledge.contributor));
     return pledges;
   }
 
   const lines = credits.flatMap((credit, index): Line[] => {
     const match = byCredit.get(index);
     const pledge = match && byId.get(match.pledgeId);
-    if (pledge?.status === 'paid') return [];
+    if (pledge?.status === 'paid') {
+      if (match?.doubt !== 'similarName') return [];
+      return [{ credit, section: 'other', warning: 'paidByHand', isTicked: false }];
+    }
     const warning = maybeUsed.has(credit) ? 'maybeUsed' : warningAbout(credit);
     if (!pledge || !isEditable(pledge)) {
       return [{ credit, section: 'other', warning, isTicked: false }];
     }
     const together = match.doubt === 'amount' ? paidTogether(pledge, credit) : undefined;
-    const doubt = together ? 'together' : match.doubt;
+    const rival = isNamesakes(credit, pledge) ? 'otherPledge' : undefined;
+    const doubt = together ? 'together' : (match.doubt ?? rival);
     const isSure = !doubt && !warning;
     const use = { pledges: together ?? [pledge] };
     return [

@@ -130,3 +130,23 @@ test('a pledge of a read-only list is not proposed, and does not stop the others
   expect(lines.map(({ section }) => section)).toEqual(['sure', 'other']);
   expect(settle(lines).ok).toBe(true);
 });
+
+test('a credit that only may be a payment marked by hand is shown, with a warning', async () => {
+  const byHand = { status: 'paid', date: '2026-12-06' };
+  const { review } = await setUp(['Bia', 'Luís', 'Caio'].map((name) => owes(name, 3000, byHand)));
+  const { lines, recorded } = review(
+    ['BEATRIZ REIS', 'LUIZ LIMA', 'CAIO DIAS'].map((name) => from(name, 3000)),
+  );
+  expect([recorded, ...lines.map(({ warning }) => warning)]).toEqual([
+    1,
+    'paidByHand',
+    'paidByHand',
+  ]);
+});
+
+test("a second transfer from one Maria is not sure to be the other's", async () => {
+  const { review, settle } = await setUp([owes('Maria', 3000), owes('Maria (2)', 3000)]);
+  settle(tickAll(review([from('MARIA LUZ', 3000)])));
+  const doubtOf = (name) => review([from(name, 3000, '2026-12-09')]).lines[0].doubt;
+  expect([doubtOf('MARIA LUZ'), doubtOf('MARIA REIS')]).toEqual(['otherPledge', undefined]);
+});

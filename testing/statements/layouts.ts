@@ -81,6 +81,17 @@ Dia;Histórico;Sinal;Valor
 "02/12/2026,66.67,""Pix de Marta Quintela, obrigada""";;
 03/12/2026,1250.00,Pix de João Valadares;;
 04/12/2026,-40.00,Pix para Davi Torres;;`,
+  'the payer two rows under the payment': `DATA;DOCUMENTO;HISTÓRICO;VALOR
+02/12/2026;Pix;PIX RECEBIDO - OUTRA IF;66,67C
+;;Recebimento Pix;
+;;MARTA QUINTELA;
+;;***.222.333-**;
+03/12/2026;Pix;PIX RECEBIDO - OUTRA IF;1.250,00C
+;;Recebimento Pix;
+;;JOÃO VALADARES;
+04/12/2026;Pix;PIX EMITIDO OUTRA IF;40,00D
+;;Pagamento Pix;
+;;DAVI TORRES;`,
   'an American spreadsheet': `sep=,
 Data,Valor,Descrição
 12/2/2026,66.67,Pix de Marta Quintela

@@ -20,8 +20,9 @@ export function findGiver(sheet: Worksheet): string | undefined {
     const entries = [...person.entries.values()].filter((entry) => !sheet.isOwn(entry));
     const isNamesake = person.key === key;
     const overlaps = entries.some(({ giftId }) => places.has(giftId));
-    // Two marks are two browsers, and so most likely two people.
-    const isStranger = isMarked(reply) && entries.some((entry) => isMarked(entry.reply));
+    // Two marks are two browsers, and so most likely two people, unless a surname agrees too.
+    const hasOtherMark = isMarked(reply) && entries.some((entry) => isMarked(entry.reply));
+    const isStranger = hasOtherMark && !(isNamesake && person.parts.rest.length > 0);
     const isWorthAsking = entries.length > 0 && (isNamesake || overlaps || !isStranger);
     const rank = 4 * +!isStranger + 2 * +isNamesake + +overlaps;
     return isWorthAsking ? [{ name: person.name, isNamesake, overlaps, isStranger, rank }] : [];

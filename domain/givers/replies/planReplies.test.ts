@@ -337,3 +337,19 @@ test.each([
 ])('"%s" is near "%s": %s', (said, name, isNear) => {
   expect(isNearName(said, name)).toBe(isNear);
 });
+
+test('a full name that replies again from another browser is not counted twice unasked', async () => {
+  const owner = await ownerOf();
+  const again = (...items) => aGuest('Marta Quintela')(list, ...items);
+  owner.paste(again([fridge, 0, 10_000], [nappies, 2]));
+  expect(owner.paste(again([fridge, 0, 10_000])).status).toBe('waiting');
+  expect(owner.paste(again([nappies, 2])).status).toBe('waiting');
+  owner.paste(again([book, 1]));
+  owner.paste(again([fridge, 0, 10_000]), { person: 'otherPerson' });
+  expect(owner.entries()).toEqual([
+    'Marta Quintela (2): 10000 pledged Geladeira',
+    'Marta Quintela: 1 Livro',
+    'Marta Quintela: 10000 pledged Geladeira',
+    'Marta Quintela: 2 Fralda M',
+  ]);
+});

@@ -1,5 +1,6 @@
 import type { Contribution } from '../../../types/contribution';
 import { arePartsAlike, partsOf, personKey } from '../../givers/samePerson';
+import { groupBy } from '../../groupBy';
 import { byName } from '../../order';
 import { sumOf } from '../listMoney';
 
@@ -13,14 +14,7 @@ export type Member = {
 };
 
 export function membersOf(money: readonly Contribution[]): Member[] {
-  const rowsByKey = new Map<string, Contribution[]>();
-  for (const row of money) {
-    const key = personKey(row.contributor);
-    const rows = rowsByKey.get(key);
-    if (rows) rows.push(row);
-    else rowsByKey.set(key, [row]);
-  }
-  return [...rowsByKey].map(([key, rows]) => {
+  return [...groupBy(money, ({ contributor }) => [personKey(contributor)])].map(([key, rows]) => {
     // A guest's own row comes first, since it is the one that a new split keeps.
     const pledges = rows
       .filter(({ status }) => status === 'pledged')
@@ -32,13 +26,10 @@ export function membersOf(money: readonly Contribution[]): Member[] {
 
 /** Pairs up those of two sets of names who are alike, where neither could be anyone else. */
 function alikePairs(names: readonly string[], members: readonly Member[]) {
-  const byInitial = new Map<string, { member: Member; parts: ReturnType<typeof partsOf> }[]>();
-  for (const member of members) {
-    const parts = partsOf(member.name);
-    const initial = parts.first.slice(0, 2);
-    if (!byInitial.has(initial)) byInitial.set(initial, []);
-    byInitial.get(initial)?.push({ member, parts });
-  }
+  const byInitial = groupBy(
+    members.map((member) => ({ member, parts: partsOf(member.name) })),
+    ({ parts }) => [parts.first.slice(0, 2)],
+  );
   const suitors = new Map<Member, number>();
   const candidates = names.map((name) => {
     const parts = partsOf(name);

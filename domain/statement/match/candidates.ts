@@ -1,7 +1,8 @@
 import { daysBetween } from '../../calendar';
+import { groupBy } from '../../groupBy';
 import type { Credit } from '../credit';
 import { mayBePayment } from '../wording';
-import { fitOf, personNamed, type Fit, type Person } from './nameFit';
+import { fitOf, personNamed, secondNameOf, type Fit, type Person } from './nameFit';
 import { payerIn, type Payer } from './payer';
 
 export type Pledge = {
@@ -37,18 +38,6 @@ const REACH = { open: [-120, 365], byHand: [-45, 4], byStatement: [-120, 120] } 
 export const isWithin = (days: number, span: readonly [number, number]) =>
   days >= span[0] && days <= span[1];
 
-export function groupBy<T, Key>(items: readonly T[], keysOf: (item: T) => Iterable<Key>) {
-  const groups = new Map<Key, T[]>();
-  for (const item of items) {
-    for (const key of new Set(keysOf(item))) {
-      const group = groups.get(key);
-      if (group) group.push(item);
-      else groups.set(key, [item]);
-    }
-  }
-  return groups;
-}
-
 const dayOf = (date: string) => daysBetween('2000-01-01', date);
 
 const startsOf = (word: string) => [2, 3, 4, 5, 6, 7].map((length) => word.slice(0, length));
@@ -83,8 +72,12 @@ export function candidatesAmong(credits: readonly Credit[], pledges: readonly Pl
   )) {
     const shorter = [sound, ...startsOf(sound)].flatMap((start) => byAlias.get(start) ?? []);
     const longer = byStart.get(startsOf(sound).at(-1) ?? '') ?? [];
-    const alike = [...new Set([...shorter, ...longer])];
-    for (const received of namesakes) alike.forEach((owed) => pairUp(owed, received));
+    const alike = new Set([...shorter, ...longer]);
+    for (const received of namesakes) {
+      const bySecondName = byAlias.get(secondNameOf(received.payer) ?? '') ?? [];
+      for (const owed of alike) pairUp(owed, received);
+      for (const owed of bySecondName) if (!alike.has(owed)) pairUp(owed, received);
+    }
   }
   return { owing, receiving };
 }

@@ -1,4 +1,5 @@
 import { isWithin, type Pair } from './candidates';
+import { secondNameOf } from './nameFit';
 
 export type Doubt =
   | 'returned'
@@ -26,6 +27,11 @@ function isRivalPledge(pair: Pair, other: Pair) {
   // "Ana Paula" may have paid part of her pledge, with just the amount that "Ana" owes.
   if (!hasSameAmount(other)) {
     return other.fit === 'full' && nameLength(other) > nameLength(pair);
+  }
+  // MARIA EDUARDA SANTOS may be "Duda" as well as "Maria Santos", though not beside "Maria Eduarda".
+  const second = secondNameOf(pair.received.payer) ?? '';
+  if (other.owed.person.aliases.includes(second) && !pair.owed.person.sounds.includes(second)) {
+    return true;
   }
   // Nothing tells "Ana" from "Ana do RH", but "Ana Reis" is told from her by a surname.
   return other.fit !== 'first' || nameLength(pair) === 1;

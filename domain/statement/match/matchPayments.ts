@@ -1,7 +1,8 @@
+import { PARTICLES } from '../../givers/nameWords';
+import { groupBy } from '../../groupBy';
 import type { Credit } from '../credit';
 import {
   candidatesAmong,
-  groupBy,
   isWithin,
   type Owed,
   type Pair,
@@ -9,7 +10,7 @@ import {
   type Received,
 } from './candidates';
 import { doubtAbout, hasSameAmount, LIKELY, type Doubt } from './doubt';
-import { PARTICLES, wordsOf } from './words';
+import { wordsOf } from './words';
 
 export type Match = { pledgeId: string; credit: number; sure: boolean; doubt?: Doubt };
 
@@ -18,7 +19,7 @@ const FIT_RANK = { full: 0, close: 1, first: 2 };
 /** With another amount or at a far date, only a full name is worth proposing. */
 const isWorthProposing = (pair: Pair) =>
   pair.owed.paid
-    ? hasSameAmount(pair) && pair.fit !== 'first'
+    ? hasSameAmount(pair)
     : (hasSameAmount(pair) && (pair.fit === 'full' || isWithin(pair.days, LIKELY))) ||
       (pair.fit === 'full' && isWithin(pair.days, LIKELY));
 
@@ -54,7 +55,8 @@ export function matchPayments(credits: readonly Credit[], pledges: readonly Pled
   }
   // Pairs that share only a first name are the most by far, and few are left after the others.
   proposeAmong(({ fit }) => fit !== 'first');
-  proposeAmong(({ fit, received }) => fit === 'first' && isFree(received));
+  proposeAmong(({ owed, received }) => !owed.paid && isFree(received));
+  proposeAmong(({ received }) => isFree(received));
 
   // What is left is only a hint, and is given only where it points to one pledge and one credit.
   function proposeBy(keysOf: (amount: number, words: string[]) => string[], doubt?: Doubt) {

@@ -1,5 +1,6 @@
+import { firstNamesFor, PARTICLES, setOf, soundOf, TITLES } from '../../givers/nameWords';
 import type { Payer } from './payer';
-import { PARTICLES, setOf, soundOf, wordsOf } from './words';
+import { wordsOf } from './words';
 
 /** A contributor's name as the owner wrote it, without titles and remarks. */
 export type Person = {
@@ -13,40 +14,36 @@ export type Person = {
 
 /**
  * `full`: the name is the payer's. `close`: it may be, so nobody else is sure of that credit.
- * `first`: only the first name agrees.
+ * `first`: only the name that they go by agrees.
  */
 export type Fit = 'full' | 'close' | 'first';
 
-const TITLES = setOf(`
-  tia tio titia titio vo vovo avo bisa mae pai mamae papai prima primo irma irmao mana mano sobrinha
-  sobrinho madrinha padrinho dinda dindo sogra sogro cunhada cunhado esposa esposo marido namorada
-  namorado filha filho amiga amigo vizinha vizinho comadre compadre dona seu sr sra srta dr dra prof
-  profa professor professora pastor pastora padre chefe familia aunt uncle grandma grandpa cousin mr mrs`);
+const RELATIONS = setOf(`
+  mae pai mamae papai irma irmao mana mano sobrinha sobrinho sogra sogro cunhada cunhado esposa esposo
+  marido namorada namorado filha filho amiga amigo vizinha vizinho pastor pastora chefe familia`);
+const isTitle = (word: string) => TITLES.has(word) || RELATIONS.has(word);
 
 /** In a phone's contacts, "Mãe Pedro" is Pedro's mother. */
 const SOMEONES = setOf('mae pai esposa esposo marido namorada namorado familia');
 const ALSO_SURNAMES = setOf('filho filha sobrinho primo pastor');
 
-/** Nicknames that are not the start of the name. */
-const NICKNAMES = new Map(
-  `ze:jose zeca:jose bia:beatriz,bianca duda:eduarda dudu:eduardo cadu:carlos chico:francisco
-  nando:fernando nanda:fernanda beto:roberto,alberto lu:luis,luiz tonho:antonio toninho:antonio
-  cida:aparecida,maria malu:maria guto:augusto,gustavo tati:tatiana,tatiane bel:isabel,isabela
-  bela:isabela,isabella gabi:gabriela,gabriel,gabrielle biel:gabriel lena:helena manu:manoela
-  nati:natalia,nathalia xande:alexandre leti:leticia carol:carolina,caroline,ana`
-    .split(/\s+/)
-    .map((entry) => entry.split(/[:,]/))
-    .map(([nickname, ...names]) => [nickname, names]),
-);
+/** All that tells a man's name from his father's. */
+const GENERATIONS = setOf('filho junior neto sobrinho');
+
+/** So common that people go by the name that follows: Maria Eduarda is Duda. */
+const LEADING_NAMES = setOf('maria ana joao jose luis antonio carlos pedro paulo francisco');
+
+export function secondNameOf(payer: Payer | undefined) {
+  return payer && LEADING_NAMES.has(payer.sounds[0] ?? '') ? payer.sounds[1] : undefined;
+}
+
 const MAX_NICKNAME = 4;
 
 export function personNamed(contributor: string): Person {
   const all = wordsOf(contributor.replace(/\(.*/, '').replace(/[&+/]/g, ' e '));
-  const start = all.findIndex((word) => !TITLES.has(word));
+  const start = all.findIndex((word) => !isTitle(word));
   // "Ana, mãe do João" is Ana.
-  const end = all.findIndex(
-    (word, at) => at > start && TITLES.has(word) && !ALSO_SURNAMES.has(word),
-  );
+  const end = all.findIndex((word, at) => at > start && isTitle(word) && !ALSO_SURNAMES.has(word));
   const named = start < 0 ? [] : all.slice(start, end < 0 ? undefined : end);
   const partner = named.includes('e') ? named[named.indexOf('e') + 1] : undefined;
   const words = named.filter((word) => !PARTICLES.has(word));
@@ -54,8 +51,8 @@ export function personNamed(contributor: string): Person {
   return {
     words,
     sounds: words.map(soundOf),
-    aliases: firsts.flatMap((word) => [word, ...(NICKNAMES.get(word) ?? [])]).map(soundOf),
-    isIndirect: PARTICLES.has(named[0] ?? '') || SOMEONES.has(all[0] ?? ''),
+    aliases: firsts.flatMap(firstNamesFor),
+    isIndirect: PARTICLES.has(named[0] ?? '') || SOMEONES.has(all[0] ?? '') || named[1] === 'e',
   };
 }
 
@@ -75,6 +72,19 @@ function laterNamesAgree(names: string[], payers: string[], mayBeCut: boolean) {
   return true;
 }
 
+/** Whole, or cut. A word that ends as names do is taken as whole: SILVA is not Silvana. */
+function hasLastName(names: string[], payers: string[]) {
+  const [last = '', end = ''] = [names.at(-1), payers.at(-1)];
+  return (
+    last.length === 1 || payers.includes(last) || (last.startsWith(end) && !/[aos]$/.test(end))
+  );
+}
+
+/** A cut explains a missing surname only if the owner wrote all that comes before it. */
+const isCutOff = (names: string[], payers: string[]) =>
+  !GENERATIONS.has(names.at(-1) ?? '') &&
+  payers.every((word, index) => names[index]?.startsWith(word));
+
 export function fitOf(
   { words, sounds, aliases, isIndirect }: Person,
   payer: Payer,
@@ -83,7 +93,8 @@ export function fitOf(
   const payersFirst = payer.words[0] ?? '';
   const isPlain = !isIndirect && !payer.isCompany;
   if (first === payersFirst && laterNamesAgree(words, payer.words, payer.mayBeCut)) {
-    return isPlain && first.length > 1 ? 'full' : 'close';
+    const isComplete = hasLastName(words, payer.words) || isCutOff(words, payer.words);
+    return isPlain && isComplete && first.length > 1 ? 'full' : 'close';
   }
   const sound = sounds[0] ?? '';
   const payersSound = payer.sounds[0] ?? '';
@@ -92,9 +103,14 @@ export function fitOf(
   if (sound === payersSound) {
     // The bank's name may also be the shorter one, cut or not.
     const isAlike = laterNamesAgree(sounds, payer.sounds, true);
-    return isAlike || payer.words.length === 1 ? 'close' : 'first';
+    // The D of MARIA D may be that of any "da".
+    const hasNoSurname = /^d?$/.test(payer.words.slice(1).join(''));
+    return isAlike || hasNoSurname ? 'close' : 'first';
   }
   const isShortForm =
     first.length > 1 && first.length <= MAX_NICKNAME && payersFirst.startsWith(first);
-  return isShortForm || aliases.includes(payersSound) ? 'first' : undefined;
+  const goesBySecond =
+    aliases.includes(secondNameOf(payer) ?? '') &&
+    laterNamesAgree(sounds, payer.sounds.slice(1), payer.mayBeCut);
+  return isShortForm || goesBySecond || aliases.includes(payersSound) ? 'first' : undefined;
 }

@@ -1,4 +1,5 @@
-import { PARTICLES, setOf, soundOf, wordsOf } from './words';
+import { PARTICLES, setOf, soundOf } from '../../givers/nameWords';
+import { wordsOf } from './words';
 
 export type Payer = {
   /** As the bank wrote it. */

@@ -17,6 +17,8 @@ const DEBIT_MARK = /^(d|db|deb|debitos?|debit|saidas?|despesas?|out)$/;
 const NOT_DONE =
   /^((cancel|recus|rejeit|neg|agend|expir|estorn)ad[oa]|devolvid[oa]|pendente|falh(a|ou)|em analise|pending|failed|cancell?ed|declined)$/;
 const MAX_MARK = 12;
+/** Past so many rows under a payment, text is the statement's footer. */
+const MAX_FOLLOWING_ROWS = 3;
 
 const marksOf = (row: Row) => row.filter((cell) => cell.length <= MAX_MARK).map(fold);
 
@@ -47,6 +49,7 @@ export function readTable(
 
   const movements: TableRow[] = [];
   let above: TableRow | undefined;
+  let aboveIndex = 0;
   let lastDate: string | undefined;
   for (const [index, row] of rows.entries()) {
     const [dateCell, amountCell = ''] = [row[columns.date], row[columns.amount]];
@@ -56,9 +59,10 @@ export function readTable(
     lastDate = date ?? lastDate;
     const amount = amountAt(row, columns.amount) || -Math.abs(amountAt(row, columns.debit) ?? 0);
     const isSummary = isBalance(text) || (!dates[index] && (!text || row.some(isBalance)));
-    // Others put the payer's name on a row of its own, under the payment.
-    if (above && !dateCell && !amount && !isSummary) above.text = describe([above.text, text]);
-    above = undefined;
+    // Others put the payer's name on rows of its own, under the payment.
+    const follows = !dateCell && !amount && !isSummary && index - aboveIndex <= MAX_FOLLOWING_ROWS;
+    if (above && follows) above.text = describe([above.text, text]);
+    else above = undefined;
     if (isSummary || marksOf(row).some((mark) => NOT_DONE.test(mark))) continue;
 
     const hasAmount = amount !== 0 || amountAt(row, columns.amount) === 0;
@@ -72,6 +76,7 @@ export function readTable(
       text,
       identity: [date, amount, text, ...columns.details.map((column) => row[column])].join(),
     };
+    aboveIndex = index;
     movements.push(above);
   }
 
