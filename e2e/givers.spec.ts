@@ -60,6 +60,9 @@ test('doubts wait for the owner, while the rest is recorded', async ({ page }) =
   await expect(shown(page, 'Livro is already taken by Caio.')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Record 1 reply').click();
+  await button(page, 'See the list').click();
+  await expect(page.getByRole('dialog', { name: '2 replies are not recorded' })).toBeVisible();
+  await button(page, 'Cancel').click();
 
   await pick(page, 'It is that one');
   await pick(page, 'Do not record');

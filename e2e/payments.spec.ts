@@ -86,6 +86,15 @@ test('a split is pledged, ticked off, corrected and funded', async ({ page }) =>
   await expect(button(page, 'Pix code')).toBeDisabled();
 });
 
+test('a pledge that is set to paid in its form moves to today', async ({ page }) => {
+  const pledge = aContribution(fridge, { contributor: 'Bia', date: '2026-11-02' });
+  await openPayments(page, { ...wedding, contributions: [pledge] });
+  await button(page, /^Bia.*November 2/).click();
+  await page.getByRole('radio', { name: 'Paid', exact: true }).click();
+  await button(page, 'Save').click();
+  await expect(button(page, /^Bia.*Paid/)).not.toContainText('2026');
+});
+
 const office = aGift(list, { name: 'Cafeteira', groupGoal: 9000, shareAmount: 3000 });
 const colleagues = ['Ana', 'Bia', 'Edu'].map((contributor, at) =>
   aContribution(office, { contributor, amount: 3000, status: at ? 'pledged' : 'paid' }),

@@ -10,6 +10,7 @@ import { markPaid } from '@/store/commands/payments';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
+import { useIsNarrow } from '../ui/insets';
 import { PillButton } from '../ui/PillButton';
 import { Tappable } from '../ui/Tappable';
 import { Txt } from '../ui/Txt';
@@ -73,6 +74,7 @@ type Props = {
 export function GiverCard({ giver, listId, onThank, onRename }: Props) {
   const { run } = useCommand();
   const { t } = useTexts();
+  const isNarrow = useIsNarrow();
   const { key, name, entries } = giver;
   return (
     <Card>
@@ -122,7 +124,7 @@ export function GiverCard({ giver, listId, onThank, onRename }: Props) {
             <PillButton
               small
               look="plain"
-              icon="heart-outline"
+              icon={isNarrow ? undefined : 'heart-outline'}
               label={t('givers.thanks.action')}
               spokenLabel={t('givers.thanks.title', { name })}
               onPress={() => onThank(key)}

@@ -5,6 +5,7 @@ import type { FoundLink } from '@/domain/share/readLink';
 import { useBackToList } from '@/hooks/givers/useBackToList';
 import { useOneReview } from '@/hooks/givers/useOneReview';
 import { useReplyReview } from '@/hooks/givers/useReplyReview';
+import { useUndecidedGuard } from '@/hooks/givers/useUndecidedGuard';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
 import { CardList } from '../ui/CardList';
@@ -27,6 +28,8 @@ export function ReplyReview({ links }: { links: readonly FoundLink[] }) {
   const { rows, ready, waiting, recorded, answer, record, undo } = useReplyReview(replies);
   const isFinished = ready.length + waiting === 0;
   useOneReview(isFinished);
+  // Once some are recorded, the screen looks done.
+  useUndecidedGuard(recorded.length > 0 ? ready.length + waiting : 0);
 
   const listsOf = (verdicts: readonly Verdict[]) =>
     [...new Set(verdicts.map(({ listId }) => listId))].flatMap((id = '') => allLists[id] ?? []);

@@ -66,10 +66,8 @@ export const ContributionRow = memo(function ContributionRow(props: Props) {
         />
       )}
       <Tappable onPress={edit} style={styles.body}>
-        <Row>
-          <Txt kind="strong" fill>
-            {name}
-          </Txt>
+        <Row spread wrap gap="hair">
+          <Txt kind="strong">{name}</Txt>
           <Txt kind="strong" tone={isPaid ? 'success' : 'amber'}>
             {money(amount)}
           </Txt>

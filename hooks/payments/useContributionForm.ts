@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod/mini';
 import { useAppSelector, useAppStore } from '@/store/hooks';
@@ -32,6 +33,14 @@ export function useContributionForm(stored: Contribution | undefined, giftId = '
   });
   const chosenId = useWatch({ control: form.control, name: 'giftId' });
   const gift = useAppSelector((state) => state.records.gifts[chosenId]);
+
+  // A pledge's day is not its payment's, and the bank statement is matched by the payment's.
+  const status = useWatch({ control: form.control, name: 'status' });
+  useEffect(() => {
+    if (stored?.status !== 'pledged') return;
+    const [from, to] = status === 'paid' ? [stored.date, today] : [today, stored.date];
+    if (form.getValues('date') === from) form.setValue('date', to);
+  }, [form, status, stored, today]);
 
   function chooseGift(chosen: Gift | undefined) {
     const isUntyped = !stored && form.getValues('amount') === amount(usualAmountFor(gift));

@@ -13,6 +13,12 @@ export const replies = {
   unreadable_other: '{{count}} links could not be read.',
   unreadableAfter: 'It comes after: “{{text}}”',
   seeList: 'See the list',
+  leave: {
+    title_one: '1 reply is not recorded',
+    title_other: '{{count}} replies are not recorded',
+    body: 'To decide later, paste the messages again. Nothing counts twice.',
+    confirm: 'Leave anyway',
+  },
   done: {
     title_one: '1 reply recorded',
     title_other: '{{count}} replies recorded',
@@ -53,8 +59,7 @@ export const replies = {
     takenOver: 'Does this one count after all?',
     differs: 'This person has another reply, and there is no telling which is newer.',
     person: 'You already have {{name}}. Is this the same person?',
-    whichGift:
-      'The reply says “{{gift}}”, but the list has changed. Which gift is it?',
+    whichGift: 'The reply says “{{gift}}”, but the list has changed. Which gift is it?',
     giftGone: '“{{gift}}” is no longer on the list.',
     noGoal: '{{gift}} is no longer a group gift.',
     hasPaid: '{{name}} has already paid {{amount}} for {{gift}}.',

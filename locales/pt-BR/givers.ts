@@ -44,12 +44,12 @@ export const givers: Translated<typeof english> = {
     toGo: 'Faltam {{amount}}',
     more: 'e mais {{count}}',
     choose: 'Escolha o seu e me avise por aqui:',
-    complete: 'Todos os presentes já têm quem dê. Valeu, pessoal!',
-    hint: 'O link atual da lista vai junto. Nenhum nome vai.',
+    complete: 'Todos os presentes já foram escolhidos. Valeu, pessoal!',
+    hint: 'O link atual da lista vai junto, sem o nome de ninguém.',
   },
   rename: {
     title: 'Mudar o nome de {{name}}',
-    hint: 'Com o nome de alguém da lista, as duas viram uma pessoa só.',
+    hint: 'Se usar o nome de outra pessoa da lista, as duas viram uma só.',
     done: 'Nome alterado',
   },
   entry: {
@@ -66,7 +66,7 @@ export const givers: Translated<typeof english> = {
   surplus: {
     tag: '{{count}} a mais do que você pediu',
     title: 'Mais do que você pediu?',
-    body: '“{{name}}” vai ter quem dê {{given}}, e você quer {{wanted}}. Ninguém é removido.',
+    body: 'Você quer {{wanted}} de “{{name}}”, e vai ganhar {{given}}. Ninguém é removido.',
     confirm: 'Salvar mesmo assim',
   },
   deletion: {

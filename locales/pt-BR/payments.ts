@@ -85,7 +85,7 @@ export const payments: Translated<typeof english> = {
   addKey: 'Adicionar chave Pix',
   add: 'Anotar',
   addTitle: 'Nova contribuição',
-  editTitle: 'Editar contribuição',
+  editTitle: 'Contribuição',
   contributor: 'Quem contribui',
   amount: guest.amount.label,
   status: 'Situação',
@@ -172,7 +172,7 @@ export const payments: Translated<typeof english> = {
     askDifference: 'Pedir a diferença a quem já pagou',
     askDifferenceHint: 'Se não, ela fica para os outros.',
     headings: {
-      absent: 'Não estão nesses nomes',
+      absent: 'Fora da nova lista de nomes',
       skipped: 'Linhas ignoradas',
     },
     rows: {

@@ -16,10 +16,16 @@ export const replies: Translated<typeof english> = {
   unreadable_other: 'Não deu para ler {{count}} links.',
   unreadableAfter: 'Ele vem depois de: “{{text}}”',
   seeList: 'Ver a lista',
+  leave: {
+    title_one: 'Falta anotar 1 resposta',
+    title_other: 'Falta anotar {{count}} respostas',
+    body: 'Para decidir depois, cole as mensagens de novo. Nada conta duas vezes.',
+    confirm: 'Sair mesmo assim',
+  },
   done: {
     title_one: '1 resposta anotada',
     title_other: '{{count}} respostas anotadas',
-    body: 'Os convidados só veem o que já foi escolhido em um link novo.',
+    body: 'Mande o link novo para os convidados verem o que já foi escolhido.',
     send: 'Enviar lista atualizada',
     sendOf: 'Enviar “{{name}}”',
   },
@@ -61,8 +67,8 @@ export const replies: Translated<typeof english> = {
     hasPaid: '{{name}} já pagou {{amount}} para {{gift}}.',
     hasPledge: '{{name}} já está com {{amount}} a pagar para {{gift}}.',
     hasClaim: '{{name}} já vai dar {{units}} de {{gift}}.',
-    full: '{{gift}} já tem quem dê: {{holders}}.',
-    fewLeft: '{{gift}} só tem lugar para mais {{units}}. Já tem quem dê: {{holders}}.',
+    full: 'O presente “{{gift}}” já foi escolhido por {{holders}}.',
+    fewLeft: 'Você só precisa de mais {{units}} de {{gift}}. Quem já escolheu: {{holders}}.',
     tooMany: 'Agora você só quer {{units}} de {{gift}}.',
     holdsMoney:
       'A vaquinha de {{gift}} já tem {{amount}}, entre pago e a pagar. Dar o presente inteiro encerra a vaquinha.',
@@ -79,7 +85,7 @@ export const replies: Translated<typeof english> = {
     replaceQuantity: 'Mudar para {{units}}',
     difference: 'Anotar só a diferença, {{amount}}',
     inAddition: 'Somar ao que já tem',
-    theUnnamed: 'Marquei para essa pessoa',
+    theUnnamed: 'Eu já tinha marcado para essa pessoa',
     onlyFree: 'Anotar só {{units}}',
     anyway: 'Anotar mesmo assim',
     moneyOnly: 'Anotar como presente em dinheiro',
@@ -97,6 +103,6 @@ export const replies: Translated<typeof english> = {
   letDown: {
     tell: 'Avisar {{name}}',
     message:
-      'Oi, {{name}}! Adorei que você escolheu {{gifts}}. Só que a lista mudou nesse meio-tempo, e não deu para reservar como você pediu. Quer escolher de novo?',
+      'Oi, {{name}}! Adorei que você escolheu {{gifts}}. Só que a lista mudou nesse meio-tempo, e não deu para anotar como você pediu. Quer escolher de novo?',
   },
 };

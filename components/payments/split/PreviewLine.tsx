@@ -19,8 +19,8 @@ export function PreviewLine({ name, amount, isPaid, caption, box, onPress }: Pro
   const isOut = box?.isChecked === false;
   const body = (
     <>
-      <Row spread>
-        <Txt kind="strong" tone={isOut ? 'inkHint' : 'ink'} fill>
+      <Row spread wrap gap="hair">
+        <Txt kind="strong" tone={isOut ? 'inkHint' : 'ink'}>
           {name}
         </Txt>
         {amount && (
