@@ -1,10 +1,11 @@
 import { chromium } from '@playwright/test';
+import { babyShower } from '../bench/babyShower';
 import { stateWith } from '../bench/webApp';
 import { encodeShareLink } from '../domain/share';
 import { launchOptions } from '../e2e/support/browser';
 import { seedState } from '../e2e/support/seed';
 import { serve } from '../e2e/support/server';
-import { babyShower } from '../bench/babyShower';
+import { EMPTY_STATE } from '../store/persistence/format';
 
 // Draws the README's pictures from dist/.
 async function main() {
@@ -24,14 +25,18 @@ async function main() {
   }
 
   const sample = babyShower();
-  await seedState(page, stateWith(sample));
+  await seedState(page, { ...stateWith(sample), device: EMPTY_STATE.device });
   await page.goto('./');
   await press(/Chá da Helena/);
   await shoot('list');
   await press(/Compartilhar/);
+  await page.waitForTimeout(1000);
   await page.getByRole('tab', { name: 'Imagem' }).click();
   await shoot('share');
   await press(/Fechar/);
+  await press(/Quem dá o quê/);
+  await shoot('givers');
+  await press(/Voltar/);
   await page.emulateMedia({ colorScheme: 'dark' });
   await press(/^Vaquinhas/);
   await shoot('payments');
