@@ -8,13 +8,15 @@ import type { Draft } from './types';
 
 const EDGE = /[\s,;:|=_–—([\u2190-\u2bff\u{1f000}-\u{1faff}\ufe0f-]/u;
 const LEADING = /^[\s,;:|=–—)\]\u2190-\u2bff\u{1f000}-\u{1faff}\ufe0f-]+/u;
-/** Dots or an arrow that lead the eye to a price. */
-const LEADER = /(?:\.{3,}|…+|>)$/;
 const BEFORE_LAST_ITEM = /[,;] (?:e|and)$/;
 const QUOTED = /^["“[*_]([^"“”[\]*_]+)["”\]*_]$/;
 const STORE_LAST = /(?: [-–—|] | \()(?:n[ao] )?([^()|–—-]{3,20})\)?$/;
 /** From this many words on, what comes with a link is the shop's own title. */
 const TITLE_WORDS = 6;
+
+/** Dots or an arrow that lead the eye to a price. */
+const withoutLeader = (text: string) =>
+  /(?:\.{3}|…|>)$/.test(text) ? trimEnd(text, /[.…>]/) : text;
 
 function trimmed(text: string) {
   const words = trimEnd(text.replace(LEADING, '').replace(BEFORE_LAST_ITEM, ''), EDGE).replace(
@@ -41,7 +43,7 @@ type Context = { language: Language; link?: string; isBook?: boolean };
 export function readItem(words: string, { language, link, isBook = false }: Context): Draft {
   const priced = readPrice(words, language);
   const hasLink = link !== undefined;
-  const before = withoutPitch(trimmed(priced?.before.replace(LEADER, '') ?? words), hasLink);
+  const before = withoutPitch(trimmed(priced ? withoutLeader(priced.before) : words), hasLink);
   const isNamedLast = !before.title && priced !== undefined;
   const { title, wasPitched } = isNamedLast ? withoutPitch(trimmed(priced.after), hasLink) : before;
   const tail = priced && !isNamedLast ? readTail(priced.after) : {};

@@ -9,6 +9,8 @@ const isShouted = ({ words }: Piece) => /\p{Lu}{4}/u.test(words) && !/[\p{Ll}\d]
 const isBare = ({ draft }: Piece) =>
   draft.link === undefined && draft.price === undefined && draft.quantity === undefined;
 const isTopic = ({ words }: Piece) => isPlace(words) || isKind(words);
+/** "Este ano eu me comportei e queria ganhar:" leads to gifts, but is no category. */
+const isSentence = (piece: Piece) => piece.words.split(' ').length > 6 && !isTopic(piece);
 
 /** A bulleted or numbered line heads only lines that are set differently. */
 function listedSign(piece: Piece, next: Piece): Sign {
@@ -103,7 +105,8 @@ export function rolesOf(pieces: readonly Piece[]): Role[] {
 
   return pieces.map((piece, index) => {
     if (namesTheList(piece, index)) return 'title';
-    if (signs[index] === 'sure' || (signs[index] === 'likely' && hasSections)) return 'heading';
+    if (signs[index] === 'sure' || (signs[index] === 'likely' && hasSections))
+      return isSentence(piece) ? 'title' : 'heading';
     const isOutside =
       (index < start || (index >= end && (resumed < 0 || index < resumed))) &&
       pieces[index + 1]?.kind !== 'detail';

@@ -17,7 +17,7 @@ const BOUND = /\b(?:até|entre|máx(?:imo)?\.?|up to|under):? ?$/i;
 const RANGE = /^ ?(?:a|e|até|to|-|–) ?(?:R\$ ?)?\d[\d.,]*(?: reais)?\)?$/i;
 const TOTAL = /\btotal:? ?$/i;
 const LEAD =
-  /(?:(?:^|[ (])(?:de|por|apenas|somente|só|era|agora|pre[çc]o|valor|custa|uns|cerca|aprox\.?|em média|média|a partir|total|for|only|price|about):?|[\s(~*:=,|–—-])$/i;
+  /(?:(?:^|[ (])(?:de|por|apenas|somente|só|era|agora|pre[çc]o|valor|custa|uns|cerca|aprox\.?|em média|média|a partir|total|for|only|price|about|\+\/?-|±):?|[\s(~*:=,|–—-])$/i;
 const TERMS =
   /^(?:[\s).,!~*/|–—-]|\(?(?:[àa] vista|(?:no|via|com|pelo) (?:pix|boleto|cartão)|sem juros|cada|each|(?:a |por )?un(?:id(?:ade)?)?|no total|-?\d+% ?(?:off|de desconto))(?![a-zà-ú]))+/i;
 

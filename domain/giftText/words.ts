@@ -20,6 +20,7 @@ const FILLER = setOf(`
   oi oii oie ola bom boa dia tarde noite gente pessoal galera meninas amigos amigas familia queridos
   queridas todos todas tudo bem segue seguem abaixo obrigado obrigada obg valeu agradeco agradecemos
   desde beijo beijos bjs bj abraco abracos carinho amor favor ok sim nao tambem tb kkk kkkk rs etc
+  encaminhada encaminhado forwarded baixou
   the an this that it i you on at of for from to and is out check look what found see now buy shop
   get here deal deals product only just free shipping price sale hi hello hey everyone all thanks thank
   amazon mercado livre mercadolivre magalu magazine luiza shopee americanas aliexpress shein temu
@@ -45,7 +46,7 @@ export const isKind = (text: string) => KIND.test(fold(text));
 export const isPurpose = (text: string) => /^(?:para|pra|pro|for)(?: \S+){1,5}$/i.test(text);
 
 const TITLE =
-  /^(?:(?:a |o )?(?:minha|meu|noss[ao]|my|our) )?(?:lista|listinha|wish ?list|gift (?:list|ideas)|sugest(?:ao|oes)|(?:ideias|dicas|opcoes)(?: de presente|$)|presentes|presente$|itens$|desejos|pedidos|(?:o que|coisas que) |(?:eu )?(?:quero|queria|preciso)(?: de| ganhar| comprar)?$|enxoval d[aeo]|cotas d[aeo] |aniversario|niver|casamento|bodas|natal(?: \d| d[aeo]|$)|amigo (?:secreto|oculto)|open house|baby shower|cha(?: d[ao] | de (?:bebe|panela|fralda|casa|cozinha|lingerie)|[ -](?:bar|revelacao|rifa))|casa nova|dia d[ao]s )|\b(?:wish ?list|registry|faz \d+|(?:birthday|christmas|wedding|shower) list|lista de (?:presentes|desejos|casamento))\b/;
+  /^(?:(?:a |o )?(?:minha|meu|noss[ao]|my|our) )?(?:lista|listinha|wish ?list|gift (?:list|ideas)|sugest(?:ao|oes)|(?:ideias|dicas|opcoes)(?: de presente|$)|presentes|presente$|itens$|desejos|pedidos|(?:o que|coisas (?:que|pra|para)) |(?:eu )?(?:quero|queria|preciso)(?: de| ganhar| comprar)?$|enxoval d[aeo]|cotas d[aeo] |aniversario|niver|casamento|bodas|natal(?: \d| d[aeo]|$)|amigo (?:secreto|oculto)|open house|baby shower|cha(?: d[ao] | de (?:bebe|panela|fralda|casa|cozinha|lingerie)|[ -](?:bar|revelacao|rifa))|casa nova|dia d[ao]s )|\b(?:wish ?list|registry|faz \d+|que (?:eu )?(?:quero|queria|preciso)|(?:birthday|christmas|wedding|shower) list|lista de (?:presentes|desejos|casamento))\b/;
 
 export const isTitle = (text: string) => TITLE.test(fold(text));
 

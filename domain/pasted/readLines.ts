@@ -84,7 +84,9 @@ function readLine(source: Source, isInOrder: boolean): Line {
   const tick = readTick(unheaded);
   const outer = readEmphasis(withoutTrailing(tick.rest));
   const found = readNumbering(outer.rest);
-  const numbering = found && (found.style !== 'bare' || isInOrder) ? found : undefined;
+  // Out of order, "1984 - George Orwell" is a name.
+  const isMarker = found && (isInOrder || (found.style !== 'bare' && found.value < 1000));
+  const numbering = isMarker ? found : undefined;
   const bullet = readBullet(numbering?.rest ?? outer.rest);
   const inner = readEmphasis(withoutTrailing(bullet.rest));
   const words = withoutTrailing(inner.rest);
