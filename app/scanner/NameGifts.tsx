@@ -1,11 +1,10 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { TextBox } from '@/components/form/TextBox';
 import { GiftPhoto } from '@/components/gifts/GiftPhoto';
 import { Column, Row } from '@/components/ui/Flex';
 import { Gone } from '@/components/ui/Gone';
-import { useBottomInset } from '@/components/ui/insets';
+import { KeyboardAvoidingView } from '@/components/ui/keyboard';
 import { Page } from '@/components/ui/Page';
 import { PillButton } from '@/components/ui/PillButton';
 import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
@@ -27,7 +26,6 @@ export function NameGifts({ route }: ScreenProps<{ listId: string }>) {
   const { openLink } = useHandOff();
   const { width } = useWindowDimensions();
   const [room, setRoom] = useState(0);
-  const paddingBottom = useBottomInset() + space.cardGap;
   const box = useRef<TextInput>(null);
   const limit = useReadOnly('gifts', gift?.id);
   if (!gift) return <Gone />;
@@ -42,13 +40,34 @@ export function NameGifts({ route }: ScreenProps<{ listId: string }>) {
   const page = barcode ? barcodeSearchUrl(barcode) : link;
   const facts = [barcode, price !== undefined && money(price), store].filter(Boolean).join(' · ');
 
+  const footer = (
+    <Row>
+      {step > 0 && (
+        <PillButton
+          small
+          look="soft"
+          label={t('scanner.naming.previous')}
+          onPress={() => thenType(previous)}
+        />
+      )}
+      <PillButton
+        small
+        grow
+        label={t(step + 1 < total ? 'scanner.naming.next' : 'scanner.naming.finish')}
+        onPress={() => thenType(next)}
+      />
+    </Row>
+  );
+
   return (
-    <Page>
-      <TopBar title={t('scanner.naming.title')}>
-        <Tag tone="brand" label={t('scanner.naming.step', { step: step + 1, total })} />
-      </TopBar>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <Column fill gap="tight" style={[styles.body, { paddingBottom }]}>
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <Page footer={footer}>
+        <TopBar title={t('scanner.naming.title')}>
+          {total > 1 && (
+            <Tag tone="brand" label={t('scanner.naming.step', { step: step + 1, total })} />
+          )}
+        </TopBar>
+        <Column fill gap="tight" style={styles.body}>
           <View
             style={[styles.photo, { maxHeight: width - 2 * space.gutter }]}
             onLayout={({ nativeEvent: { layout } }) =>
@@ -88,30 +107,14 @@ export function NameGifts({ route }: ScreenProps<{ listId: string }>) {
               )
             }
           />
-          <Row>
-            {step > 0 && (
-              <PillButton
-                small
-                look="soft"
-                label={t('scanner.naming.previous')}
-                onPress={() => thenType(previous)}
-              />
-            )}
-            <PillButton
-              small
-              grow
-              label={t(step + 1 < total ? 'scanner.naming.next' : 'scanner.naming.finish')}
-              onPress={() => thenType(next)}
-            />
-          </Row>
         </Column>
-      </KeyboardAvoidingView>
-    </Page>
+      </Page>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  body: { paddingHorizontal: space.gutter },
+  body: { paddingHorizontal: space.gutter, paddingBottom: space.tight },
   photo: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
 });

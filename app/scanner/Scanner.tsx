@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { CameraGate } from '@/components/scanner/CameraGate';
 import { CodeChoices } from '@/components/scanner/CodeChoices';
 import { ScanMessage } from '@/components/scanner/ScanMessage';
@@ -8,6 +7,7 @@ import { ScannedGiftForm, type ScannedGiftControls } from '@/components/scanner/
 import { TypeCodeSheet } from '@/components/scanner/TypeCodeSheet';
 import { Viewfinder } from '@/components/scanner/Viewfinder';
 import { Column, Row } from '@/components/ui/Flex';
+import { KeyboardAvoidingView } from '@/components/ui/keyboard';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { PillButton } from '@/components/ui/PillButton';

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent } from 'react';
-import { Controller } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { readPaste } from '@/domain/paste/product';
 import type { Finding } from '@/domain/scanner/finding';
@@ -65,18 +64,7 @@ export function GiftFormFields(props: Props) {
         onSubmitEditing={Keyboard.dismiss}
       />
       <Row gap="fieldGap">
-        <Controller
-          control={control}
-          name="photoPath"
-          render={({ field }) => (
-            <PhotoSlot
-              value={field.value}
-              onChange={field.onChange}
-              beforePick={keepDraft}
-              onLoading={form.waitForPhoto}
-            />
-          )}
-        />
+        <PhotoSlot form={form} beforePick={keepDraft} />
         <Column fill>
           <MoneyField control={control} name="price" label={t('gifts.price')} />
         </Column>

@@ -1,5 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
+import { useController } from 'react-hook-form';
 import { ActivityIndicator } from 'react-native-paper';
+import type { GiftForm } from '@/hooks/gifts/useGiftForm';
 import { useDialogs } from '@/hooks/useDialogs';
 import { themedStyles } from '@/hooks/usePalette';
 import { useTexts } from '@/hooks/useTexts';
@@ -16,17 +18,11 @@ import { Tappable } from '../ui/Tappable';
 import { Txt } from '../ui/Txt';
 import { GiftPhoto } from './GiftPhoto';
 
-type Props = {
-  /** A stored photo's name, or blank. */
-  value: string;
-  onChange(name: string): void;
-  beforePick?(): void;
-  /** The form's `waitForPhoto`, so that Save waits. */
-  onLoading?(work: Promise<boolean>): void;
-};
+type Props = { form: GiftForm; beforePick(): void };
 
 /** Adds, changes or removes a form's photo. Photos that end up unused go when the form does. */
-export function PhotoSlot({ value, onChange, beforePick, onLoading }: Props) {
+export function PhotoSlot({ form, beforePick }: Props) {
+  const { value, onChange } = useController({ control: form.control, name: 'photoPath' }).field;
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { notify } = useDialogs();
@@ -41,7 +37,7 @@ export function PhotoSlot({ value, onChange, beforePick, onLoading }: Props) {
 
   async function load(source: PhotoSource) {
     setStep('picking');
-    beforePick?.();
+    beforePick();
     await dispatch(saveNow());
     const photo = await pickPhoto(source);
     setStep(undefined);
@@ -50,10 +46,7 @@ export function PhotoSlot({ value, onChange, beforePick, onLoading }: Props) {
     return photo.ok;
   }
 
-  function pick(source: PhotoSource) {
-    const work = load(source);
-    onLoading?.(work);
-  }
+  const pick = (source: PhotoSource) => form.waitForPhoto(load(source));
 
   function removePhoto() {
     setStep(undefined);

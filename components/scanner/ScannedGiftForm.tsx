@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useImperativeHandle, type Ref } from 'react';
-import { Controller } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useGiftDraft } from '@/hooks/gifts/useGiftDraft';
 import { useScannedGift, type ScannedGift } from '@/hooks/scanner/useScannedGift';
@@ -36,18 +35,7 @@ export function ScannedGiftForm({ ref, ...gift }: ScannedGift & { ref: Ref<Scann
         <RoundButton icon="close" label={t('scanner.skip')} onPress={drop} />
       </Row>
       <Row gap="cardGap">
-        <Controller
-          control={control}
-          name="photoPath"
-          render={({ field }) => (
-            <PhotoSlot
-              value={field.value}
-              onChange={field.onChange}
-              beforePick={keepDraft}
-              onLoading={form.waitForPhoto}
-            />
-          )}
-        />
+        <PhotoSlot form={form} beforePick={keepDraft} />
         <Column fill>
           <TextField
             control={control}

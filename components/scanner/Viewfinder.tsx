@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useTexts } from '@/hooks/useTexts';
 import { cameraColors } from '@/theme/colors';
 import { radius, size, space } from '@/theme/metrics';
 import { Row } from '../ui/Flex';
+import { useKeyboardState } from '../ui/keyboard';
 import { PillButton } from '../ui/PillButton';
 import { RoundButton } from '../ui/RoundButton';
 import { CameraFeed, type CameraFeedProps, type Shutter } from './CameraFeed';
