@@ -59,6 +59,7 @@ test('selected gifts get a category, and move with their givers and money', asyn
   });
   await button(page, 'More actions').click();
   await button(page, 'Select gifts').click();
+  await expect(button(page, 'Share')).toBeHidden();
   await button(page, 'Select all').click();
   await expectAccessible(page);
   await button(page, 'Delete').click();

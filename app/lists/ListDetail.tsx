@@ -38,6 +38,7 @@ export function ListDetail({ route }: ScreenProps<{ listId: string }>) {
   if (!list) return <Gone />;
 
   const isSearching = search !== undefined;
+  const showsOnlyGifts = isSearching || selection.isFromMenu;
   const canAdd = !isReadOnly && !selection.ids && !isSearching;
   const add = () => withRoom('gifts', () => stack.navigate('GiftEditor', { listId }), listId);
   const scan = () => withRoom('gifts', () => stack.navigate('Scanner', { listId }), listId);
@@ -75,6 +76,7 @@ export function ListDetail({ route }: ScreenProps<{ listId: string }>) {
       <ListTopBar
         list={list}
         filter={filter}
+        hasHero={!showsOnlyGifts}
         onScan={canAdd ? scan : undefined}
         onMore={() => setSheet('actions')}
       />
@@ -89,10 +91,10 @@ export function ListDetail({ route }: ScreenProps<{ listId: string }>) {
             onToggle={selection.toggle}
           />
         )}
-        topKey={search}
+        topKey={search ?? (selection.isFromMenu ? '' : undefined)}
         header={
           <>
-            {!isSearching && (
+            {!showsOnlyGifts && (
               <ListOverview list={list} giftCount={gifts.length} onOpen={setSheet} />
             )}
             <GiftChips filter={filter} />
@@ -100,7 +102,7 @@ export function ListDetail({ route }: ScreenProps<{ listId: string }>) {
         }
         footer={
           <Column gap="cardGap" style={styles.footer}>
-            {!isSearching && <ListMoney list={list} place="below" />}
+            {!showsOnlyGifts && <ListMoney list={list} place="below" />}
           </Column>
         }
         empty={empty}

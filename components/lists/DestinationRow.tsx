@@ -1,10 +1,10 @@
-import { LIMITS } from '@/domain/limits';
 import { arrivalsOf, type Transfer } from '@/domain/lists/transfer';
 import { tiesOf } from '@/domain/lists/wanted';
 import { useReadOnly } from '@/hooks/useReadOnly';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
 import { giftsOf } from '@/store/selectors/gifts';
+import { roomOn } from '@/store/selectors/paste';
 import type { WishList } from '@/types/wishList';
 import { MenuRow } from '../ui/Menu';
 import { OCCASION_ICONS } from './occasionIcons';
@@ -19,7 +19,7 @@ export function DestinationRow({ list, transfer, onPress }: Props) {
   const count = useAppSelector((state) => giftsOf(state, list.id).length);
   const isReadOnly = useReadOnly('lists', list.id) !== undefined;
   const arrivals = arrivalsOf(records, transfer, list.id).map(({ id }) => id);
-  const room = Math.max(LIMITS.gifts.free - count, 0);
+  const room = useAppSelector((state) => roomOn(state, list.id));
   const hasThemAll = arrivals.length === 0;
 
   function detail() {

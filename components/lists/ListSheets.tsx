@@ -21,7 +21,7 @@ export function ListSheets({ list, filter, selection, sheet, setSheet }: Props) 
   const close = () => setSheet(undefined);
   function startSelecting() {
     close();
-    selection.select([]);
+    selection.begin();
   }
   function finish() {
     close();

@@ -8,12 +8,15 @@ import { TopBar } from '../ui/TopBar';
 type Props = {
   list: WishList;
   filter: GiftFilter;
+  /** The bar runs on into the hero, and names the list only without it. */
+  hasHero: boolean;
   /** Absent where no gift can be added. */
   onScan?(): void;
   onMore(): void;
 };
 
-export function ListTopBar({ list, filter: { isLong, search, setSearch }, onScan, onMore }: Props) {
+export function ListTopBar({ list, filter, hasHero, onScan, onMore }: Props) {
+  const { isLong, search, setSearch } = filter;
   const { t, guest } = useTexts();
   if (search !== undefined) {
     return (
@@ -25,27 +28,23 @@ export function ListTopBar({ list, filter: { isLong, search, setSearch }, onScan
       />
     );
   }
+  const tone = hasHero ? 'onBrand' : 'ink';
   return (
-    <TopBar onBrand title={t(`lists.occasions.${list.occasion}`)}>
+    <TopBar onBrand={hasHero} title={hasHero ? t(`lists.occasions.${list.occasion}`) : list.name}>
       {isLong && (
         <RoundButton
           icon="search"
-          tone="onBrand"
+          tone={tone}
           label={guest.gifts.search}
           onPress={() => setSearch('')}
         />
       )}
       {onScan && (
-        <RoundButton
-          icon="barcode-outline"
-          tone="onBrand"
-          label={t('lists.scan')}
-          onPress={onScan}
-        />
+        <RoundButton icon="barcode-outline" tone={tone} label={t('lists.scan')} onPress={onScan} />
       )}
       <RoundButton
         icon="ellipsis-horizontal"
-        tone="onBrand"
+        tone={tone}
         label={t('common.moreActions')}
         onPress={onMore}
       />

@@ -5,6 +5,7 @@ import type { Gift } from '@/types/gift';
 /** Which of `gifts` are ticked. `ids` is undefined until selecting begins. */
 export function useSelection(gifts: readonly Gift[]) {
   const [ids, setIds] = useState<ReadonlySet<string>>();
+  const [isFromMenu, setIsFromMenu] = useState(false);
   const selected = useMemo(() => (ids ? gifts.filter(({ id }) => ids.has(id)) : []), [gifts, ids]);
   const toggle = useCallback((id: string) => {
     Keyboard.dismiss();
@@ -17,9 +18,18 @@ export function useSelection(gifts: readonly Gift[]) {
   return {
     ids,
     selected,
+    /** Begun with no gift in hand, so the gifts must come into sight. */
+    isFromMenu,
     toggle,
+    begin() {
+      setIds(new Set());
+      setIsFromMenu(true);
+    },
     select: (some: readonly Gift[]) => setIds(new Set(some.map(({ id }) => id))),
-    end: () => setIds(undefined),
+    end() {
+      setIds(undefined);
+      setIsFromMenu(false);
+    },
   };
 }
 

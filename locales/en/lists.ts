@@ -76,16 +76,16 @@ export const lists = {
   },
   transfer: {
     copy: {
-      title_one: 'Copy {{count}} gift to',
-      title_other: 'Copy {{count}} gifts to',
+      title_one: 'Copy {{count}} gift',
+      title_other: 'Copy {{count}} gifts',
       ties: 'Givers and money stay on this list.',
       create: 'Create and copy',
       done_one: '{{count}} gift copied',
       done_other: '{{count}} gifts copied',
     },
     move: {
-      title_one: 'Move {{count}} gift to',
-      title_other: 'Move {{count}} gifts to',
+      title_one: 'Move {{count}} gift',
+      title_other: 'Move {{count}} gifts',
       ties: 'Givers and money go along.',
       shared:
         'Afterwards, send both lists again: replies to the old link will not find what moved.',
@@ -100,8 +100,8 @@ export const lists = {
       done: 'List duplicated',
     },
     carry: {
-      title_one: 'Carry {{count}} gift to',
-      title_other: 'Carry {{count}} gifts to',
+      title_one: 'Carry {{count}} gift',
+      title_other: 'Carry {{count}} gifts',
       ties: 'Only what was not given goes. This list is archived with its givers and money.',
       create: 'Create and archive this one',
       done_zero: 'List archived',

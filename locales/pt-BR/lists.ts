@@ -78,16 +78,16 @@ export const lists: Translated<typeof english> = {
   },
   transfer: {
     copy: {
-      title_one: 'Copiar {{count}} presente para',
-      title_other: 'Copiar {{count}} presentes para',
+      title_one: 'Copiar {{count}} presente',
+      title_other: 'Copiar {{count}} presentes',
       ties: 'Os nomes de quem vai dar e os pagamentos ficam nesta lista.',
       create: 'Criar e copiar',
       done_one: '{{count}} presente copiado',
       done_other: '{{count}} presentes copiados',
     },
     move: {
-      title_one: 'Mover {{count}} presente para',
-      title_other: 'Mover {{count}} presentes para',
+      title_one: 'Mover {{count}} presente',
+      title_other: 'Mover {{count}} presentes',
       ties: 'Os nomes de quem vai dar e os pagamentos vão junto.',
       shared:
         'Depois, mande as duas listas de novo: respostas ao link antigo não acham o que saiu daqui.',
@@ -102,13 +102,13 @@ export const lists: Translated<typeof english> = {
       done: 'Lista duplicada',
     },
     carry: {
-      title_one: 'Levar {{count}} presente para',
-      title_other: 'Levar {{count}} presentes para',
+      title_one: 'Levar {{count}} presente',
+      title_other: 'Levar {{count}} presentes',
       ties: 'Só vai o que ficou faltando. Esta lista fica arquivada, com quem deu o quê e os pagamentos.',
       create: 'Criar e arquivar esta',
       done_zero: 'Lista arquivada',
-      done_one: 'Arquivada, e {{count}} presente levado',
-      done_other: 'Arquivada, e {{count}} presentes levados',
+      done_one: 'Lista arquivada · {{count}} presente levado',
+      done_other: 'Lista arquivada · {{count}} presentes levados',
     },
     skipped_one: '{{count}} já estava lá',
     skipped_other: '{{count}} já estavam lá',
