@@ -27,7 +27,7 @@ test('a product goes straight to the only active list, and is not dropped unaske
 test('with no list yet, shared gifts start one', async () => {
   await renderApp();
   await share('- Manta\n- 2 baldes');
-  await tap('Add to a new list');
+  await tap('Create a list');
   await tap('Add 2 gifts');
   await waitFor(async () => {
     const { lists, gifts } = (await storedState()).records;

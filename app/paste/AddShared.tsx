@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { ListSummaryCard } from '@/components/lists/ListSummaryCard';
 import { CardList } from '@/components/ui/CardList';
+import { EmptyCard } from '@/components/ui/EmptyCard';
 import { Page } from '@/components/ui/Page';
 import { PillButton } from '@/components/ui/PillButton';
 import { Tag } from '@/components/ui/Tag';
@@ -17,6 +18,7 @@ import { saveList } from '@/store/commands/lists';
 import { useAppStore } from '@/store/hooks';
 import { giftsOf } from '@/store/selectors/gifts';
 import { sortedLists } from '@/store/selectors/lists';
+import { roomOn } from '@/store/selectors/paste';
 
 const QUOTED_LENGTH = 300;
 
@@ -36,7 +38,11 @@ export function AddShared({ route }: ScreenProps<{ text: string }>) {
         ({ id, archived }) =>
           !archived && !readOnlyLimit(state.records, state.device.isPremium, 'lists', id),
       )
-      .map((list) => ({ list, count: giftsOf(state, list.id).length }));
+      .map((list) => ({
+        list,
+        count: giftsOf(state, list.id).length,
+        isFull: roomOn(state, list.id) === 0,
+      }));
   });
 
   function addTo(listId: string) {
@@ -47,8 +53,10 @@ export function AddShared({ route }: ScreenProps<{ text: string }>) {
     else stack.push('PasteList', { listId, text });
   }
 
+  const newListName = t('paste.shared.newListName');
+
   function addToNewList() {
-    const save = saveList(newListId, { name: t('paste.shared.newListName'), occasion: 'other' });
+    const save = saveList(newListId, { name: newListName, occasion: 'other' });
     if (run(save, { onUnlocked: addToNewList })) addTo(newListId);
   }
 
@@ -68,22 +76,33 @@ export function AddShared({ route }: ScreenProps<{ text: string }>) {
             {text.slice(0, QUOTED_LENGTH).trim()}
           </Txt>
         }
-        render={({ list, count }) => (
+        render={({ list, count, isFull }) => (
           <ListSummaryCard
             list={list}
             summary={t(`lists.occasions.${list.occasion}`)}
             onPress={() => addTo(list.id)}
           >
             <Tag icon="gift-outline" label={t('lists.giftCount', { count })} />
+            {isFull && <Tag tone="amber" label={t('paste.shared.full')} />}
           </ListSummaryCard>
         )}
-        footer={
-          <PillButton
-            look={lists.length > 0 ? 'soft' : 'solid'}
-            icon="add"
-            label={t('paste.shared.newList')}
-            onPress={addToNewList}
+        empty={
+          <EmptyCard
+            icon="gift-outline"
+            title={t('lists.noneActive')}
+            body={t('paste.shared.noList', { name: newListName })}
+            action={{ label: t('lists.empty.action'), onPress: addToNewList }}
           />
+        }
+        footer={
+          lists.length > 0 ? (
+            <PillButton
+              look="soft"
+              icon="add"
+              label={t('paste.shared.newList')}
+              onPress={addToNewList}
+            />
+          ) : undefined
         }
       />
     </Page>

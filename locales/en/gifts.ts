@@ -12,7 +12,7 @@ export const gifts = {
   name: 'Gift name',
   namePlaceholder: 'Type it, or paste a link',
   pasteInto: { name: 'Paste a product or a list', link: 'Paste the link' },
-  filled: 'Filled in from the paste: {{fields}}.',
+  filled: 'Filled in from the text: {{fields}}.',
   fieldWords: {
     name: 'name',
     price: 'price',

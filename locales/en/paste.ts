@@ -50,5 +50,11 @@ export const paste = {
   addRest_other: 'Make room for {{count}} more',
   added_one: '{{count}} gift added',
   added_other: '{{count}} gifts added',
-  shared: { title: 'Add to which list?', newList: 'Add to a new list', newListName: 'My wishes' },
+  shared: {
+    title: 'Add to which list?',
+    newList: 'Add to a new list',
+    newListName: 'My wishes',
+    noList: 'This can start “{{name}}”. You can rename the list later.',
+    full: 'Full',
+  },
 } as const;

@@ -14,7 +14,7 @@ export const gifts: Translated<typeof english> = {
   name: 'Nome do presente',
   namePlaceholder: 'Digite ou cole um link',
   pasteInto: { name: 'Colar um produto ou uma lista', link: 'Colar o link' },
-  filled: 'Preenchido com o que você colou: {{fields}}.',
+  filled: 'Preenchido a partir do texto: {{fields}}.',
   fieldWords: {
     name: 'nome',
     price: 'preço',

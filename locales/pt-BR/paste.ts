@@ -8,9 +8,9 @@ export const paste: Translated<typeof english> = {
   hint: 'Copie das suas notas, de uma conversa, de uma planilha ou de uma loja. Um presente por linha.',
   paste: 'Colar',
   preview: 'Ver os presentes',
-  editText: 'Mudar o texto',
+  editText: 'Editar o texto',
   restart: {
-    title: 'Mudar o texto?',
+    title: 'Editar o texto?',
     body: 'Ele será lido de novo, sem as correções feitas aqui.',
   },
   nothingCopied: 'Não achamos nada copiado. Copie o texto primeiro.',
@@ -26,7 +26,7 @@ export const paste: Translated<typeof english> = {
   noneFound: 'Nenhum presente neste texto',
   tickAll: 'Marcar todos',
   tickNone: 'Desmarcar todos',
-  tickSome: 'Marque o que adicionar',
+  tickSome: 'Marque os presentes',
   units: '{{count}} unidades',
   merged: '{{count}} linhas iguais',
   doubts: {
@@ -59,7 +59,9 @@ export const paste: Translated<typeof english> = {
   added_other: '{{count}} presentes adicionados',
   shared: {
     title: 'Adicionar a qual lista?',
-    newList: 'Adicionar a uma lista nova',
+    newList: 'Adicionar a uma nova lista',
     newListName: 'Meus desejos',
+    noList: 'Vamos criar a lista “{{name}}”. Dá para mudar o nome depois.',
+    full: 'Lista cheia',
   },
 };

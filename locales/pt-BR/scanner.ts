@@ -11,7 +11,7 @@ export const scanner: Translated<typeof english> = {
     gift: 'Aponte para o código de barras do produto.',
     list: 'Aponte para um código de barras para adicionar a “{{list}}”.',
     saved:
-      'Aponte para o QR code de uma lista para salvar, ou para o código de um produto para ver quem quer.',
+      'Aponte para o QR code de uma lista para salvar, ou para o código de um produto para ver quem pediu.',
   },
   stuck: 'Não leu? Afaste o celular e use o zoom, acenda a lanterna ou digite o código.',
   torchOn: 'Acender a lanterna',
