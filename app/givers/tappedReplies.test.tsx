@@ -22,3 +22,21 @@ test('after seven replies tapped in a chat, none is lost and one Back reaches th
   expect(await screen.findByText(/6 of 20/)).toBeOnTheScreen();
   expect(screen.queryByText(/recorded/, { includeHiddenElements: true })).toBeNull();
 }, 180_000);
+
+test('a reply tapped over a half-finished review takes its undecided ones along, unasked', async () => {
+  const book = aGift(list, { name: 'Livro' });
+  await renderApp({ lists: [list], gifts: [nappies, book] });
+  const [, onUrl] = Linking.addEventListener.mock.calls.at(-1);
+  const open = (name, gift) =>
+    act(async () => onUrl({ url: toAppLink(aGuest(name)(list, [gift, 1])) }));
+  await open('Ana', book);
+  await open('Bia', book);
+  await tap('Record 1 reply');
+  await open('Caio', nappies);
+  await tap('Record 1 reply');
+  expect(screen.queryByText('1 reply is not recorded')).toBeNull();
+  await tap('Back');
+  expect(await screen.findByText('1 reply is not recorded')).toBeOnTheScreen();
+  await tap('Leave anyway');
+  expect(screen.queryByText('Bia', { includeHiddenElements: true })).toBeNull();
+}, 180_000);

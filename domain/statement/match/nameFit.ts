@@ -104,7 +104,7 @@ export function fitOf(
     // The bank's name may also be the shorter one, cut or not.
     const isAlike = laterNamesAgree(sounds, payer.sounds, true);
     // The D of MARIA D may be that of any "da".
-    const hasNoSurname = /^d?$/.test(payer.words.slice(1).join(''));
+    const hasNoSurname = payer.words.length < 3 && (payer.words[1] ?? 'd') === 'd';
     return isAlike || hasNoSurname ? 'close' : 'first';
   }
   const isShortForm =
