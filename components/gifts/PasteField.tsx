@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { isPaste, readPaste } from '@/domain/paste/product';
+import { isPaste, readPaste, withoutOldLink } from '@/domain/paste/product';
 import { parseStoreLink } from '@/domain/storeLink';
 import type { GiftForm } from '@/hooks/gifts/useGiftForm';
 import type { PasteTarget, ProductFill } from '@/hooks/gifts/useProductFill';
@@ -34,6 +34,11 @@ export function PasteField({ form, name, product, onList, ...box }: Props) {
     onChange(link && link.ok ? link.value : text.replace(/\s+/g, ' ').trimStart());
   }
 
+  function change(text: string) {
+    if (!isPaste(value, text)) onChange(text.replace(/\n/g, ''));
+    else take(name === 'link' ? withoutOldLink(value, text) : text);
+  }
+
   async function paste() {
     const text = await readClipboard();
     if (text) take(text);
@@ -44,9 +49,7 @@ export function PasteField({ form, name, product, onList, ...box }: Props) {
       <TextBox
         ref={ref}
         value={value}
-        onChangeText={(text) =>
-          isPaste(value, text) ? take(text) : onChange(text.replace(/\n/g, ''))
-        }
+        onChangeText={change}
         error={fieldState.error?.message}
         // Once there is text, an empty end keeps it off the box's edge.
         trailing={

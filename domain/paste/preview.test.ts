@@ -1,6 +1,6 @@
 import { parseGiftText } from '../giftText';
 import { previewOf } from './preview';
-import { isPaste, readPaste } from './product';
+import { isPaste, readPaste, withoutOldLink } from './product';
 
 const rowsOf = (text, onList = []) =>
   previewOf(parseGiftText(text, 'pt-BR').value.gifts, onList).map(({ gift, doubt, isIncluded }) => [
@@ -54,4 +54,11 @@ test('typing is no paste', () => {
   expect(isPaste('loja', 'loja.com.br')).toBe(false);
   expect(isPaste('Uma manta de lã bem comprida', 'https://a.co/d/1')).toBe(true);
   expect(isPaste('', 'Pá\nBaú')).toBe(true);
+});
+
+test('a link pasted beside another replaces it, and the rest of one does not', () => {
+  const [old, link] = ['https://a.co/d/1', 'https://loja.example/manta'];
+  expect(withoutOldLink(old, old + link)).toBe(link);
+  expect(withoutOldLink(old, link + old)).toBe(link);
+  expect(withoutOldLink(old, `${old}?cor=azul`)).toBe(`${old}?cor=azul`);
 });

@@ -1,5 +1,6 @@
 import type { Language } from '../../types/fields';
 import { parseGiftText, type TextGift } from '../giftText';
+import { parseStoreLink } from '../storeLink';
 
 /** More than a keyboard adds at once with ".com" or a completed word's ending. */
 const SHORTEST_PASTE = 8;
@@ -15,6 +16,12 @@ export function isPaste(before: string, after: string): boolean {
   const added = after.slice(start, after.length - end);
   if (ONE_WORD.test(added)) return false;
   return added.length >= SHORTEST_PASTE || (added.length > 2 && /[\n\r]/.test(after.trim()));
+}
+
+/** A link that is pasted beside the one in the field takes its place, and is not glued to it. */
+export function withoutOldLink(before: string, after: string): string {
+  const added = after.replace(before, '');
+  return parseStoreLink(before).ok && parseStoreLink(added).ok ? added : after;
 }
 
 /** What text pasted into a gift's form holds: several gifts, one product, or just words. */
