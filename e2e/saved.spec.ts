@@ -47,6 +47,15 @@ test('acceptance 4: version 2 updates the saved entry, even at 5 of 5', async ({
   await expect(cards(page)).toHaveCount(5);
 });
 
+test('an update’s notice names five gifts, and all of them on request', async ({ page }) => {
+  await openApp(page, { savedLists: [saved(linkTo(list, [ball]))] });
+  const added = [...'ABCDEFG'].map((name) => aGift(list, { name }));
+  await pasteLink(page, linkTo({ ...list, version: 2 }, [ball, ...added]));
+  await expect(shown(page, 'New: A, B, C, D, E (+2)')).toBeVisible();
+  await button(page, 'Show all changes').click();
+  await expect(shown(page, 'New: A, B, C, D, E, F, G')).toBeVisible();
+});
+
 test('a sixth list opens the paywall, and is saved once another is deleted', async ({ page }) => {
   await openApp(page, { savedLists: fiveSaved() });
   await pasteLink(page, linkTo(aList({ name: 'Sexta' })));

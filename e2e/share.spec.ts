@@ -203,5 +203,6 @@ test('the image comes in pages, with loaded photos and a QR code, and it prints'
   const printed = page.frameLocator('iframe[srcdoc]');
   await expect(printed.locator('li')).toHaveCount(12);
   await expect(printed.locator('img')).toHaveCount(2);
-  await expect(printed.locator('svg')).toHaveCount(1);
+  await expect(printed.locator('figure svg')).toHaveCount(1);
+  await expect(printed.locator('header svg')).toHaveCount(1);
 });

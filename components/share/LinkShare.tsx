@@ -3,11 +3,10 @@ import type { ListShare } from '@/hooks/share/useListShare';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
 import { linkFor } from '@/store/selectors/share';
-import { Row } from '../ui/Flex';
 import { Notice } from '../ui/Notice';
-import { PillButton } from '../ui/PillButton';
 import { Quote } from '../ui/Quote';
 import { Txt } from '../ui/Txt';
+import { CopyOrSend } from './CopyOrSend';
 import { OmittedNotice } from './OmittedNotice';
 
 /** Where WhatsApp is reported to start cutting links. */
@@ -32,21 +31,11 @@ export function LinkShare({ input, afterHandOff }: ListShare) {
           text={t(oversize ? 'share.link.oversize' : 'share.link.long')}
         />
       )}
-      <Row wrap>
-        <PillButton
-          grow
-          look="soft"
-          icon="copy-outline"
-          label={t('share.link.copy')}
-          onPress={() => afterHandOff(copy(url, t('share.link.copied')))}
-        />
-        <PillButton
-          grow
-          icon="paper-plane-outline"
-          label={t('share.send')}
-          onPress={() => afterHandOff(send(message))}
-        />
-      </Row>
+      <CopyOrSend
+        copyLabel={t('share.link.copy')}
+        onCopy={() => afterHandOff(copy(url, t('share.link.copied')))}
+        onSend={() => afterHandOff(send(message))}
+      />
     </>
   );
 }

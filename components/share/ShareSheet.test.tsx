@@ -51,6 +51,13 @@ test('a cancelled share does not count as shared, and is no error', async () => 
   await waitFor(() => expect(isFlagged()).toBe(false));
 });
 
+test('a QR code counts as shared once it has been on screen long enough to scan', async () => {
+  await openShare();
+  await tap('QR code', 'tab');
+  expect(isFlagged()).toBe(true);
+  await waitFor(() => expect(isFlagged()).toBe(false), { timeout: 10_000, interval: 500 });
+});
+
 test('an image counts as shared once every page is out, and leaves no capture behind', async () => {
   await openShare(times(20, () => ({})));
   await tap('Image', 'tab');

@@ -5,10 +5,9 @@ import { useHandOff } from '@/hooks/useHandOff';
 import type { ListShare } from '@/hooks/share/useListShare';
 import { listWordsOf } from '@/hooks/share/listWordsOf';
 import { useTexts } from '@/hooks/useTexts';
-import { Row } from '../ui/Flex';
 import { Notice } from '../ui/Notice';
-import { PillButton } from '../ui/PillButton';
 import { Quote } from '../ui/Quote';
+import { CopyOrSend } from './CopyOrSend';
 
 const PREVIEW_LINES = 40;
 /** One WhatsApp message; Android's share sheet itself fails somewhere above this. */
@@ -27,25 +26,13 @@ export function TextShare({ input, afterHandOff }: ListShare) {
   return (
     <>
       {!fitsMessage && <Notice text={t('share.text.asFile')} />}
-      <Row wrap>
-        {fitsMessage && (
-          <PillButton
-            grow
-            look="soft"
-            icon="copy-outline"
-            label={t('share.text.copy')}
-            onPress={() => afterHandOff(copy(text, t('share.text.copied')))}
-          />
-        )}
-        <PillButton
-          grow
-          icon="paper-plane-outline"
-          label={t('share.send')}
-          onPress={() =>
-            afterHandOff(fitsMessage ? send(text) : sendAsFile(text, `${t('share.fileName')}.txt`))
-          }
-        />
-      </Row>
+      <CopyOrSend
+        copyLabel={t('share.text.copy')}
+        onCopy={fitsMessage ? () => afterHandOff(copy(text, t('share.text.copied'))) : undefined}
+        onSend={() =>
+          afterHandOff(fitsMessage ? send(text) : sendAsFile(text, `${t('share.fileName')}.txt`))
+        }
+      />
       <Quote>{lines.map((line, index) => (index < PREVIEW_LINES ? line : '…')).join('\n')}</Quote>
     </>
   );

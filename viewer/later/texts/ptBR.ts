@@ -11,7 +11,7 @@ export const ptBR: LaterTexts = {
     openNewer: 'Abrir a lista mais nova',
     otherKey: 'O mais novo tem outra chave Pix, por isso não aparece aqui.',
     keyDiffers: (owner) =>
-      `A chave Pix aqui é diferente da do link que você abriu antes. Um link pode ser falsificado: antes de pagar, confirme com ${owner ?? 'quem fez a lista'}.`,
+      `Este link e o que você abriu antes não têm a mesma chave Pix. Um link pode ser falsificado: antes de pagar, confirme com ${owner ?? 'quem fez a lista'}.`,
     trust: 'Já confirmei a chave',
   },
   notKept: 'Este navegador não vai guardar suas escolhas depois que você sair da página.',
