@@ -36,7 +36,7 @@ function fromBase64Url(text: string): Uint8Array {
   const whole = text.length % 4 === 1 ? text.slice(0, -1) : text;
   const padded = whole.padEnd(Math.ceil(whole.length / 4) * 4, '=');
   const binary = atob(padded.replace(/-/g, '+').replace(/_/g, '/'));
-  return Uint8Array.from(binary, (character) => character.charCodeAt(0));
+  return new Uint8Array(binary.length).map((_, index) => binary.charCodeAt(index));
 }
 
 /** pako's low-level calls take a fixed buffer, which caps the output, and weigh less in the viewer. */

@@ -138,7 +138,11 @@ footer .plain {
 
 /* Off screen, nothing is laid out before the first paint, nor far down a long list after it. */
 @media screen {
-  body:not(.painted) .gift,
+  /* Not `auto`, which lays the page out a second time for the rows that turn out to be near. */
+  body:not(.painted) .gift:nth-child(n + 7) {
+    content-visibility: hidden;
+    contain-intrinsic-size: 7rem;
+  }
   .gift:nth-child(n + 200) {
     content-visibility: auto;
     contain-intrinsic-size: auto 7rem;
