@@ -59,7 +59,34 @@ const TOURS = {
     'Editar',
     'Adicionar foto',
   ],
-  selecting: [/^Casamento/, 'Mais ações', 'Selecionar presentes', 'Marcar todos', 'Categoria', 'Fechar', 'Mover', 'Nova lista'],
+  selecting: [
+    /^Casamento/,
+    'Mais ações',
+    'Selecionar presentes',
+    'Marcar todos',
+    'Categoria',
+    'Fechar',
+    'Mover',
+    'Nova lista',
+  ],
+  givers: [
+    /^Casamento/,
+    'Colar respostas',
+    'Fechar',
+    'Quem dá o quê',
+    /^Agradecer/,
+    'Fechar',
+    'O que falta',
+  ],
+  filling: [
+    /^Casamento/,
+    'Colar uma lista',
+    'Voltar',
+    'Escanear produtos',
+    'Voltar',
+    /^Vaquinhas/,
+    'Avisar o grupo',
+  ],
   sharing: [/^Casamento/, 'Compartilhar', tab('Texto'), tab('Imagem'), tab('QR code')],
   payments: [
     /^Casamento/,
@@ -93,7 +120,12 @@ for (const [width, colorScheme, isPremium, reducedMotion] of [
   [430, 'light', true, 'reduce'],
 ]) {
   test.describe(`${width} wide, ${colorScheme}, in Portuguese, with long names`, () => {
-    test.use({ viewport: { width, height: width * 2 }, colorScheme, locale: 'pt-BR', contextOptions: { reducedMotion } });
+    test.use({
+      viewport: { width, height: width * 2 },
+      colorScheme,
+      locale: 'pt-BR',
+      contextOptions: { reducedMotion },
+    });
     for (const [name, steps] of Object.entries(TOURS)) {
       test(`the ${name} screens fit and pass axe`, async ({ page }, info) => {
         await openApp(page, await longNames(isPremium));

@@ -18,7 +18,7 @@ export function GiftProgress({ sums }: Props) {
   return (
     <Column gap="hair">
       <Row spread>
-        <Txt kind="label">
+        <Txt kind="label" fill>
           {t('payments.paidOf', { paid: money(sums.paid), goal: money(sums.goal) })}
         </Txt>
         <Txt kind="strong" tone={tone}>{`${percent}%`}</Txt>

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useTexts } from '@/hooks/useTexts';
 import { useAppSelector } from '@/store/hooks';
 import { totalsOfList } from '@/store/selectors/payments';
@@ -26,9 +27,9 @@ export function PaymentTotals({ listId }: { listId: string }) {
 
   return (
     <Card>
-      <Row gap="cardGap">
+      <Row gap="cardGap" wrap>
         {HEADLINES.map(([name, tone]) => (
-          <Column key={name} accessible fill>
+          <Column key={name} accessible style={styles.headline}>
             <Txt kind="caption" tone="inkHint">
               {t(`payments.statuses.${name}`)}
             </Txt>
@@ -41,8 +42,8 @@ export function PaymentTotals({ listId }: { listId: string }) {
       {goal > 0 && (
         <Column gap="hair">
           {[...lines, 'remaining' as const].map((name) => (
-            <Row key={name} accessible spread>
-              <Txt kind="note" tone="inkSoft" fill>
+            <Row key={name} accessible spread wrap>
+              <Txt kind="note" tone="inkSoft">
                 {t(`payments.totals.${name}`, { goal: money(goal) })}
               </Txt>
               <Txt kind="label">{money(totals[name])}</Txt>
@@ -53,3 +54,6 @@ export function PaymentTotals({ listId }: { listId: string }) {
     </Card>
   );
 }
+
+// Halves while both amounts fit, and else a line each: an amount is never broken.
+const styles = StyleSheet.create({ headline: { flexGrow: 1, minWidth: '45%' } });

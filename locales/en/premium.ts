@@ -14,7 +14,7 @@ export const premium = {
     lists: 'Unlimited lists, gifts and saved lists',
     santa: 'Secret Santas of up to {{max}} people',
     planner: 'Unlimited people in the planner',
-    pix: 'A Pix background inside your lists',
+    pix: 'A Pix panel for money gifts on your lists',
     ads: 'No ads',
   },
   plans: 'Plans',

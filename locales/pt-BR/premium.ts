@@ -17,7 +17,7 @@ export const premium: Translated<typeof english> = {
     lists: 'Listas, presentes e listas salvas sem limite',
     santa: 'Amigos secretos com até {{max}} pessoas',
     planner: 'Quantas pessoas quiser no planejador',
-    pix: 'Fundo Pix dentro das suas listas',
+    pix: 'Presentes em dinheiro, por Pix, nas suas listas',
     ads: 'Sem anúncios',
   },
   plans: 'Planos',
