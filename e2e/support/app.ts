@@ -62,7 +62,12 @@ export async function expectAccessible(page: Page) {
     return [...document.querySelectorAll(`${controls}, [dir=auto]`)]
       .filter((element) => {
         const { width, height, left, right } = element.getBoundingClientRect();
-        if (width === 0 || element.closest('[aria-hidden=true], [data-testid=chip-line] *, [role=radiogroup] *, .chips *'))
+        if (
+          width === 0 ||
+          element.closest(
+            '[aria-hidden=true], [data-testid=chip-line] *, [role=radiogroup] *, .chips *',
+          )
+        )
           return false;
         const isSmall = element.matches(controls) && Math.min(width, height) < 43.5;
         return isSmall || left < -0.5 || right > innerWidth + 0.5;

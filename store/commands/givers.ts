@@ -43,8 +43,12 @@ export const removeClaims =
     const claims = ids.flatMap((id) => getState().records.claims[id] ?? []);
     if (claims.length === 0) return MISSING;
     const hasAnother = ({ giftId, giver }: Claim) =>
-      claimsOf(getState(), giftId).some((other) => other.giver === giver && !ids.includes(other.id));
-    const money = claims.flatMap((claim) => (hasAnother(claim) ? [] : valueSentFor(getState(), claim)));
+      claimsOf(getState(), giftId).some(
+        (other) => other.giver === giver && !ids.includes(other.id),
+      );
+    const money = claims.flatMap((claim) =>
+      hasAnother(claim) ? [] : valueSentFor(getState(), claim),
+    );
     return dispatch(commit(changeOf([], [...claims, ...money.filter((row) => !hasArrived(row))])));
   };
 
