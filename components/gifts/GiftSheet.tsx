@@ -6,7 +6,7 @@ import { useReadOnly } from '@/hooks/useReadOnly';
 import { useStack } from '@/hooks/useStack';
 import { useTexts } from '@/hooks/useTexts';
 import { remove } from '@/store/commands/commit';
-import { releasePhotos } from '@/store/commands/photos';
+import { holdPhotos } from '@/store/commands/photos';
 import { useAppSelector, useAppStore } from '@/store/hooks';
 import { contributionsOf } from '@/store/selectors/payments';
 import type { Gift } from '@/types/gift';
@@ -40,7 +40,7 @@ export function GiftSheet({ gift, onClose }: { gift: Gift; onClose(): void }) {
     run(remove('gifts', giftId), {
       undoable: t('gifts.deleted', { name: gift.name }),
       deleted: 1,
-      onSettled: () => store.dispatch(releasePhotos([gift.photoPath])),
+      onSettled: store.dispatch(holdPhotos([gift.photoPath])),
     });
   }
 

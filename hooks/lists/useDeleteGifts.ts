@@ -1,6 +1,6 @@
 import { tiesOf } from '@/domain/lists/wanted';
 import { deleteGifts } from '@/store/commands/lists';
-import { releasePhotos } from '@/store/commands/photos';
+import { holdPhotos } from '@/store/commands/photos';
 import { useAppStore } from '@/store/hooks';
 import type { Gift } from '@/types/gift';
 import { useCommand } from '../useCommand';
@@ -42,7 +42,7 @@ export function useDeleteGifts() {
     return run(deleteGifts(ids), {
       undoable: t('lists.selection.deleted', { count }),
       deleted: count,
-      onSettled: () => store.dispatch(releasePhotos(gifts.map(({ photoPath }) => photoPath))),
+      onSettled: store.dispatch(holdPhotos(gifts.map(({ photoPath }) => photoPath))),
     });
   };
 }

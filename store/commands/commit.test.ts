@@ -9,7 +9,7 @@ import { markPaid, splitAmong } from './payments';
 import { saveGift } from './gifts';
 import { setTaken } from './givers';
 import { deleteList, markShared, saveList, setArchived } from './lists';
-import { sweepPhotos } from './photos';
+import { holdPhotos, sweepPhotos } from './photos';
 import { setPremium, updatePreferences } from './settings';
 import { replaceAll, saveNow } from './wholeState';
 
@@ -103,6 +103,20 @@ test('a list takes its gifts, contributions and photos with it, but not a linked
   expect(await photos.names()).toEqual([shared, orphan]);
   await store.dispatch(sweepPhotos());
   expect(await photos.names()).toEqual([shared]);
+});
+
+test('a deleted gift’s photo outlasts its twin for as long as the Undo does', async () => {
+  const photoPath = await photos.addBase64('anBlZw==');
+  const [list, other] = [aList(), aList()];
+  const gifts = [aGift(list, { photoPath }), aGift(other, { photoPath })];
+  const store = await storeWith({ lists: [list, other], gifts });
+  const settle = store.dispatch(holdPhotos([photoPath]));
+  store.dispatch(remove('gifts', gifts[0].id));
+  store.dispatch(deleteList(other.id));
+  await store.dispatch(sweepPhotos());
+  expect(await photos.names()).toContain(photoPath);
+  await settle();
+  expect(await photos.names()).not.toContain(photoPath);
 });
 
 test('saving twice adds once, and a deleted gift’s number is not reused', async () => {
