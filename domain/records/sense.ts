@@ -100,7 +100,7 @@ export function textFlawIn(schema: z.ZodMiniType, value: unknown): Flaw | undefi
 
 export function nonsenseIn(records: Records, collection: Collection, row: Row): Flaw | undefined {
   const rule = RULES[collection] as ((row: Row, records: Records) => Flaw | undefined) | undefined;
-  return textFlawIn(recordSchemas[collection], row) ?? rule?.(row, records);
+  return textFlawIn(recordSchemas[collection](), row) ?? rule?.(row, records);
 }
 
 export function findNonsense(records: Records): Fault | undefined {

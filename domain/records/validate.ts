@@ -16,7 +16,7 @@ export function parseRecords(
         ok: false as const,
         fault: faultIn(name, index, raw, flaw),
       });
-      const { data: row, error } = recordSchemas[name].safeParse(raw);
+      const { data: row, error } = recordSchemas[name]().safeParse(raw);
       if (!row) return refuse({ problem: 'badValue', field: fieldAt(error) });
       if (table[row.id]) return refuse({ problem: 'repeated' });
       if (dangles(records as Records, name, row)) return refuse({ problem: 'orphan' });

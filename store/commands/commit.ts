@@ -45,7 +45,7 @@ const write =
     for (const { collection, id, row } of writesOf(asked)) {
       if (!row) continue;
       // What is stored must load again, so the load's own checks run first.
-      const isValid = id === row.id && recordSchemas[collection].safeParse(row).success;
+      const isValid = id === row.id && recordSchemas[collection]().safeParse(row).success;
       if (!isValid) return INVALID;
       if (dangles(next, collection, row)) return MISSING;
     }
