@@ -4,7 +4,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ComponentProps, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet, useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { LockGate } from '@/components/lock/LockGate';
@@ -20,6 +19,7 @@ import { palettes } from '@/theme/colors';
 import { navigationTheme, paperTheme } from '@/theme/libraries';
 import { size } from '@/theme/metrics';
 import type { Preferences } from '@/types/settings';
+import { GestureRoot } from './GestureRoot';
 
 type Props = Partial<Pick<Preferences, 'appearance' | 'language'>> & {
   lock: Omit<ComponentProps<typeof LockGate>, 'children'>;
@@ -51,7 +51,7 @@ export function Shell({ appearance = 'system', language: chosen, lock, children 
   );
 
   return (
-    <GestureHandlerRootView role="main" style={styles.column}>
+    <GestureRoot role="main" style={styles.column}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <PaperProvider theme={themes.paper} settings={PAPER_SETTINGS}>
@@ -73,7 +73,7 @@ export function Shell({ appearance = 'system', language: chosen, lock, children 
           </PaperProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { DialogsContext, type Dialogs, type Question, type ToastSpot } from '@/hooks/useDialogs';
+import { SheetHost } from '../ui/SheetHost';
 import { ConfirmSheet } from './ConfirmSheet';
 import { TapShield } from './TapShield';
 import { ToastLayer } from './ToastLayer';
@@ -41,10 +41,10 @@ export function DialogHost({ children }: { children: ReactNode }) {
   const offer = offers.find(({ spot }) => spot === 'top') ?? offers.at(-1);
   return (
     <DialogsContext value={dialogs}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         {children}
         {question && <ConfirmSheet question={question} onAnswer={answer} />}
-      </BottomSheetModalProvider>
+      </SheetHost>
       {/* Only from the first toast, so that a launch does not pay for it. */}
       {isUsed && <ToastLayer spot={offer?.spot ?? 'top'} toastHeight={height} />}
       {shields > 0 && <TapShield key={shields} />}

@@ -1,32 +1,26 @@
-import { useEffect } from 'react';
-import type { ViewProps } from 'react-native';
-import Animated, {
-  Easing,
-  ReduceMotion,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Animated, Easing, Platform, type ViewProps } from 'react-native';
 
-const TIMING = {
-  duration: 280,
-  easing: Easing.out(Easing.cubic),
-  reduceMotion: ReduceMotion.System,
-};
+const DURATION = 280;
 const RISE = 12;
 /** Never blank, so that a launch shows its content on the first frame. */
 const FIRST_OPACITY = 0.2;
 
-/**
- * Fades its content into place when it first shows. Reanimated's own `entering` would keep it
- * visible in a browser once its screen is hidden.
- */
+/** Fades its content into place when it first shows. Reanimated would slow the launch. */
 export function Entrance({ style, ...view }: ViewProps) {
-  const progress = useSharedValue(0);
-  useEffect(() => progress.set(withTiming(1, TIMING)), [progress]);
-  const motion = useAnimatedStyle(() => ({
-    opacity: FIRST_OPACITY + (1 - FIRST_OPACITY) * progress.get(),
-    transform: [{ translateY: RISE * (1 - progress.get()) }],
-  }));
-  return <Animated.View {...view} style={[style, motion]} />;
+  const [opacity] = useState(() => new Animated.Value(FIRST_OPACITY));
+  const [translateY] = useState(() =>
+    opacity.interpolate({ inputRange: [FIRST_OPACITY, 1], outputRange: [RISE, 0] }),
+  );
+  useEffect(() => {
+    const enter = (isInstant: boolean) =>
+      Animated.timing(opacity, {
+        toValue: 1,
+        duration: isInstant ? 0 : DURATION,
+        easing: Easing.out(Easing.cubic),
+        useNativeDriver: Platform.OS !== 'web',
+      }).start();
+    AccessibilityInfo.isReduceMotionEnabled().then(enter, () => enter(true));
+  }, [opacity]);
+  return <Animated.View {...view} style={[style, { opacity, transform: [{ translateY }] }]} />;
 }
