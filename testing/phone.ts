@@ -11,7 +11,7 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
   globalThis.Buffer = Buffer;
   return library;
 });
-jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('expo-font', () => ({ loadAsync: async () => undefined, isLoaded: () => true }));
 jest.mock('expo-localization', () => ({ useLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('expo-linking', () => require('./otherApps').linking);
 jest.mock('expo-sharing', () => require('./otherApps').sharing);

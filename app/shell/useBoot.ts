@@ -5,6 +5,7 @@ import { openStore, type AppStore } from '@/store';
 import { saveNow } from '@/store/commands/wholeState';
 import { EMPTY_STATE } from '@/store/persistence/format';
 import { StateStorage, type Loaded, type LoadFault } from '@/store/persistence/stateStorage';
+import { fontsSettled } from './headStart';
 
 export type Boot =
   | { phase: 'running'; store: AppStore; origin: Loaded['origin'] }
@@ -34,10 +35,12 @@ async function start(show: (boot: Boot) => void) {
   show(await starting);
 }
 
-/** Loads the saved data, for as long as that takes. */
+/** Loads the saved data and the fonts, for as long as that takes. */
 export function useBoot() {
   const [boot, setBoot] = useState<Boot>();
+  const [hasFonts, setHasFonts] = useState(false);
   const restart = useCallback(() => start(setBoot), []);
   useEffect(() => void restart(), [restart]);
-  return { boot, restart };
+  useEffect(() => void fontsSettled.then(() => setHasFonts(true)), []);
+  return { boot: hasFonts ? boot : undefined, restart };
 }
