@@ -19,6 +19,10 @@ config.transformer.getTransformOptions = async () => ({
 const UNUSED = [
   // The Ionicons setting replaces Paper's own icon font.
   [/react-native-paper/, /\/MaterialCommunityIcons$/],
+  // These would run at launch, beside the parts that Home needs.
+  [/react-native-paper/, /^\.\/(?:FABGroup|v2\/(?:Light|Dark)Theme)$/],
+  [/react-native-web/, /\/Animated(?:Flat|Section)List$/],
+  [/react-native-gesture-handler/, /^\.\/components\/(?:Swipeable|DrawerLayout)$/],
   // Of the ready-made entry animations only Fade stays. ESLint refuses an import of the others.
   [/defaultAnimations/, /^\.\/(?:Bounce|Flip|Lightspeed|Pinwheel|Roll|Rotate|Slide|Stretch|Zoom)$/],
   [/react-native-keyboard-controller/, /^\.\/Keyboard(?:Toolbar|ChatScrollView)$/],

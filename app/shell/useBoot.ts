@@ -21,6 +21,8 @@ async function load(stateStorage: StateStorage): Promise<Boot> {
 }
 
 async function start(show: (boot: Boot) => void) {
+  // Asked for first, so that the storage's code starts during the wait.
+  const turn = deviceStorage.takeOver(handOver);
   const stateStorage = new StateStorage(deviceStorage);
   async function handOver() {
     const boot = await starting;
@@ -28,7 +30,7 @@ async function start(show: (boot: Boot) => void) {
     if (boot.phase === 'running') await boot.store.dispatch(saveNow());
     await stateStorage.close();
   }
-  const starting = deviceStorage.takeOver(handOver).then(
+  const starting = turn.then(
     () => load(stateStorage),
     (): Boot => ({ phase: 'failed', stateStorage, fault: 'unreadable' }),
   );
