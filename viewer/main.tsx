@@ -23,10 +23,7 @@ function start(later?: Later) {
   const root = document.createElement('div');
   document.querySelector('.placeholder')?.replaceWith(root);
   render(<Viewer loaded={later} />, root);
-  afterPaint(() => {
-    document.body.classList.add('painted');
-    void loadFonts();
-  });
+  afterPaint(() => void loadFonts());
 }
 
 Object.assign(window, { giftShell: shell });

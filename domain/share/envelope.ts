@@ -36,7 +36,9 @@ function fromBase64Url(text: string): Uint8Array {
   const whole = text.length % 4 === 1 ? text.slice(0, -1) : text;
   const padded = whole.padEnd(Math.ceil(whole.length / 4) * 4, '=');
   const binary = atob(padded.replace(/-/g, '+').replace(/_/g, '/'));
-  return new Uint8Array(binary.length).map((_, index) => binary.charCodeAt(index));
+  const bytes = new Uint8Array(binary.length);
+  for (let index = 0; index < bytes.length; index++) bytes[index] = binary.charCodeAt(index);
+  return bytes;
 }
 
 /** pako's low-level calls take a fixed buffer, which caps the output, and weigh less in the viewer. */

@@ -11,7 +11,7 @@ export const fileNameOf = (script: string) => `later-${digestOf(script).toString
 const ICON = `<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 9 9'><text y='7.5' font-size='7.5'>🎁</text></svg>`;
 
 /** An empty hero. Its unseen text has the browser ready its fonts while the scripts download. */
-const PLACEHOLDER = `<div class="hero placeholder"><p>á <b>á</b> 🎁</p><h1>á</h1></div>`;
+const PLACEHOLDER = `<div class="hero placeholder"><p>á <b>á</b> 🎁</p></div>`;
 
 /** The viewer's one document, which may load its later script and its fonts, and nothing else. */
 export function pageOf(

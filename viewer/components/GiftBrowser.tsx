@@ -2,11 +2,14 @@ import { useEffect, useMemo, useState } from 'preact/hooks';
 import { arrangeGifts, ORDERS, UNFILTERED, type Arrangement } from '../../domain/guest/arrange';
 import type { SharedGift, SharedList } from '../../types/sharedList';
 import { afterPaint } from '../afterPaint';
+import { isNewList } from '../links';
 import { usePageTexts } from '../texts';
 import type { Sheets } from '../useSheet';
 import { Filters } from './Filters';
 import { GiftCard } from './GiftCard';
 
+/** More than a phone shows under the list's header. */
+const FIRST_SCREEN = 6;
 const FIRST_BATCH = 30;
 const LATER_BATCH = 300;
 
@@ -15,7 +18,8 @@ type Props = { own: number[]; onChoose: Sheets['show'] };
 
 /** A long list paints its top at once, and the rest in batches that leave the page responsive. */
 function GiftCards({ gifts, own, onChoose }: Props & { gifts: SharedGift[] }) {
-  const [drawn, setDrawn] = useState({ gifts, count: FIRST_BATCH });
+  // Only a first visit is sure to start at the top: a reload or a filter keeps the reader's place.
+  const [drawn, setDrawn] = useState({ gifts, count: isNewList ? FIRST_SCREEN : FIRST_BATCH });
   const count = drawn.gifts === gifts ? drawn.count : FIRST_BATCH;
   useEffect(() => {
     if (count >= gifts.length) return undefined;

@@ -15,11 +15,11 @@ body {
   background: var(--page);
   color: var(--ink);
   font: 1rem/1.5 sans-serif;
-  --headingFont: serif;
+  --headingFont: sans-serif;
   overflow-wrap: break-word;
 }
 
-/* Named only once loaded: looking for a font that is not there delays the first paint. */
+/* Named only once loaded: each family that the browser looks for delays the first paint. */
 .with-fonts {
   font-family: 'DM Sans', sans-serif;
   --headingFont: Fraunces, serif;
@@ -136,13 +136,8 @@ footer .plain {
   padding: 0 var(--cardGap);
 }
 
-/* Off screen, nothing is laid out before the first paint, nor far down a long list after it. */
+/* Far down a long list, nothing is laid out until it is near the screen. */
 @media screen {
-  /* Not `auto`, which lays the page out a second time for the rows that turn out to be near. */
-  body:not(.painted) .gift:nth-child(n + 7) {
-    content-visibility: hidden;
-    contain-intrinsic-size: 7rem;
-  }
   .gift:nth-child(n + 200) {
     content-visibility: auto;
     contain-intrinsic-size: auto 7rem;
