@@ -1,8 +1,8 @@
 import { ListCard } from '@/components/lists/ListCard';
-import { CardList } from '@/components/ui/CardList';
 import { Chips } from '@/components/ui/Chips';
 import { EmptyCard } from '@/components/ui/EmptyCard';
 import { Page } from '@/components/ui/Page';
+import { ShortCardList } from '@/components/ui/ShortCardList';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useArchiveFilter } from '@/hooks/lists/useArchiveFilter';
 import { useCommand } from '@/hooks/useCommand';
@@ -25,7 +25,7 @@ export function ListsTab() {
   return (
     <Page fab={{ label: t('lists.create'), onPress: create }}>
       <TabHeader title={t('lists.title')} subtitle={t('lists.subtitle')} />
-      <CardList
+      <ShortCardList
         items={shown}
         keyOf={(list) => list.id}
         render={(list) => <ListCard list={list} isNext={list === next} />}

@@ -7,7 +7,7 @@ import { useContentPadding } from './insets';
 import { ListCell } from './ListCell';
 import { FieldScrollView } from './Scroll';
 
-type Props<T> = {
+export type CardListProps<T> = {
   items: readonly T[];
   keyOf(item: T): string;
   /** Cards are recycled, so they keep no state of their own. */
@@ -27,7 +27,7 @@ const FOLLOW_CONTENT = { disabled: true };
 const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 /** A list of cards that draws only those in view. */
-export function CardList<T>(props: Props<T>) {
+export function CardList<T>(props: CardListProps<T>) {
   const { items, keyOf, render, kindOf, header, footer, empty, topKey } = props;
   const list = useRef<FlashListRef<T>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topKey]);
