@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import * as z from 'zod/mini';
+import * as z from '@/types/zod';
 import { parseMoney } from '@/domain/money';
 import { parseStoreLink } from '@/domain/storeLink';
 import { isBlank, tidy } from '@/domain/text';

@@ -1,6 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
-import type * as z from 'zod/mini';
+import type * as z from '@/types/zod';
 
 /** A form whose fields hold what is typed, and whose submit gives the schema's output. */
 export const useSchemaForm = <Typed extends FieldValues, Parsed>(
@@ -8,6 +8,6 @@ export const useSchemaForm = <Typed extends FieldValues, Parsed>(
   initial: NoInfer<Typed>,
 ) =>
   useForm<Typed, unknown, Parsed>({
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: initial as DefaultValues<Typed>,
   });

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/types/zod';
 import { isAppPin, wasAwayTooLong } from '@/domain/lock/rules';
 import {
   afterWrongPin,

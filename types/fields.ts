@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from './zod';
 
 /** Longest accepted text, in UTF-16 units. Forms, storage, links and backups share these. */
 export const MAX_LENGTH = { name: 200, label: 80, notes: 2000, link: 4000 } as const;

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from './zod';
 import * as field from './fields';
 
 /** A bare file name that we chose: never a path, since the app's folder moves on iOS. */

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from './zod';
 import * as field from './fields';
 
 /** One guest's latest recorded reply to a list. The next one is compared with it. */

@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type * as z from './zod';
 import { claimSchema } from './claim';
 import { contributionSchema } from './contribution';
 import { giftSchema } from './gift';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from './zod';
 import * as field from './fields';
 import { guestMemorySchema } from './guestMemory';
 import { sharedListSchema } from './sharedList';

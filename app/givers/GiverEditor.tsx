@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import * as z from 'zod/mini';
+import * as z from '@/types/zod';
 import { TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';

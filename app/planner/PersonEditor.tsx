@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/types/zod';
 import { MoneyField, TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';

@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import * as z from 'zod/mini';
+import * as z from '@/types/zod';
 import { SwitchField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PillButton } from '@/components/ui/PillButton';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/types/zod';
 import type { Giver } from '@/domain/givers/byPerson';
 import { useCommand } from '@/hooks/useCommand';
 import { useFieldRules } from '@/hooks/useFieldRules';

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import * as z from 'zod/mini';
+import * as z from '@/types/zod';
 import { fold } from '@/domain/text';
 import { useCommand } from '@/hooks/useCommand';
 import { useFieldRules } from '@/hooks/useFieldRules';

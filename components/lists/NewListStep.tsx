@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/types/zod';
 import { useFieldRules } from '@/hooks/useFieldRules';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useTexts } from '@/hooks/useTexts';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import * as z from 'zod/mini';
+import * as z from '@/types/zod';
 import type { TextGift } from '@/domain/giftText';
 import { isUnnamed } from '@/domain/scanner/unnamed';
 import { shopNameOf } from '@/domain/shops';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '../../types/zod';
 import * as field from '../../types/fields';
 import type { Records } from '../../types/records';
 import type { Failure } from '../../types/result';

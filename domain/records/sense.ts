@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type * as z from '../../types/zod';
 import {
   COLLECTIONS,
   recordSchemas,

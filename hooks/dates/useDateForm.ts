@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/types/zod';
 import { fail, ok } from '@/types/result';
 import { MAX_NOTICE_DAYS, type SpecialDate } from '@/types/specialDate';
 import { typedAs, useFieldRules } from '../useFieldRules';

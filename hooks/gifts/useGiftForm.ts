@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/types/zod';
 import { parseBarcode, printedDigits } from '@/domain/barcode';
 import { placeholderName } from '@/domain/scanner/finding';
 import { isUnnamed } from '@/domain/scanner/unnamed';

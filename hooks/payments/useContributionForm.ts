@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
-import * as z from 'zod/mini';
+import * as z from '@/types/zod';
 import { useAppSelector, useAppStore } from '@/store/hooks';
 import { contributionSchema, type Contribution } from '@/types/contribution';
 import type { Gift } from '@/types/gift';

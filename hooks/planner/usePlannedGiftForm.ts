@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/types/zod';
 import { fold } from '@/domain/text';
 import { useAppSelector } from '@/store/hooks';
 import { editablePeople } from '@/store/selectors/planner';

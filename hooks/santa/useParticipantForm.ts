@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/types/zod';
 import { isNameTaken, isParticipantPin } from '@/domain/santa/group';
 import { useAppStore } from '@/store/hooks';
 import { participantsOf } from '@/store/selectors/santa';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/types/zod';
 import { updatePreferences } from '@/store/commands/settings';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { useFieldRules } from '../useFieldRules';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/types/zod';
 import { changeBetween } from '@/domain/records/change';
 import { mendRelease1 } from '@/domain/records/mend';
 import { NO_RECORDS } from '@/domain/records/tables';

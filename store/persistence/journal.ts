@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/types/zod';
 import { DATA_VERSION } from '@/domain/records/upgrades';
 import type { RowStore } from '@/services/storage/types';
 import { fail, ok, type Result } from '@/types/result';

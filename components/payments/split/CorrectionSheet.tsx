@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/types/zod';
 import type { Correction, Sharer } from '@/domain/payments/split';
 import { useFieldRules } from '@/hooks/useFieldRules';
 import { useSchemaForm } from '@/hooks/useSchemaForm';

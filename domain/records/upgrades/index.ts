@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '../../../types/zod';
 import type { RawData, Upgrade } from './data';
 import { toVersion2 } from './toVersion2';
 
