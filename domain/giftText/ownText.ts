@@ -4,7 +4,7 @@ import type { Line } from '../pasted';
 import { TEXT_MARKS } from '../share/export/textMarks';
 import type { Draft, Entry } from './types';
 
-const TITLE = /^(\d+)\. (.+?)(?: – (R\$ [\d.,]+))?$/;
+const TITLE = /^(\d+)\. (.+?)(?: – (R\$ [\d.,]+)(?: cada| each)?)?$/;
 const { list, taken, quantity, group, share, store, high, low, notes } = TEXT_MARKS;
 const FACT_MARKS = [taken, quantity, group, share, store, high, low].join('|');
 const FACT = new RegExp(`^(${FACT_MARKS}) (.*)$`, 'u');

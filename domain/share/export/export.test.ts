@@ -19,7 +19,7 @@ function shared(listFields, ...giftFields) {
 test('the text reads as a chat message, most wanted first', () => {
   const stored = aList({ name: 'Chá 👶🏽', description: 'Venham!\n1. Sábado', ...PIX });
   const [nappies, cot, bucket, tv] = [
-    { name: 'Fralda M', quantity: 20 },
+    { name: 'Fralda M', quantity: 20, price: 5990 },
     { name: 'Berço', groupGoal: 90_000, shareAmount: 3000, priority: 'low' },
     { name: 'Balde', quantity: 3 },
     {
@@ -51,7 +51,7 @@ test('the text reads as a chat message, most wanted first', () => {
     '2. Balde',
     '✅ Já escolhido · 🔢 3 unidades',
     '',
-    '3. Fralda M',
+    '3. Fralda M – R$ 59,90 cada',
     '🔢 Faltam 14 de 20',
     '',
     '4. Berço',

@@ -1,7 +1,7 @@
 import type { SharedGift, SharedList } from '../../../types/sharedList';
 import { inWishOrder } from '../../order';
 import { tidy } from '../../text';
-import type { ListWords } from './listWords';
+import { priceLine, type ListWords } from './listWords';
 import { TEXT_MARKS } from './textMarks';
 
 // A text on several lines would read as further gifts.
@@ -9,7 +9,7 @@ const marked = (kind: keyof typeof TEXT_MARKS, text: string | undefined) =>
   text && `${TEXT_MARKS[kind]} ${tidy(text)}`;
 
 function giftLines(gift: SharedGift, position: number, words: ListWords) {
-  const title = [gift.name, words.price(gift)].filter(Boolean).join(' – ');
+  const title = [gift.name, priceLine(gift, words)].filter(Boolean).join(' – ');
   const facts = words.facts(gift).map(({ kind, text }) => `${TEXT_MARKS[kind]} ${text}`);
   return [`${position}. ${title}`, facts.join(' · '), marked('notes', gift.notes), gift.link];
 }

@@ -23,7 +23,6 @@ export const factsLine = (gift: SharedGift, words: ListWords) =>
     .map(({ kind, text }) => (kind === 'taken' ? `✓ ${text}` : text))
     .join(' · ');
 
-/** A gift's price, for the image and the printed card. */
 export function priceLine(gift: SharedGift, words: ListWords) {
   const price = words.price(gift);
   return price && words.each && gift.quantity && !gift.group ? `${price} ${words.each}` : price;
