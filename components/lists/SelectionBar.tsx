@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDeleteGifts } from '@/hooks/lists/useDeleteGifts';
 import type { Selection } from '@/hooks/lists/useSelection';
 import { useBackButton } from '@/hooks/useBackButton';
@@ -33,6 +33,8 @@ export function SelectionBar({ selection: { ids, selected, select, end }, shown,
   const { t } = useTexts();
   const { absorbSecondTap } = useDialogs();
   const deleteGifts = useDeleteGifts();
+  // Then the button may take a line of its own, so that no word is broken.
+  const hasLargeText = useWindowDimensions().fontScale > 1.2;
   const hasAll = shown.every(({ id }) => ids?.has(id));
   useBackButton(end, useIsFocused());
 
@@ -46,9 +48,9 @@ export function SelectionBar({ selection: { ids, selected, select, end }, shown,
 
   return (
     <Column style={styles.bar}>
-      <Row gap="hair">
+      <Row gap="hair" wrap={hasLargeText}>
         <RoundButton icon="close" label={t('lists.selection.end')} onPress={finish} />
-        <Txt kind="strong" aria-live="polite" fill>
+        <Txt kind="strong" aria-live="polite" fill={!hasLargeText} style={styles.count}>
           {t('lists.selection.count', { count: selected.length })}
         </Txt>
         <PillButton
@@ -79,5 +81,6 @@ export function SelectionBar({ selection: { ids, selected, select, end }, shown,
 
 const styles = StyleSheet.create({
   bar: { margin: -space.tight },
+  count: { flexGrow: 1 },
   action: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.hair },
 });

@@ -47,7 +47,7 @@ export const payments: Translated<typeof english> = {
     towardGoals: 'Pago dentro das metas',
     excess: 'Pago além da meta',
     moneyGifts: 'Presentes em dinheiro',
-    remaining: 'Falta para {{goal}}',
+    remaining: 'Para {{goal}}, faltam',
   },
   summary: {
     excess: '+ {{amount}} além da meta',
