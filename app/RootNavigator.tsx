@@ -18,6 +18,7 @@ import { giverScreens } from './givers/screens';
 import { pasteScreens } from './paste/screens';
 import { statementScreens } from './statement/screens';
 import { layering } from './shell/layering';
+import { NO_HEADER } from './shell/noHeader';
 import { HomeTabs } from './tabs/HomeTabs';
 
 /** Each is a function, so that its modules run only when the screen first opens. */
@@ -60,7 +61,7 @@ const Stack = createNativeStackNavigator<ParamListBase>();
 export function RootNavigator() {
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, ...layering.stackOptions }}
+      screenOptions={{ ...NO_HEADER, ...layering.stackOptions }}
       screenLayout={layering.screenLayout}
     >
       {Object.entries(screens).map(([name, screen]) => (

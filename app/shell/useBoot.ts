@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { asRestored } from '@/domain/backup/asRestored';
+import { appLock } from '@/services/appLock';
 import { deviceStorage } from '@/services/storage/deviceStorage';
 import { openStore, type AppStore } from '@/store';
 import { saveNow } from '@/store/commands/wholeState';
@@ -16,6 +17,8 @@ async function load(stateStorage: StateStorage): Promise<Boot> {
   const loaded = await stateStorage.load();
   if (!loaded.ok) return { phase: 'failed', stateStorage, fault: loaded.reason };
   const { state, origin } = loaded.value;
+  // Asked ahead of the gate, so that the screens need not wait for it.
+  void appLock.load({ firstRun: origin === 'firstRun' });
   const current = origin === 'lastGoodCopy' ? asRestored(state, EMPTY_STATE, new Date()) : state;
   return { phase: 'running', store: await openStore(stateStorage, current), origin };
 }

@@ -6,6 +6,8 @@ import { Entrance } from '@/components/ui/Entrance';
 import { useReopenedGiftDraft } from '@/hooks/gifts/useGiftDraft';
 import { useIncomingLinks } from '@/hooks/saved/useIncomingLinks';
 import { layering } from '../shell/layering';
+import { NO_HEADER } from '../shell/noHeader';
+import { useWarmLibraries } from '../shell/useWarmLibraries';
 import { ListsTab } from './ListsTab';
 import { MoreTab } from './MoreTab';
 import { PlannerTab } from './PlannerTab';
@@ -23,9 +25,10 @@ function layOutTab({ children }: { children: ReactElement }) {
 export function HomeTabs() {
   useReopenedGiftDraft();
   useIncomingLinks();
+  useWarmLibraries();
   return (
     <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={NO_HEADER}
       screenLayout={layOutTab}
       detachInactiveScreens={layering.detachInactiveTabs}
       tabBar={(props) => <TabBar {...props} />}

@@ -52,6 +52,7 @@ export function Page({ children, fab, secondFab, footer }: Props) {
           <FAB
             icon="add"
             mode="flat"
+            animated={false}
             color={colors.onBrand}
             accessibilityLabel={fab.label}
             onPress={fab.onPress}
