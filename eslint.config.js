@@ -15,10 +15,11 @@ const frameworks = {
   message: 'This code also runs in the viewer and under Node.',
 };
 const alias = { regex: '^@/', message: 'Use a relative path, so that plain Node can load this.' };
+const wholeZod = { regex: '^zod', message: 'A release bundles only what types/zod.ts exports.' };
 const restrict = (files, patterns) => ({
   files,
-  ignores: tests,
-  rules: { 'no-restricted-imports': ['error', { patterns }] },
+  ignores: [...tests, 'types/zod.ts'],
+  rules: { 'no-restricted-imports': ['error', { patterns: [...patterns, wholeZod] }] },
 });
 
 module.exports = defineConfig([
@@ -41,6 +42,7 @@ module.exports = defineConfig([
   // Playwright fixtures call `use` and must destructure their first argument.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
   { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  restrict(['app/**'], []),
   ...layers.slice(1).map((layer, index) => {
     const isPure = layer === 'domain' || layer === 'types';
     const above = folders([...layers.slice(0, index + 1), 'viewer']);
@@ -54,7 +56,7 @@ module.exports = defineConfig([
         'error',
         {
           selector:
-            'ImportSpecifier[imported.name=/^((Bounce|Flip|LightSpeed|Pinwheel|Roll|Rotate|Slide|Stretch|Zoom)(In|Out)|Keyboard(Toolbar|ChatScrollView))/]',
+            'ImportSpecifier[imported.name=/^((Bounce|Flip|LightSpeed|Pinwheel|Roll|Rotate|Slide|Stretch|Zoom)(In|Out)|Keyboard(Toolbar|ChatScrollView)|Swipeable|DrawerLayout)/], JSXMemberExpression[object.name=/^(FAB|Animated)$/][property.name=/^(Group|FlatList|SectionList)$/]',
           message: 'metro.config.js leaves this out of the bundles.',
         },
       ],
