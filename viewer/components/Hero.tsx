@@ -52,7 +52,7 @@ export function Hero({ list, children }: { list: SharedList; children: Component
       <div className="page">
         <svg className="art" viewBox={ART_STYLE.viewBox} aria-hidden="true">
           <path d={wash} opacity={ART_STYLE.washOpacity} stroke="none" />
-          <path d={line} fill="none" stroke-width={ART_STYLE.strokeWidth} />
+          <path d={line} fill="none" style={{ strokeWidth: ART_STYLE.strokeWidth }} />
         </svg>
         <p className="eyebrow">
           {t.occasions[list.occasion]}
