@@ -4,12 +4,14 @@ import { fold } from './text';
 // Intl.Collator crosses into Java for each comparison on Android, so names sort by a cached key.
 const nameKeys = new WeakMap<object, string>();
 
+/** A pattern over all of Unicode's letters is slow to compile, and most names never need it. */
+const fromFirstLetter = (name: string) =>
+  /^[a-z\d]/.test(name) ? name : name.replace(/^[^\p{L}\p{N}]+/u, '');
+
 function nameKey(item: { name: string }) {
   let key = nameKeys.get(item);
   if (key === undefined) {
-    key = fold(item.name)
-      .replace(/^[^\p{L}\p{N}]+/u, '')
-      .replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+    key = fromFirstLetter(fold(item.name)).replace(/\d+/g, (digits) => digits.padStart(12, '0'));
     nameKeys.set(item, key);
   }
   return key;

@@ -4,10 +4,11 @@ const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff\u00ad]/g;
 /** Anything but spaces, controls, marks with no letter under them, and fillers that draw nothing. */
 const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
 
-/** Normalising is quadratic in a run of accents. Unicode's stream-safe form allows 30. */
-const PILED_MARKS = /(\p{M}{30})\p{M}+/gu;
 const SHORT = 500;
-const unpiled = (text: string) => (text.length > SHORT ? text.replace(PILED_MARKS, '$1') : text);
+
+/** Normalising is quadratic in a run of accents. Unicode's stream-safe form allows 30. */
+const unpiled = (text: string) =>
+  text.length > SHORT ? text.replace(/(\p{M}{30})\p{M}+/gu, '$1') : text;
 
 /** Any spacing but one plain space, which needs no replacing. */
 const ODD_SPACES = /\s{2,}|[^\S ]/g;

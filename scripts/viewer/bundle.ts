@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { build, type BuildOptions, type Plugin } from 'esbuild';
 import { minify } from 'terser';
@@ -51,6 +51,22 @@ const pureRules: Plugin = {
   },
 };
 
+const EAGER_CRC_TABLE = /var crcTable = makeTable\(\);([^]*?)= crcTable;/;
+
+/** pako builds gzip's checksum table as it loads. Links are zlib, so it can wait to be asked for. */
+const lazyCrcTable: Plugin = {
+  name: 'lazy CRC table',
+  setup(bundler) {
+    bundler.onLoad({ filter: /pako\.mjs$/ }, ({ path }) => {
+      const source = readFileSync(path, 'utf8');
+      if (!EAGER_CRC_TABLE.test(source)) throw new Error('pako now builds its table another way');
+      return {
+        contents: source.replace(EAGER_CRC_TABLE, 'var crcTable;$1= (crcTable ??= makeTable());'),
+      };
+    });
+  },
+};
+
 async function bundle(options: BuildOptions): Promise<string> {
   const { outputFiles } = await build({
     ...options,
@@ -72,11 +88,13 @@ export const bundleStyle = (contents: string) =>
 export async function bundleScript({ plugins = [], ...options }: BuildOptions): Promise<string> {
   const bundled = await bundle({
     ...options,
-    plugins: [fieldsWithoutSchemas, ...plugins, pureRules],
+    plugins: [fieldsWithoutSchemas, lazyCrcTable, ...plugins, pureRules],
   });
   const { code = '' } = await minify(bundled, {
     ecma: 2020,
     compress: { passes: 3, pure_new: true },
+    // One character past Latin-1 would have the browser hold and scan the page at two bytes each.
+    format: { ascii_only: true },
   });
   return code;
 }

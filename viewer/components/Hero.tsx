@@ -5,13 +5,18 @@ import { ART_STYLE, OCCASION_ART } from '../../theme/occasionArt';
 import type { SharedList } from '../../types/sharedList';
 import { usePageTexts } from '../texts';
 
+const MIN_TEXT_WIDTH = 320;
 const MAX_TEXT_WIDTH = 704;
 const PIXELS_PER_LETTER = 7;
+const FOLDED_LINES = 3;
 
-/** Surely more than the three lines that a folded description shows. Measuring would delay the gifts. */
-const isTooLong = (text: string) =>
-  text.split('\n').length > 3 ||
-  text.length > (3 * Math.min(innerWidth, MAX_TEXT_WIDTH)) / PIXELS_PER_LETTER;
+/** Surely more than a folded description shows. Measuring would delay the gifts. */
+function isTooLong(text: string) {
+  if (text.split('\n').length > FOLDED_LINES) return true;
+  const width = (text.length * PIXELS_PER_LETTER) / FOLDED_LINES;
+  // Reading `innerWidth` forces a layout, so it comes last.
+  return width > MIN_TEXT_WIDTH && width > Math.min(innerWidth, MAX_TEXT_WIDTH);
+}
 
 function Countdown({ to }: { to: string }) {
   const { t, date } = usePageTexts();
