@@ -176,3 +176,65 @@ test('price chips and search narrow the list', async ({ page }) => {
   await expect(card(page, 'Manta')).toBeHidden();
   await expect(card(page, 'Jogo de panelas')).toBeVisible();
 });
+
+test('gifts sort by price, and stay sorted under a chip', async ({ page }) => {
+  await openSaved(page);
+  // Cards are recycled, so their order is where they lie.
+  const topOf = async (name) => (await card(page, name).boundingBox()).y;
+  const isAbove = async (first, second) => (await topOf(first)) < (await topOf(second));
+  const sortBy = async (name) => {
+    await button(page, 'Sort').click();
+    await page.getByRole('radio', { name }).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  };
+  expect(await isAbove('Carrinho', 'Fralda M')).toBe(true);
+  await sortBy('Lowest price');
+  await expect.poll(() => isAbove('Fralda M', 'Carrinho')).toBe(true);
+  await sortBy('Highest price');
+  await page.getByRole('checkbox', { name: /Up to R\$\s100/ }).click();
+  await expect(card(page, 'Carrinho')).toBeHidden();
+  await expect.poll(() => isAbove('Manta', 'Fralda M')).toBe(true);
+  await button(page, 'Sort').click();
+  await expect(page.getByRole('radio', { name: 'Highest price' })).toBeChecked();
+});
+
+test.describe('on a small phone', () => {
+  // As little room as large text leaves.
+  test.use({ viewport: { width: 320, height: 480 } });
+  const whole = { ratio: 1 };
+
+  test('copying the Pix code brings the next step into view, each time', async ({ page }) => {
+    await openSaved(page);
+    await card(page, 'Berço').click();
+    await button(page, 'Chip in').click();
+    for (const shares of ['1', '2']) {
+      await page.getByRole('heading', { name: 'Berço' }).scrollIntoViewIfNeeded();
+      await field(page, /shares/i).fill(shares);
+      await expect(button(page, 'Tell Ana')).not.toBeInViewport();
+      await button(page, 'Copy Pix code').click();
+      await expect(button(page, 'Tell Ana')).toBeInViewport(whole);
+    }
+  });
+
+  test('long notes do not push the button off the screen, and the outcome shows from its top', async ({
+    page,
+  }) => {
+    const long = aGift(list, {
+      name: `Manta ${'de tricô feita à mão '.repeat(5)}`.trim(),
+      notes: 'Azul ou verde, de algodão. '.repeat(15),
+    });
+    const { value } = decodeShareLink(linkTo(list, [long, cot]));
+    await openApp(page, { savedLists: [aSavedList(value)] });
+    await reopen(page);
+    await card(page, 'Berço').click();
+    await button(page, 'Chip in').click();
+    await button(page, 'Choose more gifts').click();
+    await card(page, 'Manta').click();
+    await button(page, 'I’ll give this').click();
+    await expect(button(page, 'Tell Ana')).toBeInViewport(whole);
+    await field(page, 'Your name').fill('Rosa');
+    await button(page, 'Tell Ana').click();
+    await expect(page.getByRole('heading', { name: 'Message copied' })).toBeInViewport(whole);
+    await expect(button(page, 'Send again').last()).not.toBeInViewport(whole);
+  });
+});

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { ListHero } from '@/components/lists/ListHero';
 import { ListPix } from '@/components/payments/ListPix';
 import { GiftFilters } from '@/components/saved/GiftFilters';
+import { GiftOrder } from '@/components/saved/GiftOrder';
 import { GivingSheet, type GivingStep } from '@/components/saved/GivingSheet';
 import { ImportNotice } from '@/components/saved/ImportNotice';
 import { MyChoices } from '@/components/saved/MyChoices';
@@ -18,6 +19,7 @@ import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { TopBar } from '@/components/ui/TopBar';
 import { Txt } from '@/components/ui/Txt';
+import { CHIPS_FROM } from '@/domain/guest/arrange';
 import { payableAccount } from '@/domain/guest/payee';
 import { needsTelling, ownGifts } from '@/domain/guest/status';
 import { useDeleteSavedList } from '@/hooks/saved/useDeleteSavedList';
@@ -97,6 +99,7 @@ function Contents({ saved, news, giftNumber }: Arrival & { saved: Saved }) {
   return (
     <Page footer={footer}>
       <TopBar onBrand title={list.ownerName ? guest.listOf(list.ownerName) : t('saved.unsigned')}>
+        {list.gifts.length >= CHIPS_FROM && <GiftOrder browsing={browsing} />}
         <RoundButton
           icon="trash-outline"
           tone="onBrand"
@@ -111,6 +114,7 @@ function Contents({ saved, news, giftNumber }: Arrival & { saved: Saved }) {
           <SavedGiftCard gift={gift} isMine={mine.includes(gift.number)} onOpen={openGift} />
         )}
         header={header}
+        topKey={browsing.order}
         empty={empty}
         footer={
           <Txt kind="caption" tone="inkHint" center style={styles.asOf}>

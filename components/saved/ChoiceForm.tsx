@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { hasRoomFor, holds } from '@/domain/guest/memory';
 import { payableAccount } from '@/domain/guest/payee';
 import { isGivenUp, mostOf } from '@/domain/guest/status';
@@ -29,10 +30,13 @@ export function ChoiceForm({ giving, gift, onTold, onKept }: Props) {
   const most = gift ? mostOf(memory, list, gift) : 0;
   const { choice, setChoice, confirm } = useChoiceDraft(giving, gift, most);
   const [wasTried, setWasTried] = useState(false);
-  if (!hasRoomFor(memory, gift)) return <Notice kind="warning" text={guest.choose.tooMany} />;
-
   const { amount } = choice;
   const account = payableAccount(list);
+  const showsPix = account !== undefined && amount !== undefined;
+  // Under a Pix code, telling is the next step only once the code is copied.
+  const [cues, setCues] = useState(showsPix ? 0 : 1);
+  if (!hasRoomFor(memory, gift)) return <Notice kind="warning" text={guest.choose.tooMany} />;
+
   const others = memory.items.filter((item) => item.gift?.number !== gift?.number).length;
   const isTold = giving.commitments.some(
     (row) => holds([row.choice], choice) && row.status !== 'unsent' && !isGivenUp(row),
@@ -40,6 +44,13 @@ export function ChoiceForm({ giving, gift, onTold, onKept }: Props) {
   function keep() {
     setWasTried(true);
     return (choice.quantity ?? amount) !== undefined && confirm();
+  }
+
+  // Whoever copies a code is off to the bank, and must find the choice on their return.
+  function leaveForBank() {
+    confirm();
+    Keyboard.dismiss();
+    setCues((count) => count + 1);
   }
 
   return (
@@ -60,21 +71,21 @@ export function ChoiceForm({ giving, gift, onTold, onKept }: Props) {
           onChange={(typed) => setChoice({ ...choice, amount: typed })}
         />
       )}
-      {account && amount !== undefined && (
+      {showsPix && (
         <>
           <Txt kind="note" tone="inkSoft" center>
             {isTold
               ? t('saved.pixIfUnpaid', { amount: money(amount) })
               : `${t('saved.pixOf', { amount: money(amount) })} ${guest.tell.reminder(giving.owner)}`}
           </Txt>
-          {/* Whoever copies a code is off to the bank, and must find the choice on their return. */}
-          <PixCode folded account={account} amount={amount} onCopied={confirm} />
+          <PixCode folded account={account} amount={amount} onCopied={leaveForBank} />
         </>
       )}
       {!account && (gift?.group || amount) && <Notice text={guest.pix.none} />}
       <TellOwner
         giving={giving}
         hint={others > 0 ? guest.tell.alsoTells(others) : undefined}
+        cues={cues}
         storeChoice={keep}
         onTold={onTold}
         onKept={list.gifts.length > (gift ? 1 : 0) ? onKept : undefined}

@@ -7,10 +7,13 @@ import { updatePreferences } from '@/store/commands/settings';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { TextField } from '../form/fields';
 import { PillButton } from '../ui/PillButton';
+import { Revealed } from '../ui/Revealed';
 
 type Props = {
   giving: Giving;
   hint?: string | undefined;
+  /** Rises whenever telling becomes the next step, which brings the button into view. */
+  cues?: number;
   /** Stores the choice on screen first, and returns whether it is complete. */
   storeChoice?(): boolean;
   onTold(told: Told): void;
@@ -19,7 +22,8 @@ type Props = {
 };
 
 /** The guest's name, and the button that sends the owner all that they give. */
-export function TellOwner({ giving, hint, storeChoice = () => true, onTold, onKept }: Props) {
+export function TellOwner(props: Props) {
+  const { giving, hint, cues = 0, storeChoice = () => true, onTold, onKept } = props;
   const dispatch = useAppDispatch();
   const rules = useFieldRules();
   const { tell: words, choose } = useTexts().guest;
@@ -49,7 +53,9 @@ export function TellOwner({ giving, hint, storeChoice = () => true, onTold, onKe
         autoCapitalize="words"
         autoComplete="name"
       />
-      <PillButton icon="chatbubble-outline" label={words.button(giving.owner)} onPress={tell} />
+      <Revealed cues={cues}>
+        <PillButton icon="chatbubble-outline" label={words.button(giving.owner)} onPress={tell} />
+      </Revealed>
       {onKept && <PillButton look="soft" label={choose.keep} onPress={keep} />}
     </>
   );

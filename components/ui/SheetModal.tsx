@@ -75,7 +75,7 @@ export function SheetModal({ title, onClose, children }: SheetProps) {
       handleComponent={Handle}
       onDismiss={() => isRendered.current && onClose()}
     >
-      <SheetScroll>
+      <SheetScroll topKey={title}>
         <Column
           role="dialog"
           aria-modal

@@ -1,16 +1,20 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { arrangeGifts, mixesGroupGifts, priceCaps, UNFILTERED } from '@/domain/guest/arrange';
+import {
+  arrangeGifts,
+  mixesGroupGifts,
+  priceCaps,
+  UNFILTERED,
+  type Arrangement,
+} from '@/domain/guest/arrange';
 import { categoriesOf } from '@/domain/lists/categories';
 import type { SharedGift } from '@/types/sharedList';
 
-/** A friend's gifts as the search and chips narrow them, and the chips that suit the list. */
+/** A friend's gifts as the user narrows and sorts them, and the chips that suit the list. */
 export function useGiftBrowsing(gifts: readonly SharedGift[]) {
   const [filter, setFilter] = useState(UNFILTERED);
+  const [order, sortBy] = useState<Arrangement['order']>('priority');
   const applied = useDeferredValue(filter);
-  const shown = useMemo(
-    () => arrangeGifts(gifts, { ...applied, order: 'priority' }),
-    [gifts, applied],
-  );
+  const shown = useMemo(() => arrangeGifts(gifts, { ...applied, order }), [gifts, applied, order]);
   const offered = useMemo(
     () => ({
       categories: categoriesOf(gifts),
@@ -22,6 +26,8 @@ export function useGiftBrowsing(gifts: readonly SharedGift[]) {
   return {
     shown,
     filter,
+    order,
+    sortBy,
     ...offered,
     narrow: (change: Partial<typeof UNFILTERED>) => setFilter((now) => ({ ...now, ...change })),
     showAll: () => setFilter(UNFILTERED),
