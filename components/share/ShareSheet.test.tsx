@@ -3,6 +3,7 @@ import { contents } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { device } from '@/services/files/device';
 import { photos } from '@/services/photos';
 import { shrink } from '@/services/photos/shrink';
 import { aGift, aList, times } from '@/testing/records';
@@ -14,12 +15,12 @@ jest.mock('expo-sharing', () => ({
   shareAsync: jest.fn(async () => undefined),
 }));
 jest.mock('@/services/photos/shrink', () => ({ shrink: jest.fn() }));
-// As on a phone, a capture stays in the cache until it is released.
+// As on a phone, a capture lies outside the app's cache folder until it is released.
 jest.mock('react-native-view-shot', () => {
   const { File } = require('expo-file-system');
   return {
     async captureRef() {
-      const file = new File('file:///cache/ReactNative-snapshot-image.png');
+      const file = new File('file:///tmp/ReactNative/capture.png');
       file.write('PNG');
       return file.uri;
     },
@@ -28,6 +29,7 @@ jest.mock('react-native-view-shot', () => {
 });
 
 const isFlagged = () => screen.queryByText(/changed since you last shared/i) !== null;
+const pictures = () => [...contents.keys()].filter((uri) => uri.endsWith('.png'));
 
 /** Opens the share sheet of a list that has changed since it was shared. */
 async function openShare(giftFields = [{}]) {
@@ -67,9 +69,18 @@ test('an image counts as shared once every page is out, and leaves no capture be
   await tap('Send page 2');
   await waitFor(() => expect(isFlagged()).toBe(false));
   expect(shareAsync).toHaveBeenCalledTimes(2);
-  expect([...contents.keys()].filter((uri) => uri.endsWith('.png'))).toEqual([
-    shareAsync.mock.lastCall[0],
-  ]);
+  expect(pictures()).toEqual([shareAsync.mock.lastCall[0]]);
+});
+
+test('an erase finds the image of a share that never returned, as when the app is killed', async () => {
+  shareAsync.mockClear().mockReturnValueOnce(new Promise(() => undefined));
+  await openShare(times(20, () => ({})));
+  await tap('Image', 'tab');
+  await tap('Send page 1');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  expect(contents.get(shareAsync.mock.lastCall[0]).toString()).toBe('PNG');
+  await device.clearCache();
+  expect(pictures()).toEqual([]);
 });
 
 test('printing is on A4 with margins, and a closed dialog counts for nothing', async () => {

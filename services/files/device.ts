@@ -20,9 +20,10 @@ function nextOutgoing(name: string) {
 
 export const device: Files = {
   async shareFile({ uri, name, mimeType }) {
-    const copy = nextOutgoing(name);
-    await new File(uri).copy(copy);
-    await shareAsync(copy.uri, { mimeType });
+    const file = nextOutgoing(name);
+    // The app may be killed under the share sheet, and an erase sweeps only the cache.
+    await new File(uri).move(file);
+    await shareAsync(file.uri, { mimeType });
   },
 
   async shareWrittenFile({ name, mimeType }, write) {

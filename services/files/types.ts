@@ -12,7 +12,7 @@ export type PickedFile = {
 
 /** Sharing resolves when the sheet closes, also if the user cancelled: never say "saved". */
 export type Files = {
-  /** Opens the share sheet (a download in a browser) with the file at `uri`, under `name`. */
+  /** Takes over the temporary file at `uri`, and shares it (a download in a browser) as `name`. */
   shareFile(file: FileLabel & { uri: string }): Promise<void>;
   /** Writes the file piece by piece, never holding it whole, and then shares it. */
   shareWrittenFile(
